@@ -1,0 +1,92 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { screens } from './components/screens';
+import Glyph from './components/ui/Glyph';
+import { FONT, THEMES } from './components/ui/theme';
+import ToastHost from './components/ui/ToastHost';
+import { resumeWall } from './components/wall/resumeWall';
+import { deviceKind } from './lib/device/display';
+import { useSettings } from './lib/state/settings';
+import { startApp } from './lib/state/start';
+import { t } from './lib/text';
+
+const Stack = createNativeStackNavigator();
+
+const FONT_FILES = {
+    [FONT.regular]: Inter_400Regular,
+    [FONT.medium]: Inter_600SemiBold,
+    [FONT.heavy]: Inter_800ExtraBold,
+};
+const PAPER_SETTINGS = { icon: props => <Glyph {...props} /> };
+const LINKING = {
+    prefixes: ['busboard://'],
+    config: {
+        initialRouteName: screens[0].name,
+        screens: Object.fromEntries(screens.map(({ name, path }) => [name, path])),
+    },
+};
+
+function useChosenTheme() {
+    const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+    const appearance = useSettings(state => state.appearance);
+    const theme = deviceKind ? THEMES.black : THEMES[appearance === 'system' ? system : appearance];
+
+    useEffect(() => {
+        setBackgroundColorAsync(theme.colors.background);
+    }, [theme]);
+
+    return theme;
+}
+
+export default function App() {
+    const [started, setStarted] = useState(false);
+    const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+    const navigation = useNavigationContainerRef();
+    const theme = useChosenTheme();
+
+    useEffect(() => {
+        startApp().then(() => setStarted(true));
+    }, []);
+
+    if (!started || !(fontsLoaded || fontError)) return null;
+
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider>
+                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                    <StatusBar style={theme.dark ? 'light' : 'dark'} />
+                    <NavigationContainer
+                        ref={navigation}
+                        theme={theme.navigator}
+                        linking={LINKING}
+                        documentTitle={{ formatter: () => t('appName') }}
+                        onReady={() => resumeWall(navigation)}
+                    >
+                        <Stack.Navigator screenOptions={{ headerShown: false }}>
+                            {screens.map(({ name, component, options }) => (
+                                <Stack.Screen key={name} name={name} component={component} options={options} />
+                            ))}
+                        </Stack.Navigator>
+                    </NavigationContainer>
+                    <ToastHost />
+                </PaperProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const PURE_MODULES = ['lib/**/*.js'];
+const IMPURE_MODULES = ['lib/state/**', 'lib/device/**'];
+const PLATFORM_PACKAGES = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*', 'zustand', 'axios', 'node:*'];
+const READS_CLOCK = 'Pure modules take `now` as an argument.';
+
+export default [
+    { ignores: ['dist/', 'android/', 'ios/', '.expo/', 'test-results/'] },
+    ...expo,
+    {
+        rules: {
+            eqeqeq: ['error', 'always', { null: 'ignore' }],
+            'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
+            'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+            'prefer-const': 'error',
+            'react-hooks/exhaustive-deps': 'error',
+            // These parse every imported package, and misread CommonJS ones.
+            'import/namespace': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+        },
+    },
+    {
+        files: ['{bench,bin,launcher,plugins,scripts,tests}/**', '*.config.*'],
+        languageOptions: { globals: globals.node },
+    },
+    { files: ['tests/**'], ignores: ['tests/browser/**'], languageOptions: { globals: globals.jest } },
+    // Playwright's fixtures call a function named `use`.
+    { files: ['tests/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+    { files: ['lib/text/*.js'], rules: { 'max-lines': 'off' } },
+    {
+        files: PURE_MODULES,
+        ignores: IMPURE_MODULES,
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                { patterns: [...PLATFORM_PACKAGES, '**/state/*', '**/device/*', '**/components/*'] },
+            ],
+            'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'performance', 'fetch', 'window'],
+            'no-restricted-syntax': [
+                'error',
+                { selector: "MemberExpression[object.name='Date'][property.name='now']", message: READS_CLOCK },
+                { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: READS_CLOCK },
+                { selector: "CallExpression[callee.name='dayjs'][arguments.length=0]", message: READS_CLOCK },
+            ],
+        },
+    },
+    { files: IMPURE_MODULES, rules: { 'no-restricted-imports': ['error', { patterns: ['**/components/*'] }] } },
+];

@@ -1,0 +1,29 @@
+const ES_MODULE_PACKAGES = [
+    '(jest-)?react-native',
+    '@react-native',
+    '@react-navigation',
+    'expo',
+    '@expo',
+    '@shopify',
+    'geolib',
+    'react-error-boundary',
+];
+
+const shared = { transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`] };
+
+const onPlatform = platform => ({
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['<rootDir>/tests/support/nativeMocks.js'],
+    testMatch: ['<rootDir>/tests/native/**/*.test.js'],
+});
+
+export default {
+    projects: [
+        { ...shared, displayName: 'unit', testMatch: ['<rootDir>/tests/unit/**/*.test.js'] },
+        onPlatform('ios'),
+        onPlatform('android'),
+    ],
+};

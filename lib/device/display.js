@@ -1,0 +1,9 @@
+import { Platform } from 'react-native';
+
+/** 'tv', 'watch-round', 'watch-square', or null for a phone, tablet or computer. */
+export const deviceKind = Platform.isTV ? 'tv' : Platform.constants?.uiMode === 'watch' ? 'watch-round' : null;
+
+/** How much the app itself must enlarge text. Phones apply the user's text size on their own. */
+export const ownTextScale = 1;
+
+export function setPageLanguage() {}
