@@ -1,1 +1,3 @@
 export function startSync() {}
+
+export async function syncNow() {}

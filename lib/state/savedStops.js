@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+
+import { newId } from '../device/ids';
+import { watchedFields } from '../stops/savedStop';
+import { selectionToParams } from '../stops/selection';
+import { withStopAdded, withStopChanged, withStopDeleted, withStopMoved } from '../sync/edits';
+import { EMPTY_LIST, isSameList, mergeLists, retireOldTombstones, stopListSchema } from '../sync/stopList';
+import { createStoredStore } from './stored';
+
+const useList = createStoredStore({ name: 'saved-stops', version: 1, schema: stopListSchema, initial: EMPTY_LIST });
+
+// Apart from the list, because each device has its own.
+const useSelection = createStoredStore({
+    name: 'selected-stop',
+    version: 1,
+    schema: v.object({ id: v.nullable(v.string()) }),
+    initial: { id: null },
+});
+
+const addressOf = selection => JSON.stringify(selectionToParams(selection));
+
+function edit(change) {
+    const before = useList.getState();
+    const after = change(before, Date.now());
+    if (isSameList(before, after)) return;
+
+    // A stop that did not change stays the same object, so that its board does not start over.
+    const kept = stop => before.stops.find(each => JSON.stringify(each) === JSON.stringify(stop)) ?? stop;
+    useList.setState({ ...after, stops: after.stops.map(kept) }, true);
+
+    // Without this the board would show whichever stop is first, and change with the order.
+    const isSelected = stop => stop.id === useSelection.getState().id;
+    const shown = after.stops.find(stop => stop.id === before.stops[0]?.id) ?? after.stops[0];
+    if (shown && !after.stops.some(isSelected)) selectStop(shown.id);
+}
+
+export const savedStops = () => useList.getState().stops;
+
+export const useSavedStops = () => useList(list => list.stops);
+
+/** The stop on the board: the one last selected, else the first, else null. */
+export function useSelectedStop() {
+    const id = useSelection(selection => selection.id);
+    return useList(({ stops }) => stops.find(stop => stop.id === id) ?? stops[0] ?? null);
+}
+
+/** Returns a function that stops listening. */
+export const onSavedStopsChanged = listener => useList.subscribe(list => listener(list.stops));
+
+export const selectStop = id => useSelection.setState({ id });
+
+/** Saves a stop and selects it. The same stop with the same lines is saved once. Throws a Fault when the list is full. */
+export function addStop({ regionId, ...choice }) {
+    const fields = { id: newId(), regionId, ...watchedFields(choice) };
+    const twin = savedStops().find(stop => addressOf(stop) === addressOf(fields) && stop.name === fields.name);
+
+    if (!twin) edit((list, now) => withStopAdded(list, fields, now));
+    selectStop((twin ?? fields).id);
+}
+
+export const updateStop = (id, changes) => edit((list, now) => withStopChanged(list, id, changes, now));
+
+export const moveStop = (id, by) => edit((list, now) => withStopMoved(list, id, by, now));
+
+export const deleteStop = id => edit((list, now) => withStopDeleted(list, id, now));
+
+/** Takes in what other devices have, and returns the whole list to hand back to them. */
+export function mergeSyncedList(synced) {
+    edit((list, now) => retireOldTombstones(mergeLists(list, synced), now));
+    return useList.getState();
+}
