@@ -1,0 +1,27 @@
+import { Text } from 'react-native';
+
+import { LINE_HEIGHT } from '../../lib/wall/fitText';
+import { FONT, THEMES } from '../ui/theme';
+
+export const WALL_COLORS = THEMES.black.colors;
+
+/**
+ * Draws the result of `fitText`, or nothing for null. The wall's text already fills the screen, so the user's text
+ * size does not apply.
+ */
+export default function FittedText({ fit, color = WALL_COLORS.text, font = FONT.heavy, style, ...props }) {
+    if (!fit) return null;
+    const { text, fontSize, lines } = fit;
+
+    return (
+        <Text
+            allowFontScaling={false}
+            numberOfLines={lines}
+            textBreakStrategy="simple"
+            style={[{ color, fontFamily: font, fontSize, lineHeight: fontSize * LINE_HEIGHT }, style]}
+            {...props}
+        >
+            {text}
+        </Text>
+    );
+}
