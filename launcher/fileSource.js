@@ -1,0 +1,24 @@
+import fs from 'node:fs';
+
+import { Fault } from '../lib/Fault.js';
+
+const CAUSES = { ENOENT: 'fileMissing', EACCES: 'fileForbidden', EISDIR: 'fileIsFolder' };
+
+/** Calls `use` with a file as the importer's source, which reads it piece by piece. */
+export function withFileSource(path, use) {
+    let file;
+    try {
+        file = fs.openSync(path, 'r');
+        return use({
+            size: fs.fstatSync(file).size,
+            read(offset, length) {
+                const bytes = new Uint8Array(length);
+                return bytes.subarray(0, fs.readSync(file, bytes, 0, length, offset));
+            },
+        });
+    } catch (error) {
+        throw Object.hasOwn(CAUSES, error.code) ? new Fault(CAUSES[error.code], { file: path }) : error;
+    } finally {
+        if (file !== undefined) fs.closeSync(file);
+    }
+}

@@ -1,0 +1,102 @@
+import { strFromU8, strToU8 } from 'fflate';
+
+import { Column, groupOf, hashOf } from './columns.js';
+
+/** The slot at which probing starts. The top bits of the product depend on every bit of the hash. */
+const homeSlot = (hash, slots) => Math.imul(hash, 0x9e3779b1) >>> (Math.clz32(slots.length) + 1);
+
+/** The slot that holds these values, or the empty one where they belong. A slot holds a slice's number plus one. */
+function probe(slots, starts, members, hash, values, from, to) {
+    const length = to - from;
+
+    for (let slot = homeSlot(hash, slots); ; slot = (slot + 1) & (slots.length - 1)) {
+        const held = slots[slot];
+        if (held === 0) return slot;
+
+        const start = starts[held - 1];
+        if (starts[held] - start !== length) continue;
+        // Ids tend to differ at the end.
+        let i = length - 1;
+        while (i >= 0 && members[start + i] === values[from + i]) i--;
+        if (i < 0) return slot;
+    }
+}
+
+/**
+ * Numbers each distinct run of values, and keeps one copy of it. Ids, names, stop patterns, running times and shapes
+ * all repeat, so this is what makes a timetable small. Slice 0 is the empty one.
+ */
+export class SliceSet {
+    constructor(Type) {
+        this.members = new Column(Type);
+        this.starts = new Column();
+        this.hashes = new Column();
+        this.slots = new Int32Array(256);
+        this.starts.push(0);
+        this.add(new Type(0));
+    }
+
+    get size() {
+        return this.hashes.length;
+    }
+
+    add(values, from = 0, to = values.length) {
+        const hash = hashOf(values, from, to);
+        const slot = probe(this.slots, this.starts.values, this.members.values, hash, values, from, to);
+        if (this.slots[slot] !== 0) return this.slots[slot] - 1;
+
+        this.members.append(values.subarray(from, to));
+        this.starts.push(this.members.length);
+        this.hashes.push(hash);
+        this.slots[slot] = this.size;
+        if (this.size * 2 > this.slots.length) this.grow();
+        return this.size - 1;
+    }
+
+    /** Whether slice `number` holds these values: cheaper than `add` where rows repeat an id. */
+    holds(number, values, from, to) {
+        const members = this.members.values;
+        let at = this.starts.values[number + 1];
+        if (at - this.starts.values[number] !== to - from) return false;
+
+        let i = to;
+        while (i > from) if (members[--at] !== values[--i]) return false;
+        return true;
+    }
+
+    get(number) {
+        return this.members.values.subarray(this.starts.values[number], this.starts.values[number + 1]);
+    }
+
+    grow() {
+        const slots = new Int32Array(this.slots.length * 2);
+        const { values: hashes, length } = this.hashes;
+        const mask = slots.length - 1;
+
+        for (let number = 0; number < length; number++) {
+            let slot = homeSlot(hashes[number], slots);
+            while (slots[slot] !== 0) slot = (slot + 1) & mask;
+            slots[slot] = number + 1;
+        }
+        this.slots = slots;
+    }
+
+    /** The stored form, read with `groupOf` and `textOf`. */
+    toGroups() {
+        return { starts: this.starts.toArray(), members: this.members.toArray() };
+    }
+
+    /** The stored form that `findText` can search too. */
+    toIndex() {
+        return { ...this.toGroups(), slots: this.slots };
+    }
+}
+
+export const textOf = (groups, number) => strFromU8(groupOf(groups, number));
+
+/** The number of `text` in a stored index, or 0. */
+export function findText({ slots, starts, members }, text) {
+    const bytes = strToU8(text);
+    const slot = probe(slots, starts, members, hashOf(bytes, 0, bytes.length), bytes, 0, bytes.length);
+    return Math.max(0, slots[slot] - 1);
+}

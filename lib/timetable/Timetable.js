@@ -1,0 +1,190 @@
+import { Calendar } from './Calendar.js';
+import { groupOf } from './columns.js';
+import { unpack } from './format.js';
+import { DEGREE, NO_POSITION } from './gtfs/Draft.js';
+import { Pattern } from './Pattern.js';
+import { findText, textOf } from './SliceSet.js';
+
+/** The distinct results of `keysOf(pattern)`, those with most trips first. */
+function rankByTrips(patterns, keysOf) {
+    const counts = new Map();
+    for (const pattern of patterns) {
+        for (const key of keysOf(pattern)) counts.set(key, (counts.get(key) ?? 0) + pattern.tripCount);
+    }
+    return [...counts].sort((a, b) => b[1] - a[1]).map(([key]) => key);
+}
+
+/**
+ * A stored timetable, read in place. Objects are made only for the stops, lines and patterns that are asked for.
+ * Stops, trips and patterns have numbers that hold for this timetable alone; 0 means none.
+ */
+class Timetable {
+    constructor(data) {
+        this.data = data;
+        this.timezone = data.timezone;
+        this.firstDay = data.calendar.firstDay;
+        this.lastDay = data.calendar.lastDay;
+        this.calendar = new Calendar(data.calendar);
+        this.lineNumbers = new Map(data.lines.map(({ id }, number) => [id, number]));
+        this.made = { texts: [], stopKeys: [], stops: [], patterns: [], lines: [] };
+    }
+
+    text(number) {
+        return (this.made.texts[number] ??= textOf(this.data.texts, number));
+    }
+
+    /** The lines that have trips, in natural order. */
+    get lines() {
+        return (this.sortedLines ??= [...this.data.lines]
+            .sort((a, b) => a.rank - b.rank)
+            .map(({ id }) => this.line(id))
+            .filter(Boolean));
+    }
+
+    line(lineId) {
+        const number = this.lineNumbers.get(lineId);
+        return number && (this.made.lines[number] ??= this.makeLine(number));
+    }
+
+    makeLine(number) {
+        const { rank, ...line } = this.data.lines[number];
+        const headsigns = rankByTrips(this.patternsOf(line.id), pattern => [pattern.headsign]);
+        return headsigns.length > 0 ? { ...line, headsigns } : undefined;
+    }
+
+    /** Every stop and station that has a position and a bus to board. */
+    get stops() {
+        return (this.boardableStops ??= Array.from(this.data.stops.lat, (_, number) =>
+            this.stopNumbered(number),
+        ).filter(stop => stop.lat !== null && stop.lineIds.length > 0));
+    }
+
+    stopNumber(stopKey) {
+        return findText(this.data.stopIds, stopKey);
+    }
+
+    stopKeyOf(number) {
+        return (this.made.stopKeys[number] ??= textOf(this.data.stopIds, number));
+    }
+
+    stop(stopKey) {
+        const number = this.stopNumber(stopKey);
+        return number === 0 ? null : this.stopNumbered(number);
+    }
+
+    stopName(number) {
+        const { name, parent } = this.data.stops;
+        return this.text(name[number] || name[parent[number]]) || this.stopKeyOf(number);
+    }
+
+    /** `[lat, lon]`, or null where the feed gives none. */
+    stopPosition(number) {
+        const { lat, lon } = this.data.stops;
+        return lat[number] === NO_POSITION ? null : [lat[number] / DEGREE, lon[number] / DEGREE];
+    }
+
+    stopNumbered(number) {
+        return (this.made.stops[number] ??= this.makeStop(number));
+    }
+
+    makeStop(number) {
+        const { stops, patternsByStop } = this.data;
+        const [lat, lon] = this.stopPosition(number) ?? [null, null];
+        const lineIds = [...new Set(Array.from(groupOf(patternsByStop, number), index => this.pattern(index).lineId))];
+        const rankOf = lineId => this.data.lines[this.lineNumbers.get(lineId)].rank;
+
+        return {
+            stopKey: this.stopKeyOf(number),
+            name: this.stopName(number),
+            code: this.text(stops.code[number]) || null,
+            description: this.text(stops.description[number]) || null,
+            lat,
+            lon,
+            lineIds: lineIds.sort((a, b) => rankOf(a) - rankOf(b)),
+        };
+    }
+
+    pattern(index) {
+        return (this.made.patterns[index] ??= new Pattern(this, index));
+    }
+
+    patternsIn(groups, key) {
+        return Array.from(groupOf(groups, key), index => this.pattern(index)).sort((a, b) => b.tripCount - a.tripCount);
+    }
+
+    patternsOf(lineId) {
+        return this.patternsIn(this.data.patternsByLine, this.lineNumbers.get(lineId) ?? 0);
+    }
+
+    /** The patterns that can be boarded at a stop, or at a station's platforms. */
+    patternsAt(stopKey) {
+        return this.patternsIn(this.data.patternsByStop, this.stopNumber(stopKey));
+    }
+
+    /** Whether the stop `number` is the stop or station `wanted`. */
+    isAt(number, wanted) {
+        return wanted !== 0 && (number === wanted || this.data.stops.parent[number] === wanted);
+    }
+
+    /** The places in a pattern at which one can board at a stop or station. */
+    callsAt(pattern, stopKey) {
+        const wanted = this.stopNumber(stopKey);
+        const places = [];
+        for (let place = 0; place < pattern.length; place++) {
+            if (this.isAt(pattern.stopAt(place), wanted) && pattern.canBoardAt(place)) places.push(place);
+        }
+        return places;
+    }
+
+    directionsAt(stopKey, lineId) {
+        const patterns = this.patternsAt(stopKey).filter(pattern => pattern.lineId === lineId);
+
+        return rankByTrips(patterns, pattern => [pattern.direction]).map(direction => ({
+            direction,
+            headsigns: rankByTrips(
+                patterns.filter(pattern => pattern.direction === direction),
+                pattern => this.callsAt(pattern, stopKey).map(place => pattern.headsignAt(place)),
+            ),
+        }));
+    }
+
+    /** The number of a trip that can run, or 0. */
+    tripNumber(tripId) {
+        const trip = findText(this.data.tripIds, tripId);
+        return this.data.trips.pattern[trip] === 0 ? 0 : trip;
+    }
+
+    tripIdOf(trip) {
+        return textOf(this.data.tripIds, trip);
+    }
+
+    patternOfTrip(trip) {
+        return this.pattern(this.data.trips.pattern[trip]);
+    }
+
+    /** Seconds from the service day's start to the trip's first arrival. */
+    startOfTrip(trip) {
+        return this.data.trips.start[trip];
+    }
+
+    /** `arrival, departure` for each call, in seconds from the trip's first arrival. */
+    runningTimesOf(trip) {
+        return groupOf(this.data.runningTimes, this.data.trips.times[trip]);
+    }
+
+    runsOn(trip, day) {
+        return this.calendar.servicesOn(day)[this.data.trips.service[trip]] === 1;
+    }
+
+    get shapeCount() {
+        return this.data.shapes.starts.length - 2;
+    }
+
+    shapePoints(shape) {
+        const pairs = groupOf(this.data.shapes, shape + 1);
+        return Array.from({ length: pairs.length / 2 }, (_, i) => [pairs[i * 2] / DEGREE, pairs[i * 2 + 1] / DEGREE]);
+    }
+}
+
+/** Opens the bytes that `importTimetable` made. Throws a Fault when they are damaged. */
+export const openTimetable = bytes => new Timetable(unpack(bytes));

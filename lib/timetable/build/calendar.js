@@ -1,0 +1,44 @@
+import { groupValuesBy, inBlocks } from '../columns.js';
+
+const toArrays = columns =>
+    Object.fromEntries(Object.entries(columns).map(([name, column]) => [name, column.toArray()]));
+
+/** The weekly services, the changes to them by date, the frequency windows, and the span of days with any trip. */
+export function* buildCalendar(draft, trips) {
+    const used = new Uint8Array(draft.serviceIds.size);
+    yield* inBlocks(trips.service.length, (from, to) => {
+        for (let trip = from; trip < to; trip++) if (trips.pattern[trip] !== 0) used[trips.service[trip]] = 1;
+    });
+
+    let firstDay = Infinity;
+    let lastDay = -Infinity;
+    function cover(from, to) {
+        firstDay = Math.min(firstDay, from);
+        lastDay = Math.max(lastDay, to);
+    }
+
+    const weeks = toArrays(draft.weeks);
+    weeks.service.forEach((service, row) => {
+        if (used[service] && weeks.weekdays[row] !== 0) cover(weeks.firstDay[row], weeks.lastDay[row]);
+    });
+
+    const changedDays = Int32Array.from(draft.exceptions.dayNumbers.keys());
+    const dayNumber = draft.exceptions.dayNumber.toArray();
+    const change = draft.exceptions.change.toArray();
+    yield* inBlocks(change.length, (from, to) => {
+        for (let row = from; row < to; row++) {
+            const day = changedDays[dayNumber[row]];
+            if (change[row] & 1 && used[change[row] >> 1]) cover(day, day);
+        }
+    });
+
+    return {
+        firstDay,
+        lastDay,
+        serviceCount: used.length,
+        weeks,
+        changedDays,
+        changesByDay: yield* groupValuesBy(dayNumber, change, changedDays.length),
+        frequencies: toArrays(draft.frequencies),
+    };
+}

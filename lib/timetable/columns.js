@@ -1,0 +1,87 @@
+/** Growable typed arrays, so that no table is ever held as one object per row. */
+
+const { imul } = Math;
+
+// Long loops yield after this many steps, which keeps a slice of the import short on a phone.
+const BLOCK = 1 << 15;
+
+/** Calls `work(from, to)` over 0..length in blocks, and yields between them. */
+export function* inBlocks(length, work, block = BLOCK) {
+    for (let from = 0; from < length; from += block) {
+        work(from, Math.min(from + block, length));
+        yield;
+    }
+}
+
+export function hashOf(values, from, to, seed = 0x811c9dc5 | 0) {
+    let hash = seed;
+    for (let i = from; i < to; i++) hash = imul(hash ^ values[i], 0x01000193);
+    return hash;
+}
+
+export class Column {
+    constructor(Type = Int32Array) {
+        this.values = new Type(256);
+        this.length = 0;
+    }
+
+    reserve(length) {
+        if (length <= this.values.length) return;
+        const grown = new this.values.constructor(Math.max(length, this.values.length * 2));
+        grown.set(this.values);
+        this.values = grown;
+    }
+
+    push(value) {
+        if (this.length === this.values.length) this.reserve(this.length + 1);
+        this.values[this.length++] = value;
+    }
+
+    append(values) {
+        this.reserve(this.length + values.length);
+        this.values.set(values, this.length);
+        this.length += values.length;
+    }
+
+    /** Places between the old end and `index` hold 0. */
+    set(index, value) {
+        this.reserve(index + 1);
+        this.values[index] = value;
+        this.length = Math.max(this.length, index + 1);
+    }
+
+    /** The values, padded with 0 up to `length`. */
+    toArray(length = this.length) {
+        this.reserve(length);
+        return this.values.subarray(0, length);
+    }
+}
+
+/** Sorts the places 0..n by `keys[place]`. Group k is `members[starts[k]]` up to `members[starts[k + 1]]`. */
+export function* groupBy(keys, groupCount) {
+    const starts = new Int32Array(groupCount + 1);
+    const members = new Int32Array(keys.length);
+
+    yield* inBlocks(keys.length, (from, to) => {
+        for (let i = from; i < to; i++) starts[keys[i] + 1]++;
+    });
+    yield* inBlocks(groupCount, (from, to) => {
+        for (let key = from; key < to; key++) starts[key + 1] += starts[key];
+    });
+    const next = starts.slice();
+    yield* inBlocks(keys.length, (from, to) => {
+        for (let i = from; i < to; i++) members[next[keys[i]]++] = i;
+    });
+    return { starts, members };
+}
+
+/** As `groupBy`, but each group holds `values[place]`. */
+export function* groupValuesBy(keys, values, groupCount) {
+    const { starts, members } = yield* groupBy(keys, groupCount);
+    yield* inBlocks(members.length, (from, to) => {
+        for (let i = from; i < to; i++) members[i] = values[members[i]];
+    });
+    return { starts, members };
+}
+
+export const groupOf = ({ starts, members }, key) => members.subarray(starts[key], starts[key + 1]);

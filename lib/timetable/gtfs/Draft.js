@@ -1,0 +1,37 @@
+import { SliceSet } from '../SliceSet.js';
+import { Column } from '../columns.js';
+
+/** Positions are stored as whole millionths of a degree. */
+export const DEGREE = 1e6;
+export const NO_POSITION = 0x7fffffff;
+
+const columns = (...names) => Object.fromEntries(names.map(name => [name, new Column()]));
+
+/**
+ * A feed as it is read. Each kind of id is numbered as it is first met, in whichever file, and columns go by that
+ * number. Number 0 is the blank id.
+ */
+export class Draft {
+    constructor() {
+        this.timezone = null;
+        this.texts = new SliceSet(Uint8Array);
+        this.stopIds = new SliceSet(Uint8Array);
+        this.lineIds = new SliceSet(Uint8Array);
+        this.tripIds = new SliceSet(Uint8Array);
+        this.serviceIds = new SliceSet(Uint8Array);
+        this.shapeIds = new SliceSet(Uint8Array);
+
+        this.lines = [];
+        this.stops = columns('listed', 'name', 'code', 'description', 'parent', 'lat', 'lon');
+        this.trips = columns('line', 'service', 'headsign', 'direction', 'shape');
+        this.weeks = columns('service', 'weekdays', 'firstDay', 'lastDay');
+        this.exceptions = { ...columns('dayNumber', 'change'), dayNumbers: new Map() };
+        this.frequencies = columns('trip', 'start', 'end', 'headway', 'exact');
+        this.shapePoints = columns('shape', 'sequence', 'lat', 'lon');
+
+        // A stretch is a run of stop_times rows of one trip. A tidy feed has one stretch per trip.
+        this.stretches = columns('trip', 'calls', 'times', 'start');
+        this.stretchCalls = new SliceSet(Int32Array);
+        this.stretchTimes = new SliceSet(Int32Array);
+    }
+}

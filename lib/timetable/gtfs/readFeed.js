@@ -1,0 +1,77 @@
+import { Fault } from '../../Fault.js';
+import { checkLimit } from '../../limits.js';
+import { listZip, unzip } from '../zip.js';
+import { CsvReader } from './CsvReader.js';
+import { Draft } from './Draft.js';
+import { readStopTimes } from './stopTimes.js';
+import * as tables from './tables.js';
+
+const READERS = {
+    'agency.txt': tables.readAgency,
+    'stops.txt': tables.readStops,
+    'routes.txt': tables.readRoutes,
+    'calendar.txt': tables.readCalendar,
+    'calendar_dates.txt': tables.readCalendarDates,
+    'trips.txt': tables.readTrips,
+    'frequencies.txt': tables.readFrequencies,
+    'stop_times.txt': readStopTimes,
+    'shapes.txt': tables.readShapes,
+};
+const REQUIRED = ['stop_times.txt', 'agency.txt', 'stops.txt', 'routes.txt', 'trips.txt'];
+
+/** The feed's files by name: those beside the stop_times.txt that lies nearest to the top of the zip. */
+function findFiles(entries) {
+    const placed = entries.map(entry => {
+        const parts = entry.path.toLowerCase().split(/[/\\]/);
+        return { entry, name: parts.pop(), depth: parts.length, folder: parts.join('/') };
+    });
+    const [home, rival] = placed.filter(({ name }) => name === REQUIRED[0]).sort((a, b) => a.depth - b.depth);
+    if (rival && rival.depth === home.depth) throw new Fault('severalFeeds');
+
+    const files = new Map(
+        placed.filter(({ folder }) => folder === home?.folder).map(({ name, entry }) => [name, entry]),
+    );
+    const missing = REQUIRED.find(name => !files.has(name));
+    if (missing) throw new Fault('missingFile', { file: missing });
+    if (!files.has('calendar.txt') && !files.has('calendar_dates.txt')) {
+        throw new Fault('missingFile', { file: 'calendar.txt' });
+    }
+    return files;
+}
+
+/** Yields each piece's size. A damaged zip unpacks to nonsense, so a bad row counts only once the CRC has held. */
+function* readFile(pieces, name, draft) {
+    let readRow;
+    let rowFault;
+    const csv = new CsvReader(name, header => (readRow = READERS[name](draft, header)));
+
+    for (const piece of pieces) {
+        try {
+            if (!rowFault) csv.push(piece);
+        } catch (error) {
+            rowFault = error;
+        }
+        yield piece.length;
+    }
+    if (rowFault) throw rowFault;
+    csv.end();
+    readRow?.end?.();
+}
+
+/** Reads a GTFS zip into a Draft, and yields the share of it that is done. */
+export function* readFeed(source, pieceSize) {
+    checkLimit('zip', source.size);
+    const files = findFiles(listZip(source));
+    const names = Object.keys(READERS).filter(name => files.has(name));
+    const total = names.reduce((sum, name) => sum + files.get(name).size, 0);
+    checkLimit('unzipped', total);
+
+    const draft = new Draft();
+    let done = 0;
+    for (const name of names) {
+        for (const size of readFile(unzip(source, files.get(name), pieceSize), name, draft))
+            yield (done += size) / total;
+    }
+    if (draft.timezone === null) throw new Fault('emptyFile', { file: 'agency.txt' });
+    return draft;
+}

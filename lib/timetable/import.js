@@ -1,0 +1,56 @@
+import { Fault } from '../Fault.js';
+import { buildCalendar } from './build/calendar.js';
+import { buildLines, buildStops, indexPatterns } from './build/network.js';
+import { buildShapes } from './build/shapes.js';
+import { buildTrips } from './build/trips.js';
+import { pack } from './format.js';
+import { readFeed } from './gtfs/readFeed.js';
+
+/** Packed bytes read in one step: the first for speed, the second for steps short enough for a phone's UI thread. */
+export const PIECE_SIZE = { fast: 1 << 16, short: 1 << 12 };
+
+/** A source is `{ size, read(offset, length) }`, so that a zip in a file is never in memory whole. */
+export const bytesSource = bytes => ({
+    size: bytes.length,
+    read: (offset, length) => bytes.subarray(offset, offset + length),
+});
+
+/**
+ * Turns a GTFS zip into the stored timetable's bytes, in short steps. A step yields the share of the zip read so far,
+ * or nothing once it is all read.
+ */
+export function* importSteps(source, pieceSize = PIECE_SIZE.fast) {
+    const draft = yield* readFeed(source, pieceSize);
+
+    const { shapes, shapeNumbers } = yield* buildShapes(draft);
+    const service = yield* buildTrips(draft, shapeNumbers);
+    const calendar = yield* buildCalendar(draft, service.trips);
+    if (draft.stops.listed.length === 0) throw new Fault('emptyFile', { file: 'stops.txt' });
+    if (calendar.firstDay > calendar.lastDay) throw new Fault('noService');
+
+    const stops = buildStops(draft);
+    yield;
+    const lines = buildLines(draft);
+
+    return yield* pack({
+        timezone: draft.timezone,
+        texts: draft.texts.toGroups(),
+        stopIds: draft.stopIds.toIndex(),
+        tripIds: draft.tripIds.toIndex(),
+        stops,
+        lines,
+        shapes,
+        calendar,
+        ...service,
+        ...(yield* indexPatterns(service, stops, lines.length)),
+    });
+}
+
+export function importTimetable(source, onProgress) {
+    const steps = importSteps(source);
+    for (;;) {
+        const { done, value } = steps.next();
+        if (done) return value;
+        if (value !== undefined) onProgress?.(value);
+    }
+}
