@@ -1,0 +1,5 @@
+import { installPackages } from './installPackages.js';
+import { buildWeb } from './webBuild.js';
+
+installPackages();
+buildWeb();
