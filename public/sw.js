@@ -1,4 +1,4 @@
-/* global importScripts, caches */
+/* global importScripts */
 // Keeps the app's own files, so that it reopens while the launcher or the network is down. It never holds data.
 importScripts('/app-files.js');
 

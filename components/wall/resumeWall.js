@@ -1,1 +1,12 @@
-export function resumeWall() {}
+import { useWall } from '../../lib/state/wall';
+
+/** Reopens the wall board after a restart, unless a link asked for something in particular. */
+export function resumeWall(navigation) {
+    const { settings, address } = useWall.getState();
+    const route = navigation.getCurrentRoute();
+    const isPlainStart = route?.name === 'Board' && Object.keys(route.params ?? {}).length === 0;
+
+    if (settings.enabled && isPlainStart && navigation.getRootState().routeNames.includes('Wall')) {
+        navigation.navigate('Wall', address);
+    }
+}

@@ -1,0 +1,40 @@
+import dayjs from 'dayjs';
+import { Platform, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import PillButton from '../ui/PillButton';
+
+// Loaded on first use, because the picker has no native half on tvOS.
+const pickers = () => require('@react-native-community/datetimepicker');
+
+/** The system's own time picker, for an "HH:mm" value. */
+export default function TimeField({ label, value, onChange }) {
+    const { colors, dark } = useTheme();
+    const { default: DateTimePicker, DateTimePickerAndroid } = pickers();
+    const picker = {
+        mode: 'time',
+        // Any date will do on which no clocks change.
+        value: dayjs(`2001-01-15T${value}`).toDate(),
+        onValueChange: (_, date) => onChange(dayjs(date).format('HH:mm')),
+    };
+
+    if (Platform.OS === 'android') {
+        const open = () => DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+        return <PillButton tone="outline" label={value} aria-label={`${label}, ${value}`} onPress={open} />;
+    }
+
+    return (
+        <DateTimePicker
+            {...picker}
+            display="compact"
+            accessibilityLabel={label}
+            accentColor={colors.accent}
+            themeVariant={dark ? 'dark' : 'light'}
+            style={styles.compact}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    compact: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { fitText } from '../../lib/wall/fitText';
+import { FONT } from '../ui/theme';
+import FittedText, { WALL_COLORS } from './FittedText';
+
+/** What the wall says in place of its rows, with a still bar when there is `progress` from 0 to 1. */
+export default function WallMessage({ title, message, progress, width, height }) {
+    const unit = Math.min(width, height) / 100;
+    const heading = fitText(title, { width: width * 0.9, height: unit * 28, size: unit * 10 });
+    const body = message ? fitText(message, { width: width * 0.9, height: height * 0.5, size: unit * 5.5 }) : null;
+
+    return (
+        <View role="status" style={[styles.message, { height, gap: unit * 3, paddingHorizontal: width * 0.05 }]}>
+            <FittedText fit={heading} style={styles.centred} />
+            <FittedText fit={body} color={WALL_COLORS.mutedText} font={FONT.regular} style={styles.centred} />
+            {progress > 0 && (
+                <View style={[styles.track, { height: unit }]}>
+                    <View style={[styles.done, { flexGrow: progress }]} />
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    message: { justifyContent: 'center' },
+    centred: { textAlign: 'center' },
+    track: { width: '50%', alignSelf: 'center', flexDirection: 'row', backgroundColor: WALL_COLORS.mutedSurface },
+    done: { backgroundColor: WALL_COLORS.accent },
+});

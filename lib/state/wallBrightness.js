@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+
+import { readOwnBrightness, restoreBrightness, setBrightness } from '../device/backlight';
+import { createStoredStore } from './stored';
+
+/** The user's own brightness while the wall has the backlight, else null. Stored, since on iOS a dim outlives a crash. */
+const useBorrowed = createStoredStore({
+    name: 'wall-brightness',
+    version: 1,
+    schema: v.object({ own: v.nullable(v.number()) }),
+    initial: { own: null },
+});
+
+let queue = Promise.resolve();
+
+/** Runs tasks one after another, so that a late step of a fade cannot undo a restore. A failed one gives undefined. */
+function inTurn(task) {
+    queue = queue.then(() => task(useBorrowed.getState().own)).catch(() => {});
+    return queue;
+}
+
+/** Notes the user's brightness before a dim. Resolves to true if the backlight can be used. */
+export const borrowBrightness = () =>
+    inTurn(async borrowed => {
+        const own = borrowed ?? (await readOwnBrightness());
+        if (own !== borrowed) useBorrowed.setState({ own });
+        return own !== null;
+    });
+
+/** Sets the backlight `depth` (0 to 1) of the way from the user's brightness down to `level`, and never above it. */
+export const dimBacklight = (level, depth) =>
+    inTurn(own => own !== null && own > level && setBrightness(own + (level - own) * depth));
+
+export const giveBrightnessBack = () =>
+    inTurn(async own => {
+        if (own === null) return;
+        await restoreBrightness(own);
+        useBorrowed.setState({ own: null });
+    });

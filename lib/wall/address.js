@@ -1,0 +1,93 @@
+/** A wall board's address: `/wall?region=ID&stop=STOP_ID&lines=A,B`, with any of the settings as further parameters. */
+
+import { MAX_LINES, selectionFromParams, selectionToParams } from '../stops/selection.js';
+import { t } from '../text/index.js';
+import { isValidSetting } from './settings.js';
+
+const SELECTION_PARAMS = ['region', 'stop', 'lines', 'directions'];
+const LONGEST_QUOTE = 40;
+
+const readNumber = text => (/^\d+$/.test(text) ? Number(text) : NaN);
+const readTime = text => text.padStart(5, '0');
+
+const SETTING_READERS = {
+    days: text => text.split(',').map(readNumber),
+    start: readTime,
+    end: readTime,
+    dimStart: readTime,
+    dimEnd: readTime,
+    dimLevel: readNumber,
+    stayOnWhilePaused: text => (['true', 'false'].includes(text) ? text === 'true' : undefined),
+};
+
+// `saved` names a saved stop in place of a selection. An address opens its board whatever `enabled` says.
+const KNOWN_PARAMS = [...SELECTION_PARAMS, ...Object.keys(SETTING_READERS), 'saved', 'enabled'];
+
+const shorten = text => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
+
+/** A sentence that names a parameter, quotes its value and says what it needs. */
+export function describeBadParam(name, value, need = name) {
+    const values = { name, value: shorten(String(value)), need: t(`wall.address.needs.${need}`, { max: MAX_LINES }) };
+    return t(value ? 'wall.address.wrong' : 'wall.address.missing', values);
+}
+
+function badSelectionParams({ regionId, stopKey, lineIds, directions }) {
+    const isBadDirection = ([lineId, direction]) => Number.isNaN(direction) || !lineIds.includes(lineId);
+
+    return [
+        !regionId && 'region',
+        !stopKey && 'stop',
+        (lineIds.length === 0 || lineIds.length > MAX_LINES) && 'lines',
+        Object.entries(directions).some(isBadDirection) && 'directions',
+    ].filter(Boolean);
+}
+
+/**
+ * Reads route params into `{ selection, settings, problems, unknown }`. `selection` is null when the address names no
+ * stop, `settings` holds only the valid ones given, and `problems` has a sentence for each bad parameter.
+ */
+export function readWallAddress(params = {}) {
+    const given = Object.keys(params).filter(name => params[name] !== undefined);
+    const unknown = given.filter(name => !KNOWN_PARAMS.includes(name)).map(shorten);
+    const repeated = given.filter(name => KNOWN_PARAMS.includes(name) && Array.isArray(params[name]));
+    if (repeated.length > 0) {
+        const problems = repeated.map(name => t('wall.address.repeated', { name }));
+        return { selection: null, settings: {}, problems, unknown };
+    }
+
+    const selection = SELECTION_PARAMS.some(name => given.includes(name)) ? selectionFromParams(params) : null;
+    const bad = selection ? badSelectionParams(selection) : [];
+    const settings = {};
+    for (const [name, read] of Object.entries(SETTING_READERS).filter(([name]) => given.includes(name))) {
+        const value = read(params[name] ?? '');
+        if (isValidSetting(name, value)) settings[name] = value;
+        else bad.push(name);
+    }
+
+    return { selection, settings, problems: bad.map(name => describeBadParam(name, params[name])), unknown };
+}
+
+/** The path and query that open this board on another screen. */
+export function wallAddress(selection, settings) {
+    const params = [
+        ...Object.entries(selectionToParams(selection)),
+        ...Object.keys(SETTING_READERS).map(name => [name, settings[name]]),
+    ];
+    const encode = value => encodeURIComponent(value).replaceAll('%2C', ',').replaceAll('%3A', ':');
+
+    return `/wall?${params.map(([name, value]) => `${name}=${encode(value)}`).join('&')}`;
+}
+
+/** Checks an address against its timetable. A board goes on while it has any line left, so `fatal` may be false. */
+export function checkAgainstTimetable({ stopKey, lineIds }, timetable) {
+    const stop = timetable.stop(stopKey);
+    if (!stop) return { fatal: true, problem: describeBadParam('stop', stopKey) };
+
+    const strangers = lineIds.filter(lineId => !stop.lineIds.includes(lineId));
+    if (strangers.length === 0) return null;
+
+    return {
+        fatal: strangers.length === lineIds.length,
+        problem: t('wall.address.notHere', { value: shorten(strangers.join(',')), lines: stop.lineIds.join(', ') }),
+    };
+}
