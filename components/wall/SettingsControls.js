@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     days: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
     day: {
         flexGrow: 1,
+        flexBasis: TOUCH_TARGET,
         minWidth: TOUCH_TARGET,
         minHeight: TOUCH_TARGET,
         paddingHorizontal: SPACE.xs,

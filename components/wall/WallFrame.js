@@ -9,12 +9,14 @@ import FittedText, { WALL_COLORS } from './FittedText';
 import WallMessage from './WallMessage';
 import WallRows from './WallRows';
 
-function Banner({ layout: { text, height, padding, border } }) {
+function Banner({ layout: { lines, height, padding, border } }) {
     const shape = { height, paddingHorizontal: padding * 2, borderWidth: border, borderRadius: padding * 1.5 };
 
     return (
         <View testID="data-banner" role="alert" style={[styles.banner, shape]}>
-            <FittedText fit={text} color={WALL_COLORS.warning} style={styles.centred} />
+            {lines.map((line, index) => (
+                <FittedText key={index} fit={line} color={WALL_COLORS.warning} style={styles.centred} />
+            ))}
         </View>
     );
 }

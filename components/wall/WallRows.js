@@ -8,8 +8,8 @@ import Tag from '../ui/Tag';
 import { FONT, THEMES } from '../ui/theme';
 import FittedText, { WALL_COLORS } from './FittedText';
 
-// WCAG AAA, since the badge is read from across a room and at night through the dimming.
-const BADGE_CONTRAST = 7;
+// Well over WCAG's, since the badge is read from across a room and at night through the dimming.
+const BADGE_CONTRAST = 10;
 
 const MutedText = props => <FittedText color={WALL_COLORS.mutedText} font={FONT.regular} {...props} />;
 
@@ -17,7 +17,7 @@ function OutlineBadge({ line, layout: { width, height, border, radius, name } })
     const color = useMemo(() => readableOn(line.color, WALL_COLORS.background, BADGE_CONTRAST), [line.color]);
 
     return (
-        <View style={[styles.badge, { width, height, borderWidth: border, borderRadius: radius, borderColor: color }]}>
+        <View style={[styles.middle, { width, height, borderWidth: border, borderRadius: radius, borderColor: color }]}>
             <FittedText fit={name} color={color} style={styles.centred} />
         </View>
     );
@@ -99,7 +99,9 @@ function StackedRow({ row: { line, arrivals }, layout }) {
             </View>
             <View style={[!tall && styles.bottomAligned, { gap: layout.gap }]}>
                 <View style={!tall && styles.fill}>
-                    <NextBus arrival={arrivals[0]} layout={layout.next} />
+                    <View style={[styles.middle, { height: layout.nextHeight }]}>
+                        <NextBus arrival={arrivals[0]} layout={layout.next} />
+                    </View>
                     <Status arrival={arrivals[0]} layout={layout.status} />
                 </View>
                 {arrivals[1] && (
@@ -153,7 +155,7 @@ const styles = StyleSheet.create({
     leading: { alignItems: 'flex-start' },
     trailing: { alignItems: 'flex-end' },
     atEnd: { alignSelf: 'flex-end' },
-    badge: { justifyContent: 'center' },
+    middle: { justifyContent: 'center' },
     figure: { flexDirection: 'row', alignItems: 'baseline' },
     tabular: { fontVariant: ['tabular-nums'] },
     centred: { textAlign: 'center' },

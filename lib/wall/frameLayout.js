@@ -8,13 +8,14 @@ function fitBanner({ title, detail }, width, unit) {
     const border = Math.max(1, unit * 0.3);
     const inner = width - padding * 4 - border * 2;
     const size = unit * 4.8;
-    const text = fitText([title, detail].filter(Boolean).join(' · '), {
-        width: inner,
-        height: size * (inner < size * 22 ? 2.5 : LINE_HEIGHT),
-        size,
-    });
+    const parts = [title, detail].filter(Boolean);
+    const oneLine = parts.join(' · ');
+    const lines = (emWidth(oneLine) * size * 0.8 <= inner ? [oneLine] : parts).map((text, index) =>
+        fitText(text, { width: inner, height: size * LINE_HEIGHT, size: index === 0 ? size : size * 0.7 }),
+    );
+    const textHeight = lines.reduce((sum, line) => sum + line.height, 0);
 
-    return { text, padding, border, height: text.height + (padding * 0.5 + border) * 2 };
+    return { lines, padding, border, height: textHeight + padding + border * 2 };
 }
 
 /**

@@ -109,7 +109,7 @@ function wideRow(row, names, width, height) {
 /** Badge and headsign over the next bus. The second bus is to its right, or in a tall box below it. */
 function stackedRow(row, names, width, height) {
     const tall = width / height < TALL_ASPECT;
-    const unit = Math.min(height, width / 1.6);
+    const unit = Math.min(height * (names.length === 1 ? 0.8 : 1), width / 1.6);
     const gap = unit * 0.055;
     const badge = fitBadge(row.line.shortName, names, { height: unit * 0.21, maxWidth: width * 0.3 });
     const wordsWidth = width - badge.width - gap;
@@ -119,6 +119,8 @@ function stackedRow(row, names, width, height) {
     const nextWidth = tall || row.empty ? width : width - secondWidth - gap;
     const status = fitStatus(row, nextWidth, unit * 0.078);
     const taken = status.height + (tall ? heightOf(second) + gap : 0);
+    // The same for "4 min" as for the smaller "09:20", so that the rest of the row stays where it is.
+    const nextHeight = Math.min(body - taken, nextWidth * 0.64);
 
     return {
         shape: tall ? 'tall' : 'stacked',
@@ -127,7 +129,8 @@ function stackedRow(row, names, width, height) {
         headsign: fitOptional(row.headsign, { width: wordsWidth, height: badge.height, size: unit * 0.135 }),
         wordsWidth,
         status,
-        next: fitNext(row, { width: nextWidth, height: body - taken }),
+        nextHeight,
+        next: fitNext(row, { width: nextWidth, height: nextHeight }),
         secondWidth,
         second,
     };

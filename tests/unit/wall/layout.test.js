@@ -41,7 +41,7 @@ const anyScreen = fc
 
 const bodyOf = (screen, extras) => layoutFrame(screen, { title: 'Market Square', ...extras }).body;
 
-function extentOf({ shape, gap, badge, headsign, wordsWidth, status, next, second, secondWidth }, empty) {
+function extentOf({ shape, gap, badge, headsign, wordsWidth, status, next, nextHeight, second, secondWidth }, empty) {
     const secondHeight = second?.height ?? 0;
     const beside = empty || shape === 'tall' ? 0 : gap + secondWidth;
     if (shape === 'wide') {
@@ -50,7 +50,7 @@ function extentOf({ shape, gap, badge, headsign, wordsWidth, status, next, secon
             height: Math.max(badge.height, headsign.height + status.height, next.height, secondHeight),
         };
     }
-    const first = next.height + status.height;
+    const first = Math.max(next.height, nextHeight) + status.height;
     return {
         width: next.width + beside,
         height: badge.height + (shape === 'tall' ? first + gap + secondHeight : Math.max(first, secondHeight)),
