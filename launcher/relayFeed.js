@@ -21,6 +21,7 @@ export async function relayFeed(url, request, response) {
     let reply;
     try {
         reply = await requestFeed(url, {
+            method: request.method,
             headers: { ...pick(request.headers, TO_AGENCY), 'Accept-Encoding': encoding },
             decompress: false,
             signal: pageLeft.signal,

@@ -9,7 +9,7 @@ const USER_AGENT = `bus-board/${VERSION} (GTFS arrivals board)`;
  * `timeout` is the longest silence, before or during the reply.
  */
 export function requestFeed(url, { headers, ...options }) {
-    return axios.get(url, {
+    return axios(url, {
         headers: { 'User-Agent': USER_AGENT, Accept: '*/*', ...headers },
         responseType: 'stream',
         validateStatus: null,
