@@ -1,1 +1,8 @@
-export default { en: {}, es: {} };
+export default {
+    en: {
+        map: { label: 'Map', you: 'Your location', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+    },
+    es: {
+        map: { label: 'Mapa', you: 'Tu ubicación', zoomIn: 'Acercar', zoomOut: 'Alejar' },
+    },
+};

@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { useTheme } from 'react-native-paper';
+
+import { useBasemap } from '../../lib/device/basemap';
+import { boxAround, widened } from '../../lib/map/plane';
+import { project } from '../../lib/map/projection';
+import { streetsOf } from '../../lib/map/streets';
+import { memoByObject } from '../../lib/memo';
+import useScreenSize from '../ui/useScreenSize';
+import MapCanvas from './MapCanvas';
+import MapFrame from './MapFrame';
+import { MarkDot } from './MapMark';
+
+const NONE = [];
+// How far the middle of the map may stray from the region's stops, in units of the plane.
+const ROAMING = 20000;
+const MOST_TEXT_SCALE = 1.5;
+
+const networkOf = memoByObject(timetable => ({
+    streets: streetsOf(timetable),
+    extent: widened(boxAround(timetable.stops.map(({ lat, lon }) => project(lat, lon))), ROAMING),
+}));
+
+/**
+ * A region's water, place names and streets, under `lines` (see lineLayers), `stops` and `pins`. A pin is
+ * `{ key, lat, lon, element }`. The map moves when the value of `camera` changes (see lib/map/projection.js), and
+ * `onMoved` gets a camera after the user moves it.
+ */
+export default function RegionMap({
+    timetable,
+    stops = NONE,
+    focusStopKey,
+    lines = NONE,
+    pins = NONE,
+    userPosition,
+    interactive = true,
+    style,
+    ...props
+}) {
+    const { colors } = useTheme();
+    const textScale = Math.min(useScreenSize().textScale, MOST_TEXT_SCALE);
+    const basemap = useBasemap(timetable);
+    const { streets, extent } = networkOf(timetable);
+
+    const ground = useMemo(() => ({ basemap, streets, colors }), [basemap, streets, colors]);
+    const sights = useMemo(() => {
+        const points = stops.map(stop => ({ ...project(stop.lat, stop.lon), stop }));
+        return { stops: points, places: basemap.places, focusStopKey, textScale };
+    }, [stops, basemap, focusStopKey, textScale]);
+    const placedPins = useMemo(() => {
+        const user = userPosition ? [{ ...userPosition, key: 'user', element: <MarkDot kind="user" /> }] : [];
+        return [...user, ...pins].map(pin => ({ ...pin, ...project(pin.lat, pin.lon) }));
+    }, [userPosition, pins]);
+    const layers = { extent, ground, lines, sights, pins: placedPins };
+
+    return (
+        <MapFrame style={style}>
+            {size => <MapCanvas size={size} interactive={interactive} {...layers} {...props} />}
+        </MapFrame>
+    );
+}

@@ -1,0 +1,2 @@
+/** Phones and tablets have no wheel or arrow keys to listen to. */
+export default function useDesktopInput() {}

@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { createViewport } from './viewport';
+
+/**
+ * The state behind PanZoom. The view starts at `aim(size, view)`, and goes there again whenever `aimKey` changes.
+ * The other options are createViewport's settings.
+ */
+export default function useViewport({ aim, aimKey, ...options }) {
+    const settings = { ...options, glides: !useReducedMotion() };
+    const [{ store, controls }] = useState(() => createViewport(aim(settings.size), settings));
+    const goToAim = useEffectEvent(() => controls.goTo(aim(settings.size, controls.view())));
+
+    useLayoutEffect(() => controls.configure(settings));
+    useEffect(() => {
+        goToAim();
+        return controls.halt;
+    }, [aimKey, controls]);
+
+    return { ...useStore(store), controls };
+}
