@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 
 import { newId } from '../device/ids';
@@ -24,14 +25,13 @@ function edit(change) {
     const after = change(before, Date.now());
     if (isSameList(before, after)) return;
 
+    // A stop shown only for being first must stay on the board when the order changes.
+    const shown = selectedStop();
+    if (shown && shown.id !== useSelection.getState().id) selectStop(shown.id);
+
     // A stop that did not change stays the same object, so that its board does not start over.
     const kept = stop => before.stops.find(each => JSON.stringify(each) === JSON.stringify(stop)) ?? stop;
     useList.setState({ ...after, stops: after.stops.map(kept) }, true);
-
-    // Without this the board would show whichever stop is first, and change with the order.
-    const isSelected = stop => stop.id === useSelection.getState().id;
-    const shown = after.stops.find(stop => stop.id === before.stops[0]?.id) ?? after.stops[0];
-    if (shown && !after.stops.some(isSelected)) selectStop(shown.id);
 }
 
 export const savedStops = () => useList.getState().stops;
@@ -39,10 +39,16 @@ export const savedStops = () => useList.getState().stops;
 export const useSavedStops = () => useList(list => list.stops);
 
 /** The stop on the board: the one last selected, else the first, else null. */
-export function useSelectedStop() {
-    const id = useSelection(selection => selection.id);
-    return useList(({ stops }) => stops.find(stop => stop.id === id) ?? stops[0] ?? null);
+export const selectedStop = () =>
+    savedStops().find(stop => stop.id === useSelection.getState().id) ?? savedStops()[0] ?? null;
+
+/** Calls back whenever `selectedStop()` may differ. Returns a function that stops listening. */
+export function onSelectedStopChanged(listener) {
+    const subscriptions = [useList, useSelection].map(store => store.subscribe(() => listener()));
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
+
+export const useSelectedStop = () => useSyncExternalStore(onSelectedStopChanged, selectedStop);
 
 /** Returns a function that stops listening. */
 export const onSavedStopsChanged = listener => useList.subscribe(list => listener(list.stops));

@@ -42,7 +42,7 @@ function refindStop(timetable, saved) {
     const byId = timetable.stop(saved.stopKey);
     if (saved.name === undefined) return byId;
 
-    const metres = byId ? getDistance(byId, saved) : Infinity;
+    const metres = byId && byId.lat !== null ? getDistance(byId, saved) : Infinity;
     const untouched = metres <= SAME_SPOT_METRES && byId.name === saved.name && (byId.code || null) === saved.code;
     if (untouched && byId.lineIds.length > 0) return byId;
 

@@ -5,8 +5,8 @@ import { decodeSyncFile, encodeSyncFile, syncFileName } from './syncFile.js';
  * Saved stops in the user's own cloud storage. Each device writes one file and reads them all, so no two devices ever
  * write the same one.
  *
- * `cloud.readFiles()` gives `{ name, text }` for each file, or `{ name, problem }` for one it could not read, and
- * `cloud.writeFile(name, text)` replaces one whole.
+ * `cloud.readFiles()` gives `{ name, text }` for each file, or `{ name, problem }` for one it could not read; it gives
+ * null when sync is not set up. `cloud.writeFile(name, text)` replaces one whole.
  */
 export class SyncStore {
     constructor(cloud, deviceId) {
@@ -15,17 +15,24 @@ export class SyncStore {
         this.written = EMPTY_LIST;
     }
 
-    /** `{ list, skipped }`: every readable file merged, and `{ name, problem }` for the other devices' bad ones. */
+    /**
+     * `{ list, skipped }`: every readable file merged, and `{ name, problem }` for the other devices' bad ones.
+     * Null when sync is not set up.
+     */
     async read() {
-        const files = (await this.cloud.readFiles()).map(({ name, text, problem }) =>
-            problem ? { name, problem } : { name, ...decodeSyncFile(text) },
-        );
+        const found = await this.cloud.readFiles();
+        if (!found) return null;
+
+        const files = found.map(({ name, text, problem }) => ({
+            name,
+            ...(problem ? { problem } : decodeSyncFile(text)),
+        }));
         const own = files.find(({ name }) => name === this.fileName);
         this.written = own ? own.list : EMPTY_LIST;
 
         return {
             list: mergeLists(...files.map(({ list }) => list ?? EMPTY_LIST)),
-            skipped: files.filter(file => file.problem && file !== own),
+            skipped: files.filter(file => file.problem && file.name !== this.fileName),
         };
     }
 

@@ -1,0 +1,42 @@
+import { t } from '../text/index.js';
+import { foldText } from './foldText.js';
+
+const MAX_HEADSIGNS = 2;
+
+/** "towards A, B", or null without a headsign. */
+export function towards(headsigns) {
+    const places = [...new Set(headsigns.filter(Boolean))];
+    if (places.length === 0) return null;
+
+    const more = places.length > MAX_HEADSIGNS ? '…' : '';
+    return t('stop.towards', { places: places.slice(0, MAX_HEADSIGNS).join(', ') + more });
+}
+
+/** Where the buses from a stop go, by one line or by all: each direction's usual headsign, busiest first. */
+export function towardsFrom(timetable, stopKey, lineId) {
+    const lineIds = lineId === undefined ? timetable.patternsAt(stopKey).map(pattern => pattern.lineId) : [lineId];
+    const directions = [...new Set(lineIds)].flatMap(id => timetable.directionsAt(stopKey, id));
+    return towards(directions.map(({ headsigns }) => headsigns[0]));
+}
+
+/** The directions to choose between: two where the line leaves this stop both ways, else none. */
+export function directionChoices(timetable, stopKey, lineId) {
+    const known = timetable.directionsAt(stopKey, lineId).filter(({ direction }) => direction !== null);
+    return known.length > 1 ? known : [];
+}
+
+export const codeLabel = stop => (stop.code ? t('stop.code', { code: stop.code }) : null);
+
+/** GTFS has no addresses: the stop's description serves where it says more than the name and code, else the place. */
+export function stopAddress(stop, placeName) {
+    const known = new Set(foldText(`${stop.name} ${stop.code ?? ''} ${stop.stopKey}`).split(' '));
+    const adds = foldText(stop.description ?? '')
+        .split(' ')
+        .some(word => word !== '' && !known.has(word));
+
+    if (adds) return stop.description;
+    return placeName ? t('stop.near', { place: placeName }) : null;
+}
+
+/** The parts that exist, on one line. */
+export const detailLine = (...parts) => parts.filter(Boolean).join(' · ');

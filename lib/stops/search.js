@@ -1,0 +1,101 @@
+import { foldText } from './foldText.js';
+
+export const MIN_QUERY_LENGTH = 2;
+export const MAX_QUERY_LENGTH = 80;
+
+// "Line 7" is how a one-character line is typed.
+const LINE_WORD = /^(line|route|bus|linea|ruta) /;
+const RANKS = 7;
+
+const indexes = new WeakMap();
+
+// Padded with spaces, so that the start and end of any word can be matched.
+const padded = text => ` ${foldText(text)} `;
+
+export const isSearchable = query => [...query.trim()].length >= MIN_QUERY_LENGTH;
+
+/** Folds a timetable's text once. Calling it ahead of the first search keeps that work off the first keystroke. */
+export function prepareSearch(timetable) {
+    if (!indexes.has(timetable)) {
+        const stops = timetable.stops.map(stop => {
+            const name = padded(stop.name);
+            // Where a feed has no codes, the sign usually shows the id.
+            const code = foldText(stop.code || stop.stopKey);
+            const description = stop.description ? padded(stop.description) : '';
+            return { stop, name, code, text: name + description + (stop.code ? `${code} ` : '') };
+        });
+        indexes.set(timetable, {
+            stops: stops.sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0)),
+            lines: timetable.lines.map(line => ({
+                line,
+                name: foldText(line.shortName),
+                text: padded(`${line.shortName} ${line.longName ?? ''}`),
+            })),
+        });
+    }
+    return indexes.get(timetable);
+}
+
+/** The stops where a line can be boarded, in the order its buses reach them, busiest route first. */
+export function stopsOfLine(timetable, lineId) {
+    const stops = timetable.stops.filter(stop => stop.lineIds.includes(lineId));
+    const patterns = timetable.patternsOf(lineId);
+    const longest = Math.max(...patterns.map(pattern => pattern.stopKeys.length));
+
+    const placeOf = stop => {
+        const [pattern] = timetable.patternsAt(stop.stopKey).filter(each => each.lineId === lineId);
+        return patterns.indexOf(pattern) * longest + timetable.callsAt(pattern, stop.stopKey)[0];
+    };
+    return stops
+        .map(stop => ({ stop, place: placeOf(stop) }))
+        .sort((a, b) => a.place - b.place)
+        .map(({ stop }) => stop);
+}
+
+function hasAll(text, parts) {
+    for (let i = 0; i < parts.length; i++) if (!text.includes(parts[i])) return false;
+    return true;
+}
+
+/** Stops by how well they match, best first; each rank is in name order. */
+function rankStops(entries, phrase) {
+    const words = [...new Set(phrase.split(' '))];
+    const wordStarts = words.map(word => ` ${word}`);
+    const [whole, start] = [` ${phrase} `, ` ${phrase}`];
+    const ranks = Array.from({ length: RANKS }, () => []);
+
+    for (const { stop, name, code, text } of entries) {
+        if (code === phrase) ranks[0].push(stop);
+        else if (!hasAll(text, words)) continue;
+        else if (name === whole) ranks[1].push(stop);
+        else if (name.includes(whole)) ranks[2].push(stop);
+        else if (name.includes(start)) ranks[3].push(stop);
+        else if (hasAll(name, wordStarts)) ranks[4].push(stop);
+        else if (hasAll(text, wordStarts)) ranks[5].push(stop);
+        // Inside a word: compounds, and scripts without spaces.
+        else ranks[6].push(stop);
+    }
+    return ranks;
+}
+
+/**
+ * `{ lines, stops }` for a name, code, street or line, best first. A line named exactly brings its stops, after those
+ * with that very code or name; other lines that match are listed in `lines`.
+ */
+export function searchStops(timetable, query) {
+    const phrase = foldText(query.slice(0, MAX_QUERY_LENGTH));
+    if (!isSearchable(query) || phrase === '') return { lines: [], stops: [] };
+
+    const index = prepareSearch(timetable);
+    const lineName = phrase.replace(LINE_WORD, '');
+    const named = index.lines.filter(({ name }) => name === phrase || name === lineName).map(({ line }) => line);
+    const similar = index.lines.filter(({ text }) => text.includes(` ${lineName}`)).map(({ line }) => line);
+
+    const [byCode, byName, ...rest] = rankStops(index.stops, phrase);
+    const onLines = named.map(line => stopsOfLine(timetable, line.id));
+
+    return {
+        lines: [...new Set([...named, ...similar])],
+        stops: [...new Set(byCode.concat(byName, ...onLines, ...rest))],
+    };
+}
