@@ -80,6 +80,7 @@ const Marks = memo(function Marks({ sights, view, size, onStopPress }) {
 export default function AppleMap({
     size,
     camera,
+    cameraKey,
     extent,
     ground,
     lines,
@@ -94,7 +95,6 @@ export default function AppleMap({
     const touched = useRef(false);
     const [view, setView] = useState(() => viewOfCamera(camera, size));
     const aimedRegion = () => regionOfView(viewOfCamera(camera, size), size);
-    const cameraKey = JSON.stringify(camera);
 
     const goToCamera = useEffectEvent(() => {
         touched.current = false;

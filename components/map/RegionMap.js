@@ -23,11 +23,13 @@ const networkOf = memoByObject(timetable => ({
 
 /**
  * A region's water, place names and streets, under `lines` (see lineLayers), `stops` and `pins`. A pin is
- * `{ key, lat, lon, element }`. The map moves when the value of `camera` changes (see lib/map/projection.js), and
- * `onMoved` gets a camera after the user moves it.
+ * `{ key, lat, lon, element }`. The map moves to `camera` (see lib/map/projection.js) whenever `cameraKey` changes,
+ * and `onMoved` gets a camera after the user moves it.
  */
 export default function RegionMap({
     timetable,
+    camera,
+    cameraKey = JSON.stringify(camera),
     stops = NONE,
     focusStopKey,
     lines = NONE,
@@ -51,11 +53,11 @@ export default function RegionMap({
         const user = userPosition ? [{ ...userPosition, key: 'user', element: <MarkDot kind="user" /> }] : [];
         return [...user, ...pins].map(pin => ({ ...pin, ...project(pin.lat, pin.lon) }));
     }, [userPosition, pins]);
-    const layers = { extent, ground, lines, sights, pins: placedPins };
+    const scene = { camera, cameraKey, extent, ground, lines, sights, pins: placedPins };
 
     return (
         <MapFrame style={style}>
-            {size => <MapCanvas size={size} interactive={interactive} {...layers} {...props} />}
+            {size => <MapCanvas size={size} interactive={interactive} {...scene} {...props} />}
         </MapFrame>
     );
 }

@@ -71,6 +71,7 @@ const Marks = memo(function Marks({ sights, view, size, windowSize, onStopPress 
 export default function SvgMap({
     size,
     camera,
+    cameraKey,
     extent,
     ground,
     lines,
@@ -109,7 +110,7 @@ export default function SvgMap({
             size={size}
             draw={draw}
             aim={() => viewOfCamera(camera, size)}
-            aimKey={JSON.stringify(camera)}
+            aimKey={cameraKey}
             scales={SCALES}
             confine={view => keptIn(view, extent)}
             interactive={interactive}

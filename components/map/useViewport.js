@@ -5,13 +5,13 @@ import { useStore } from 'zustand';
 import { createViewport } from './viewport';
 
 /**
- * The state behind PanZoom. The view starts at `aim(size, view)`, and goes there again whenever `aimKey` changes.
+ * The state behind PanZoom. The view starts at `aim()`, and goes to `aim(view)` whenever `aimKey` changes.
  * The other options are createViewport's settings.
  */
 export default function useViewport({ aim, aimKey, ...options }) {
     const settings = { ...options, glides: !useReducedMotion() };
-    const [{ store, controls }] = useState(() => createViewport(aim(settings.size), settings));
-    const goToAim = useEffectEvent(() => controls.goTo(aim(settings.size, controls.view())));
+    const [{ store, controls }] = useState(() => createViewport(aim(), settings));
+    const goToAim = useEffectEvent(() => controls.goTo(aim(controls.view())));
 
     useLayoutEffect(() => controls.configure(settings));
     useEffect(() => {

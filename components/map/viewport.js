@@ -23,10 +23,10 @@ function covers(sheet, view, size) {
 
 /**
  * A store of the `view` on screen and the `sheet` painted for it, with the `controls` that move them.
- * `settings` is `{ size, scales: { least, most }, confine(view, size), glides, onMoved(view) }`; `configure` renews it.
+ * `settings` is `{ size, scales: { least, most }, confine(view), glides, onMoved(view) }`; `configure` renews it.
  */
 export function createViewport(start, settings) {
-    const confined = view => settings.confine(view, settings.size);
+    const confined = view => settings.confine(view);
     const first = confined(start);
     const store = createStore(() => ({ view: first, sheet: sheetAt(first, settings.size) }));
     const view = () => store.getState().view;
