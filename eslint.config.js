@@ -23,7 +23,7 @@ export default [
         },
     },
     {
-        files: ['{bench,bin,launcher,plugins,scripts,tests}/**', '*.config.*'],
+        files: ['{bench,bin,launcher,plugins,scripts,targets,tests}/**', '*.config.*'],
         languageOptions: { globals: globals.node },
     },
     { files: ['tests/**'], ignores: ['tests/browser/**'], languageOptions: { globals: globals.jest } },

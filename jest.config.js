@@ -23,6 +23,7 @@ const onPlatform = platform => ({
 export default {
     projects: [
         { ...shared, displayName: 'unit', testMatch: ['<rootDir>/tests/unit/**/*.test.js'] },
+        { ...shared, displayName: 'shared', testMatch: ['<rootDir>/tests/shared/**/*.test.js'] },
         onPlatform('ios'),
         onPlatform('android'),
     ],

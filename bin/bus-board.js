@@ -6,6 +6,7 @@ import { chooseLanguage, t } from '../lib/text/index.js';
 
 // Loaded on demand, so that no command waits for another's libraries.
 const COMMANDS = {
+    arrivals: async () => (await import('../launcher/arrivalsCommand.js')).arrivalsCommand,
     serve: async () => (await import('../launcher/serveCommand.js')).serveCommand,
 };
 

@@ -4,12 +4,12 @@ import { Fault } from '../lib/Fault.js';
 
 const CAUSES = { ENOENT: 'fileMissing', EACCES: 'fileForbidden', EISDIR: 'fileIsFolder' };
 
-/** Calls `use` with a file as the importer's source, which reads it piece by piece. */
-export function withFileSource(path, use) {
+/** Calls `work` with a file as the importer's source, which reads it piece by piece. */
+export function withFileSource(path, work) {
     let file;
     try {
         file = fs.openSync(path, 'r');
-        return use({
+        return work({
             size: fs.fstatSync(file).size,
             read(offset, length) {
                 const bytes = new Uint8Array(length);

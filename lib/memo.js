@@ -1,9 +1,12 @@
-/** Remembers `compute(owner, ...rest)` for as long as the object `owner` lives. `rest` must follow from `owner`. */
+/** Remembers `compute(owner, ...keys)` for as long as the object `owner` lives. Keys are strings or numbers. */
 export function memoByObject(compute) {
-    const results = new WeakMap();
+    const owners = new WeakMap();
 
-    return (owner, ...rest) => {
-        if (!results.has(owner)) results.set(owner, compute(owner, ...rest));
-        return results.get(owner);
+    return (owner, ...keys) => {
+        if (!owners.has(owner)) owners.set(owner, new Map());
+        const results = owners.get(owner);
+        const key = keys.join('\n');
+        if (!results.has(key)) results.set(key, compute(owner, ...keys));
+        return results.get(key);
     };
 }

@@ -42,11 +42,11 @@ export function isTimeZone(name) {
 
 export const dayAt = (instant, timeZone) => Math.floor((instant + offsetAt(instant, timeZone)) / DAY);
 
+/** The instant at which a zone's clocks read `wallTime`, given as if that were UTC. */
+export const instantAt = (wallTime, timeZone) => wallTime - offsetAt(wallTime - offsetAt(wallTime, timeZone), timeZone);
+
 /** The instant from which a service day's times count: noon minus 12 hours, which is not midnight when clocks change. */
-export function serviceDayStart(day, timeZone) {
-    const noon = day * DAY + 12 * HOUR;
-    return day * DAY - offsetAt(noon - offsetAt(noon, timeZone), timeZone);
-}
+export const serviceDayStart = (day, timeZone) => instantAt(day * DAY + 12 * HOUR, timeZone) - 12 * HOUR;
 
 /** 0 is Sunday. */
 export const weekdayOf = day => (((day + 4) % 7) + 7) % 7;

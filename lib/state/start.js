@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { setPageLanguage } from '../device/display';
 import { chooseLanguage, language } from '../text';
 import { startGlance } from './glance';
+import { loadRegions } from './regions';
 import { loadStoredState } from './stored';
 import { startSync } from './sync';
 import { startWall } from './wall';
@@ -12,6 +13,7 @@ export async function startApp() {
     chooseLanguage(getLocales().map(locale => locale.languageCode));
     setPageLanguage(language());
     await loadStoredState();
+    await loadRegions();
     startWall();
     startSync();
     startGlance();

@@ -1,21 +1,17 @@
-import { groupOf } from './columns.js';
-
 /** The trips of a line that make the same calls under the same headsign. A place counts calls from 0. */
 export class Pattern {
-    constructor(timetable, index) {
-        const { patterns, lines, callLists, tripsByPattern } = timetable.data;
-        const [line, direction, shape, headsign, callList] = groupOf(patterns, index);
-
+    /** `calls` holds `stop, sequence, boarding` for each call. A pattern that only realtime knows has no index. */
+    constructor(timetable, { index = -1, lineId, direction, shape = -1, headsign, calls, trips = [] }) {
         this.timetable = timetable;
         this.index = index;
-        this.lineId = lines[line].id;
+        this.lineId = lineId;
         this.direction = direction === 0 || direction === 1 ? direction : null;
-        this.shape = shape - 1;
-        this.calls = groupOf(callLists, callList);
-        this.length = this.calls.length / 3;
-        this.trips = groupOf(tripsByPattern, index);
-        this.tripCount = this.trips.length;
-        this.headsign = timetable.text(headsign) || timetable.stopName(this.stopAt(this.length - 1));
+        this.shape = shape;
+        this.calls = calls;
+        this.length = calls.length / 3;
+        this.trips = trips;
+        this.tripCount = trips.length;
+        this.headsign = headsign || timetable.stopName(this.stopAt(this.length - 1));
     }
 
     get stopKeys() {

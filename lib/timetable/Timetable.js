@@ -19,7 +19,8 @@ function rankByTrips(patterns, keysOf) {
  * Stops, trips and patterns have numbers that hold for this timetable alone; 0 means none.
  */
 class Timetable {
-    constructor(data) {
+    constructor({ checksum, data }) {
+        this.id = checksum;
         this.data = data;
         this.timezone = data.timezone;
         this.firstDay = data.calendar.firstDay;
@@ -33,23 +34,29 @@ class Timetable {
         return (this.made.texts[number] ??= textOf(this.data.texts, number));
     }
 
-    /** The lines that have trips, in natural order. */
-    get lines() {
-        return (this.sortedLines ??= [...this.data.lines]
+    /** Every line's id, in the natural order of their names. */
+    get lineIds() {
+        return this.data.lines
+            .slice(1)
             .sort((a, b) => a.rank - b.rank)
-            .map(({ id }) => this.line(id))
-            .filter(Boolean));
+            .map(({ id }) => id);
+    }
+
+    /** The lines that have trips, in that order. */
+    get lines() {
+        return (this.linesWithTrips ??= this.lineIds
+            .map(id => this.line(id))
+            .filter(line => line.headsigns.length > 0));
     }
 
     line(lineId) {
         const number = this.lineNumbers.get(lineId);
-        return number && (this.made.lines[number] ??= this.makeLine(number));
+        return number ? (this.made.lines[number] ??= this.makeLine(number)) : undefined;
     }
 
     makeLine(number) {
         const { rank, ...line } = this.data.lines[number];
-        const headsigns = rankByTrips(this.patternsOf(line.id), pattern => [pattern.headsign]);
-        return headsigns.length > 0 ? { ...line, headsigns } : undefined;
+        return { ...line, headsigns: rankByTrips(this.patternsOf(line.id), pattern => [pattern.headsign]) };
     }
 
     /** Every stop and station that has a position and a bus to board. */
@@ -105,7 +112,22 @@ class Timetable {
     }
 
     pattern(index) {
-        return (this.made.patterns[index] ??= new Pattern(this, index));
+        return (this.made.patterns[index] ??= this.makePattern(index));
+    }
+
+    makePattern(index) {
+        const { patterns, lines, callLists, tripsByPattern } = this.data;
+        const [line, direction, shape, headsign, callList] = groupOf(patterns, index);
+
+        return new Pattern(this, {
+            index,
+            lineId: lines[line].id,
+            direction,
+            shape: shape - 1,
+            headsign: this.text(headsign),
+            calls: groupOf(callLists, callList),
+            trips: groupOf(tripsByPattern, index),
+        });
     }
 
     patternsIn(groups, key) {
@@ -172,8 +194,12 @@ class Timetable {
         return groupOf(this.data.runningTimes, this.data.trips.times[trip]);
     }
 
+    serviceOf(trip) {
+        return this.data.trips.service[trip];
+    }
+
     runsOn(trip, day) {
-        return this.calendar.servicesOn(day)[this.data.trips.service[trip]] === 1;
+        return this.calendar.servicesOn(day)[this.serviceOf(trip)] === 1;
     }
 
     get shapeCount() {

@@ -74,5 +74,5 @@ export function unpack(stored) {
     const base = byteOffset + PREFIX_SIZE + aligned(headerSize);
     const arrayAt = ([type, offset, count]) => new TYPES[type](buffer, base + offset, count);
     const header = strFromU8(new Uint8Array(buffer, byteOffset + PREFIX_SIZE, headerSize));
-    return JSON.parse(header, (_, value) => (value?.$array ? arrayAt(value.$array) : value));
+    return { checksum, data: JSON.parse(header, (_, value) => (value?.$array ? arrayAt(value.$array) : value)) };
 }

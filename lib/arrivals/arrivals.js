@@ -1,0 +1,102 @@
+import { memoByObject } from '../memo.js';
+import { dayAt, HOUR, isoInstant, serviceDayStart } from '../time.js';
+import { callAt, LEAVES_AFTER, shownCall } from './call.js';
+import { keyOf, Run } from './Run.js';
+import { earliestDay, indexTrips, liveRunsOf, runsOfDay } from './scheduledRuns.js';
+
+export const LOOK_AHEAD = 12 * HOUR;
+const SHOWN_PER_LINE = 2;
+const NEXT_BUS_WITHIN_DAYS = 56;
+
+const goes = (pattern, direction) => direction === undefined || [null, direction].includes(pattern.direction);
+
+const byTime = (a, b) => a.at - b.at;
+
+const placesAt = memoByObject((pattern, stopKey) => pattern.timetable.callsAt(pattern, stopKey));
+
+const tripsCalling = memoByObject((timetable, stopKey, lineId, direction) => {
+    const patterns = timetable
+        .patternsAt(stopKey)
+        .filter(pattern => pattern.lineId === lineId && goes(pattern, direction));
+
+    return indexTrips(timetable, patterns, (pattern, times) =>
+        placesAt(pattern, stopKey).map(place => ({
+            place,
+            from: times[place * 2 + (place === 0 ? 1 : 0)],
+            to: times[place * 2 + 1],
+        })),
+    );
+});
+
+/** The first `limit` calls of runs that realtime says nothing of. Past `until`, one is enough. */
+function scheduledCalls(index, taken, now, until, limit) {
+    const { timetable } = index;
+    const lastDay = Math.min(timetable.lastDay, dayAt(until, timetable.timezone) + NEXT_BUS_WITHIN_DAYS);
+    let found = [];
+
+    for (let day = earliestDay(index, now); day <= lastDay; day++) {
+        const enough = found[limit - 1] ?? found.find(({ at }) => at > until);
+        if (enough && enough.at < serviceDayStart(day, timetable.timezone)) break;
+
+        found = [...found, ...runsOfDay(index, day, now - LEAVES_AFTER, Infinity, limit + taken.size)]
+            .sort(byTime)
+            .slice(0, limit + taken.size * 2)
+            .filter(run => !taken.has(keyOf(run)))
+            .slice(0, limit);
+    }
+    return found.map(({ trip, day, start, span }) => callAt(new Run(timetable, { trip, day, start }), span.place, now));
+}
+
+/**
+ * The arrivals of a selection `{ stopKey, lineIds, directions }` at `now`. `realtime` may be null. For each line:
+ * - `calls`: the next `limit` within `horizon`, soonest first.
+ * - `notes`: the cancelled and skipped calls that would have come before the last of those.
+ * - `later`: when there are no calls, the first one past the horizon, or null.
+ * - `served`: whether the timetable has the line calling at this stop at all.
+ */
+export function lineArrivals({ timetable, realtime, selection, now, limit = SHOWN_PER_LINE, horizon = LOOK_AHEAD }) {
+    const { stopKey, lineIds, directions } = selection;
+    const until = now + horizon;
+
+    return lineIds.map(lineId => {
+        const direction = directions && Object.hasOwn(directions, lineId) ? directions[lineId] : undefined;
+        const index = tripsCalling(timetable, stopKey, lineId, direction);
+        const { runs, taken } = liveRunsOf(timetable, realtime, lineId);
+        const liveCalls = runs
+            .filter(run => goes(run.pattern, direction))
+            .flatMap(run => placesAt(run.pattern, stopKey).map(place => callAt(run, place, now)));
+        const all = [...liveCalls, ...scheduledCalls(index, taken, now, until, limit)].filter(Boolean).sort(byTime);
+
+        const running = all.filter(call => call.status === 'running');
+        const calls = running.filter(call => call.at <= until).slice(0, limit);
+        const notesUntil = calls[limit - 1]?.at ?? until;
+
+        return {
+            lineId,
+            calls: calls.map(call => shownCall(call, now)),
+            notes: all
+                .filter(call => call.status !== 'running' && call.at <= notesUntil)
+                .map(({ status, at }) => ({ status, at })),
+            later: calls.length === 0 && running.length > 0 ? shownCall(running[0], now) : null,
+            served: index.byService.size > 0,
+        };
+    });
+}
+
+/** A call as an Arrival record. */
+export function toArrival(
+    { lineId, tripId, headsign, scheduledAt, estimatedAt, stopsAway, vehicleProgress },
+    fetchedAt,
+) {
+    return {
+        lineId,
+        tripId,
+        headsign,
+        scheduledAt: isoInstant(scheduledAt),
+        estimatedAt: estimatedAt === null ? null : isoInstant(estimatedAt),
+        kind: estimatedAt === null ? 'scheduled' : 'live',
+        stopsAway,
+        vehicleProgress,
+        fetchedAt: isoInstant(fetchedAt),
+    };
+}

@@ -1,0 +1,128 @@
+import { t } from '../text/index.js';
+import { clockTime, dayAt, isoDate, MINUTE, weekdayOf } from '../time.js';
+
+/** The one formatter: every board, on every device, takes its words from here. */
+
+const CLOCK_FROM_MINUTES = 60;
+const MOST_NOTES = 2;
+
+export const minutesUntil = (at, now) => Math.max(0, Math.floor((at - now) / MINUTE));
+
+export function describeDate(day) {
+    const [year, month, date] = isoDate(day).split('-').map(Number);
+    return t('date.full', { date, month: t('date.months')[month - 1], year });
+}
+
+/** "Mon 06:10", with the date in place of the weekday from a week on. */
+export function describeDayAndTime(at, now, zone) {
+    const day = dayAt(at, zone);
+    const name = Math.abs(day - dayAt(now, zone)) < 7 ? t('date.weekdays')[weekdayOf(day)] : describeDate(day);
+    return `${name} ${clockTime(at, zone)}`;
+}
+
+function describeWhere({ stopsAway, atStop, placedBy }) {
+    if (stopsAway === null) return { where: null, whereShort: null };
+
+    const words = placedBy === 'timetable' ? 'arrival.estimated' : 'arrival.known';
+    if (stopsAway > 0) {
+        return {
+            where: t(`${words}.away`, { count: stopsAway }),
+            whereShort: t(`${words}.stops`, { count: stopsAway }),
+        };
+    }
+    const where = atStop ? t('arrival.atStop') : t(`${words}.approaching`);
+    return { where, whereShort: where };
+}
+
+function describeTime(at, now, zone) {
+    const minutes = minutesUntil(at, now);
+    if (minutes === 0) return { figure: t('arrival.now'), unit: null, spoken: t('arrival.spoken.now') };
+    if (minutes < CLOCK_FROM_MINUTES) {
+        return {
+            figure: String(minutes),
+            unit: t('arrival.min'),
+            spoken: t('arrival.spoken.minutes', { count: minutes }),
+        };
+    }
+    const time = clockTime(at, zone);
+    return { figure: time, unit: null, spoken: t('arrival.spoken.at', { time }) };
+}
+
+/** A call in words. `tone` is its tag's: a LIVE tag is muted when the data is `stale` or the prediction has aged out. */
+export function describeCall(call, now, zone, stale = false) {
+    const live = call.estimatedAt !== null;
+    const tone = !live ? 'neutral' : stale || now > call.liveUntil ? 'idle' : 'live';
+    const { spoken, ...time } = describeTime(call.at, now, zone);
+    const where = describeWhere(call);
+
+    return {
+        ...time,
+        tag: t(live ? 'arrival.live' : 'arrival.scheduled'),
+        tone,
+        ...where,
+        headsign: call.headsign,
+        spoken: [spoken, t(`arrival.spoken.${tone}`), where.where?.toLowerCase()].filter(Boolean).join(', '),
+    };
+}
+
+function describeEmpty(timetable, { later, served }, now) {
+    const zone = timetable.timezone;
+    if (!served) return { title: t('row.notServed'), detail: t('row.notServedDetail') };
+    if (later)
+        return { title: t('row.noBuses'), detail: t('row.nextBus', { when: describeDayAndTime(later.at, now, zone) }) };
+    if (dayAt(now, zone) > timetable.lastDay) {
+        return { title: t('row.expired'), detail: t('row.expiredDetail', { date: describeDate(timetable.lastDay) }) };
+    }
+    return { title: t('row.noBuses'), detail: t('row.noneListed') };
+}
+
+function describeNotes(notes, zone) {
+    const shown = notes.slice(0, MOST_NOTES).map(({ status, at }) => t(`row.${status}`, { time: clockTime(at, zone) }));
+    const more = notes.length - MOST_NOTES;
+    return more > 0 ? [...shown.slice(0, -1), t('row.moreCancelled', { count: more + 1 })] : shown;
+}
+
+/** A row with its `spoken` sentence, for a screen reader. */
+function withSentence(row) {
+    const { line, headsign, arrivals, empty, notes } = row;
+    const [first, second] = arrivals;
+    const then =
+        second && t(second.headsign ? 'row.spoken.thenTo' : 'row.spoken.then', { ...second, time: second.spoken });
+    const parts = [first?.spoken ?? `${empty.title}, ${empty.detail}`, then, ...notes].filter(Boolean);
+    const subject = t(headsign ? 'row.spoken.lineTo' : 'row.spoken.line', { line: line.shortName, headsign });
+    return { ...row, spoken: `${subject}: ${parts.join('; ')}.` };
+}
+
+/** The row of a saved line that the timetable no longer has. */
+export function describeLostLine(id, shortName) {
+    const line = { id, shortName, longName: null, color: '#4b5563', headsigns: [] };
+    const empty = { title: t('row.lineLost'), detail: t('row.lineLostDetail') };
+    return withSentence({ line, headsign: '', arrivals: [], empty, notes: [], lost: true });
+}
+
+function usualHeadsign(timetable, { stopKey, directions }, lineId) {
+    const ways = timetable.directionsAt(stopKey, lineId);
+    const way = ways.find(({ direction }) => direction === directions?.[lineId]) ?? ways[0];
+    return way?.headsigns[0] ?? timetable.line(lineId).longName ?? '';
+}
+
+/** `lineArrivals`' result as a board's rows: `{ line, headsign, arrivals, empty, notes, spoken }`. */
+export function describeRows({ timetable, selection, lines, now, stale = false }) {
+    const zone = timetable.timezone;
+
+    return lines.map(entry => {
+        const { lineId, calls, notes, later } = entry;
+        const headsign = (calls[0] ?? later)?.headsign ?? usualHeadsign(timetable, selection, lineId);
+        const arrivals = calls
+            .map(call => describeCall(call, now, zone, stale))
+            .map((arrival, i) => (i > 0 && arrival.headsign === headsign ? { ...arrival, headsign: null } : arrival));
+
+        return withSentence({
+            line: timetable.line(lineId),
+            headsign,
+            arrivals,
+            empty: calls.length === 0 ? describeEmpty(timetable, entry, now) : null,
+            notes: describeNotes(notes, zone),
+        });
+    });
+}

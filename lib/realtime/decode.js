@@ -1,0 +1,110 @@
+import bindings from 'gtfs-realtime-bindings';
+import protobuf from 'protobufjs/minimal.js';
+
+import { Fault } from '../Fault.js';
+import { checkLimit } from '../limits.js';
+import { SECOND } from '../time.js';
+
+const { FeedHeader, TripDescriptor, TripUpdate, VehiclePosition } = bindings.transit_realtime;
+
+export const TRIP = TripDescriptor.ScheduleRelationship;
+export const STOP = TripUpdate.StopTimeUpdate.ScheduleRelationship;
+export const { STOPPED_AT } = VehiclePosition.VehicleStopStatus;
+
+const delimited = field => (field << 3) | 2;
+const FEED = { header: delimited(1), entity: delimited(2) };
+const ENTITY = { isDeleted: 2 << 3, tripUpdate: delimited(3), vehicle: delimited(4) };
+const TRIP_DESCRIPTOR = delimited(1);
+const NO_TRIP = new TripDescriptor();
+
+/** A field that was sent, else undefined. The bindings read an absent number as 0. */
+export const sent = (message, field) => (message && Object.hasOwn(message, field) ? message[field] : undefined);
+
+/** A POSIX time field as an instant. Feeds write 0 for "unknown". */
+export function instantOf(message, field) {
+    const seconds = sent(message, field);
+    return Number(seconds?.toNumber?.() ?? seconds) * SECOND || undefined;
+}
+
+/** Reads a length, and returns where the field that it measures ends. */
+function endOfField(reader, limit) {
+    const length = reader.uint32();
+    if (reader.pos + length > limit) throw new RangeError('field runs past its message');
+    return reader.pos + length;
+}
+
+function peekTrip(reader, end) {
+    while (reader.pos < end) {
+        const tag = reader.uint32();
+        if (tag === TRIP_DESCRIPTOR) return TripDescriptor.decode(reader, reader.uint32());
+        reader.skipType(tag & 7);
+    }
+    return NO_TRIP;
+}
+
+function readIfWanted(reader, limit, Message, wants) {
+    const end = endOfField(reader, limit);
+    const start = reader.pos;
+    try {
+        if (!wants(peekTrip(reader, end))) return null;
+        reader.pos = start;
+        return Message.decode(reader, end - start);
+    } catch (error) {
+        // One entity that lacks a required field says nothing against the others.
+        if (error instanceof protobuf.util.ProtocolError) return null;
+        throw error;
+    } finally {
+        reader.pos = end;
+    }
+}
+
+function readEntity(reader, feed, { wantsUpdate, wantsVehicle }) {
+    const end = endOfField(reader, reader.len);
+    let deleted = false;
+    let update = null;
+    let vehicle = null;
+
+    while (reader.pos < end) {
+        const tag = reader.uint32();
+        if (tag === ENTITY.tripUpdate && wantsUpdate) update = readIfWanted(reader, end, TripUpdate, wantsUpdate);
+        else if (tag === ENTITY.vehicle && wantsVehicle)
+            vehicle = readIfWanted(reader, end, VehiclePosition, wantsVehicle);
+        else if (tag === ENTITY.isDeleted) deleted = reader.bool();
+        else reader.skipType(tag & 7);
+    }
+    if (reader.pos !== end) throw new RangeError('entity runs past its length');
+    if (update && !deleted) feed.updates.push(update);
+    if (vehicle && !deleted) feed.vehicles.push(vehicle);
+}
+
+function readFeed(bytes, wanted) {
+    const reader = protobuf.Reader.create(bytes);
+    const feed = { updates: [], vehicles: [] };
+    let header = null;
+
+    while (reader.pos < reader.len) {
+        const tag = reader.uint32();
+        if (tag === FEED.entity) readEntity(reader, feed, wanted);
+        else if (tag === FEED.header) header = FeedHeader.decode(reader, reader.uint32());
+        else reader.skipType(tag & 7);
+    }
+    if (!header) throw new RangeError('no header');
+    return { headerAt: instantOf(header, 'timestamp'), ...feed };
+}
+
+const looksLikeText = bytes => /^(\xef\xbb\xbf)?\s*[<{[]/.test(String.fromCharCode(...bytes.subarray(0, 64)));
+
+/**
+ * Decodes a GTFS-Realtime feed to `{ headerAt, updates, vehicles }`. Only each entity's trip descriptor is read, unless
+ * `wantsUpdate(trip)` or `wantsVehicle(trip)` asks for the rest.
+ */
+export function decodeFeed(bytes, wanted) {
+    if (bytes.length === 0) throw new Fault('feedEmpty');
+    checkLimit('realtime', bytes.length);
+
+    try {
+        return readFeed(bytes, wanted);
+    } catch {
+        throw new Fault(looksLikeText(bytes) ? 'feedIsPage' : 'feedDamaged');
+    }
+}
