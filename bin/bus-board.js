@@ -8,6 +8,7 @@ import { chooseLanguage, t } from '../lib/text/index.js';
 const COMMANDS = {
     arrivals: async () => (await import('../launcher/arrivalsCommand.js')).arrivalsCommand,
     serve: async () => (await import('../launcher/serveCommand.js')).serveCommand,
+    check: async () => (await import('../launcher/checkCommand.js')).checkCommand,
 };
 
 async function main(argv) {
