@@ -1,3 +1,76 @@
-export function startSync() {}
+import * as v from 'valibot';
+import { create } from 'zustand';
 
-export async function syncNow() {}
+import { onAppVisibility } from '../device/appVisibility';
+import { onCloudChanged, openCloud, pickFolder } from '../device/cloud';
+import { newId } from '../device/ids';
+import { Fault } from '../Fault';
+import { EMPTY_LIST } from '../sync/stopList';
+import { SyncStore } from '../sync/SyncStore';
+import { mergeSyncedList, onSavedStopsChanged } from './savedStops';
+import { createStoredStore } from './stored';
+import { showToast } from './toast';
+
+/** `deviceId` is random, and only names this device's file in the user's own storage. `folder` is Android's. */
+const useSyncSettings = createStoredStore({
+    name: 'sync',
+    version: 1,
+    schema: v.object({ deviceId: v.nullable(v.string()), folder: v.nullable(v.string()) }),
+    initial: { deviceId: null, folder: null },
+});
+
+/** `status` is 'starting', 'off', 'synced' or 'failed', with a `fault`. `skipped` lists the files that were left out. */
+export const useSync = create(() => ({ status: 'starting', skipped: [], fault: null }));
+
+async function exchangeLists() {
+    if (!useSyncSettings.getState().deviceId) useSyncSettings.setState({ deviceId: newId() });
+
+    const { deviceId, folder } = useSyncSettings.getState();
+    const store = new SyncStore(openCloud(folder), deviceId);
+    const synced = await store.read();
+    const list = mergeSyncedList(synced?.list ?? EMPTY_LIST);
+    if (!synced) return { status: 'off' };
+
+    await store.write(list);
+    return { status: 'synced', skipped: synced.skipped };
+}
+
+const failure = error => ({ status: 'failed', fault: error instanceof Fault ? error : new Fault('syncFailed') });
+
+let latest = Promise.resolve();
+let waiting = false;
+
+/** Syncs after any sync that is under way, so that an edit made meanwhile goes out too. Never rejects. */
+export function syncNow() {
+    if (!waiting) {
+        waiting = true;
+        latest = latest.then(async () => {
+            waiting = false;
+            useSync.setState({ skipped: [], fault: null, ...(await exchangeLists().catch(failure)) });
+        });
+    }
+    return latest;
+}
+
+export function startSync() {
+    onSavedStopsChanged(syncNow);
+    onAppVisibility(visible => visible && syncNow());
+    onCloudChanged(syncNow);
+    syncNow();
+}
+
+function syncThrough(folder) {
+    useSyncSettings.setState({ folder });
+    return syncNow();
+}
+
+export async function chooseSyncFolder() {
+    try {
+        const folder = await pickFolder();
+        if (folder) await syncThrough(folder);
+    } catch (error) {
+        showToast(Fault.from(error).message);
+    }
+}
+
+export const forgetSyncFolder = () => syncThrough(null);

@@ -65,7 +65,8 @@ function refindLineId(timetable, stop, saved, lineId) {
     const callsHere = id => stop.lineIds.includes(id);
     const namesakes = timetable.lines.filter(line => line.shortName === name).map(line => line.id);
     if (namesakes.length === 0) {
-        const renamed = stop.stopKey === saved.stopKey && callsHere(lineId);
+        const idsHeld = stop.stopKey === saved.stopKey && callsHere(lineId);
+        const renamed = idsHeld && !Object.values(saved.lineNames).includes(timetable.line(lineId).shortName);
         return renamed ? lineId : undefined;
     }
 

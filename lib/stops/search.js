@@ -1,3 +1,4 @@
+import { memoByObject } from '../memo.js';
 import { foldText } from './foldText.js';
 
 export const MIN_QUERY_LENGTH = 2;
@@ -7,34 +8,28 @@ export const MAX_QUERY_LENGTH = 80;
 const LINE_WORD = /^(line|route|bus|linea|ruta) /;
 const RANKS = 7;
 
-const indexes = new WeakMap();
-
 // Padded with spaces, so that the start and end of any word can be matched.
 const padded = text => ` ${foldText(text)} `;
 
 export const isSearchable = query => [...query.trim()].length >= MIN_QUERY_LENGTH;
 
-/** Folds a timetable's text once. Calling it ahead of the first search keeps that work off the first keystroke. */
-export function prepareSearch(timetable) {
-    if (!indexes.has(timetable)) {
-        const stops = timetable.stops.map(stop => {
-            const name = padded(stop.name);
-            // Where a feed has no codes, the sign usually shows the id.
-            const code = foldText(stop.code || stop.stopKey);
-            const description = stop.description ? padded(stop.description) : '';
-            return { stop, name, code, text: name + description + (stop.code ? `${code} ` : '') };
-        });
-        indexes.set(timetable, {
-            stops: stops.sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0)),
-            lines: timetable.lines.map(line => ({
-                line,
-                name: foldText(line.shortName),
-                text: padded(`${line.shortName} ${line.longName ?? ''}`),
-            })),
-        });
-    }
-    return indexes.get(timetable);
+function stopEntry(stop) {
+    const name = padded(stop.name);
+    // Where a feed has no codes, the sign usually shows the id.
+    const code = foldText(stop.code ?? stop.stopKey);
+    const description = stop.description ? padded(stop.description) : '';
+    return { stop, name, code, text: name + description + (stop.code ? `${code} ` : '') };
 }
+
+/** Folds a timetable's text once. Calling it ahead of the first search keeps that work off the first keystroke. */
+export const prepareSearch = memoByObject(timetable => ({
+    stops: timetable.stops.map(stopEntry).sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0)),
+    lines: timetable.lines.map(line => ({
+        line,
+        name: foldText(line.shortName),
+        text: padded(`${line.shortName} ${line.longName ?? ''}`),
+    })),
+}));
 
 /** The stops where a line can be boarded, in the order its buses reach them, busiest route first. */
 export function stopsOfLine(timetable, lineId) {

@@ -36,7 +36,7 @@ export function mergeLists(...lists) {
 
     return {
         stops: latest.filter(isStop).sort(byUserOrder),
-        tombstones: latest.filter(entry => !isStop(entry)),
+        tombstones: latest.filter(entry => !isStop(entry)).sort((a, b) => compareText(a.id, b.id)),
         retiredIds: [...retired].sort(),
     };
 }

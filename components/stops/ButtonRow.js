@@ -1,0 +1,18 @@
+import { Children, cloneElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../ui/theme';
+
+/** Pill buttons that share a line, and wrap when their labels need more. */
+export default function ButtonRow({ children }) {
+    return (
+        <View style={styles.row}>
+            {Children.map(children, button => button && cloneElement(button, { style: styles.button }))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+    button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.md },
+});

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { updateStop } from '../../lib/state/savedStops';
+import { customNameFrom, MAX_NAME_LENGTH } from '../../lib/stops/savedStop';
+import { t } from '../../lib/text';
+import PillButton from '../ui/PillButton';
+import ButtonRow from './ButtonRow';
+import MutedText from './MutedText';
+import TextField from './TextField';
+
+export default function RenameForm({ stop, onDone }) {
+    const [text, setText] = useState(stop.customName ?? '');
+
+    function save() {
+        const customName = customNameFrom(text, stop);
+        if (customName !== stop.customName) updateStop(stop.id, { customName });
+        onDone();
+    }
+
+    return (
+        <>
+            <MutedText>{t('saved.nameHint')}</MutedText>
+            <TextField
+                autoFocus
+                icon="pencil-outline"
+                label={t('saved.name')}
+                placeholder={stop.name}
+                value={text}
+                onChangeText={setText}
+                maxLength={MAX_NAME_LENGTH}
+                enterKeyHint="done"
+                onSubmitEditing={save}
+            />
+            <ButtonRow>
+                <PillButton tone="outline" label={t('common.cancel')} onPress={onDone} />
+                <PillButton tone="strong" label={t('common.save')} onPress={save} />
+            </ButtonRow>
+        </>
+    );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { regionById } from '../../lib/state/regions';
+import { deleteStop, moveStop } from '../../lib/state/savedStops';
+import { codeLabel, detailLine } from '../../lib/stops/describeStop';
+import { stopTitle } from '../../lib/stops/savedStop';
+import { t } from '../../lib/text';
+import Panel from '../ui/Panel';
+import PillButton from '../ui/PillButton';
+import RoundButton from '../ui/RoundButton';
+import Sheet from '../ui/Sheet';
+import { SPACE } from '../ui/theme';
+import ButtonRow from './ButtonRow';
+import ListHeading from './ListHeading';
+import MutedText from './MutedText';
+import RenameForm from './RenameForm';
+
+export default function SavedStopPanel({ stop, first, last }) {
+    const navigation = useNavigation();
+    const [doing, setDoing] = useState(null);
+    const name = stopTitle(stop);
+    const region = regionById(stop.regionId);
+    const lines = stop.lineIds.map(lineId => stop.lineNames?.[lineId] ?? lineId);
+    const done = () => setDoing(null);
+    const editLines = () =>
+        navigation.navigate('ChooseLines', { region: stop.regionId, stop: stop.stopKey, saved: stop.id });
+
+    return (
+        <Panel testID="saved-stop" role="group" aria-label={name}>
+            <View style={styles.top}>
+                <View style={styles.words}>
+                    <ListHeading title={name} />
+                    <MutedText>
+                        {detailLine(stop.customName && stop.name, codeLabel(stop), region?.name ?? stop.regionId)}
+                    </MutedText>
+                    <MutedText>{t('saved.lines', { count: lines.length, lines: lines.join(', ') })}</MutedText>
+                </View>
+                <RoundButton
+                    icon="arrow-up"
+                    label={t('saved.moveUp')}
+                    disabled={first}
+                    onPress={() => moveStop(stop.id, -1)}
+                />
+                <RoundButton
+                    icon="arrow-down"
+                    label={t('saved.moveDown')}
+                    disabled={last}
+                    onPress={() => moveStop(stop.id, 1)}
+                />
+            </View>
+            {doing === 'rename' ? (
+                <RenameForm stop={stop} onDone={done} />
+            ) : (
+                <ButtonRow>
+                    <PillButton tone="outline" label={t('saved.rename')} onPress={() => setDoing('rename')} />
+                    <PillButton tone="outline" label={t('saved.editLines')} onPress={editLines} />
+                    <PillButton tone="outline" label={t('saved.delete')} onPress={() => setDoing('delete')} />
+                </ButtonRow>
+            )}
+            {doing === 'delete' && (
+                <Sheet title={t('saved.confirmDelete', { name })} onDismiss={done}>
+                    <MutedText variant="bodyLarge">{t('saved.deleteDetail')}</MutedText>
+                    <ButtonRow>
+                        <PillButton tone="outline" label={t('common.cancel')} onPress={done} />
+                        <PillButton tone="strong" label={t('saved.delete')} onPress={() => deleteStop(stop.id)} />
+                    </ButtonRow>
+                </Sheet>
+            )}
+        </Panel>
+    );
+}
+
+const styles = StyleSheet.create({
+    top: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs },
+    words: { flex: 1, paddingLeft: SPACE.xs },
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocation } from '../../lib/state/location';
+import { findResults } from '../../lib/stops/findResults';
+import { regionAt } from '../../lib/stops/nearby';
+import { prepareSearch } from '../../lib/stops/search';
+import { SPACE } from '../ui/theme';
+import useScreenSize from '../ui/useScreenSize';
+import FinderMap from './FinderMap';
+import LineSummary from './LineSummary';
+import ListHeading from './ListHeading';
+import MutedText from './MutedText';
+import OptionRow from './OptionRow';
+import ResultList from './ResultList';
+import StopRow from './StopRow';
+
+/** One region's results as a list, with the map above or beside it when `showMap`. */
+export default function StopFinder({ timetable, region, query, focus, showMap, onFocus }) {
+    const navigation = useNavigation();
+    const { width, height } = useScreenSize();
+    const position = useLocation(state => state.position);
+    const inRegion = Boolean(position && regionAt([region], position));
+    const results = useMemo(
+        () => findResults({ timetable, focus, query, position, inRegion }),
+        [timetable, focus, query, position, inRegion],
+    );
+
+    useEffect(() => {
+        prepareSearch(timetable);
+    }, [timetable]);
+
+    const openStop = stop => navigation.navigate('StopCard', { region: region.id, stop: stop.stopKey });
+
+    function renderRow({ type, title, stop, line }) {
+        if (type === 'heading') return <ListHeading title={title} />;
+        if (type === 'note') return <MutedText role="status">{title}</MutedText>;
+        if (type === 'stop') return <StopRow timetable={timetable} stop={stop} onPress={() => openStop(stop)} />;
+        return (
+            <OptionRow testID="line-result" onPress={() => onFocus({ line })}>
+                <LineSummary line={line} />
+            </OptionRow>
+        );
+    }
+
+    return (
+        <View style={[styles.panes, width > height && styles.sideBySide]}>
+            {showMap && (
+                <FinderMap
+                    timetable={timetable}
+                    region={region}
+                    results={results}
+                    position={position}
+                    onStopPress={openStop}
+                    onSearchArea={area => onFocus({ area })}
+                />
+            )}
+            <View style={styles.list}>
+                {results.title && <ListHeading title={results.title} onClose={() => onFocus(null)} />}
+                {/* New results get a new list: it starts at the top, with its rows in reading order. */}
+                <ResultList
+                    key={JSON.stringify([query, focus, position])}
+                    data={results.items}
+                    keyExtractor={item => item.key}
+                    getItemType={item => item.type}
+                    renderRow={renderRow}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panes: { flex: 1, gap: SPACE.md },
+    sideBySide: { flexDirection: 'row' },
+    list: { flex: 1 },
+});
