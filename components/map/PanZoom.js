@@ -11,6 +11,7 @@ const DRAG_SLOP = 8;
 
 function gesturesOf(controls, onTap, enabled) {
     const drag = Gesture.Pan()
+        .withTestId('drag')
         .minDistance(DRAG_SLOP)
         .averageTouches(true)
         .onChange(({ changeX, changeY }) => controls.drag(changeX, changeY))
@@ -19,6 +20,7 @@ function gesturesOf(controls, onTap, enabled) {
         .onChange(({ scaleChange, focalX, focalY }) => controls.zoom(scaleChange, { x: focalX, y: focalY }))
         .onEnd(() => controls.release());
     const tap = Gesture.Tap()
+        .withTestId('tap')
         .maxDistance(DRAG_SLOP)
         .onEnd((point, finished) => finished && onTap(point));
 

@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+
+import { MARK_RADIUS, marksIn, pixelBox, stopUnderThumb } from '../../../lib/map/marks.js';
+import { boxesMeet } from '../../../lib/map/plane.js';
+
+const BOX = { left: 0, top: 0, right: 2000, bottom: 2000 };
+const stopAt = (x, y, name) => ({ x, y, stop: { stopKey: `${x} ${y}`, name } });
+const sightsOf = (stops, more) => ({ stops, places: [], textScale: 1, ...more });
+
+test('no label covers another, or a stop', () => {
+    const anyPoints = fc.uniqueArray(fc.tuple(fc.nat(2000), fc.nat(2000), fc.string({ minLength: 1, maxLength: 40 })), {
+        selector: ([x, y]) => `${x} ${y}`,
+        maxLength: 60,
+        size: 'max',
+    });
+
+    fc.assert(
+        fc.property(anyPoints, anyPoints, fc.constantFrom(0.05, 0.2, 1), (stops, places, scale) => {
+            const sights = sightsOf(
+                stops.map(each => stopAt(...each)),
+                { places: places.map(([x, y, name]) => ({ x, y, name })) },
+            );
+            const marks = marksIn(sights, BOX, scale);
+            const labels = marks.filter(mark => mark.label).map(mark => pixelBox(mark, scale, mark.label));
+            const dots = marks
+                .filter(mark => mark.stop)
+                .map(mark => pixelBox(mark, scale, { width: 0, height: 0 }, MARK_RADIUS[mark.kind]));
+
+            expect(labels.filter(a => [...labels, ...dots].some(b => a !== b && boxesMeet(a, b)))).toEqual([]);
+            expect(new Set(marks.map(mark => mark.key)).size).toBe(marks.length);
+        }),
+        { seed: 5 },
+    );
+});
+
+test('thousands of stops are thinned evenly, and the focused one stays, on top', () => {
+    const stops = Array.from({ length: 10000 }, (_, i) => stopAt((i % 100) * 20, Math.floor(i / 100) * 20, 'Stop'));
+    const marks = marksIn(sightsOf(stops, { focusStopKey: '1020 1020' }), BOX, 0.5);
+
+    expect(marks.length).toBeGreaterThan(60);
+    expect(marks.length).toBeLessThanOrEqual(250);
+    expect(Math.max(...marks.map(mark => mark.y))).toBeGreaterThan(1700);
+    expect(marks.at(-1)).toMatchObject({ kind: 'focus', x: 1020, y: 1020 });
+});
+
+test('stops are named only close up', () => {
+    const labelAt = scale => marksIn(sightsOf([stopAt(5, 5, 'Quay')]), BOX, scale)[0].label?.text;
+
+    expect([labelAt(0.01), labelAt(0.5)]).toEqual([undefined, 'Quay']);
+});
+
+test('a tap goes to the nearest stop under the thumb', () => {
+    const sights = sightsOf([stopAt(100, 100, 'North side'), stopAt(100, 114, 'South side')]);
+    const tap = (x, y) => stopUnderThumb(sights, { x, y }, 1)?.name;
+
+    expect([tap(100, 105), tap(115, 120), tap(100, 140)]).toEqual(['North side', 'South side', undefined]);
+});

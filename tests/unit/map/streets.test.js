@@ -1,0 +1,34 @@
+import { demoFeed } from '../../../lib/demo/feeds.js';
+import { nearest } from '../../../lib/map/plane.js';
+import { project } from '../../../lib/map/projection.js';
+import { streetsOf } from '../../../lib/map/streets.js';
+import { bytesSource, importTimetable } from '../../../lib/timetable/import.js';
+import { openTimetable } from '../../../lib/timetable/Timetable.js';
+
+const POSITIONS = { a: [50, 10], b: [50, 10.01], c: [50.01, 10.01], d: [49.99, 10.01], x: [null, null] };
+
+const withoutShapes = (...patterns) => ({
+    lines: [{ id: '1' }],
+    patternsOf: () => patterns.map(letters => ({ shape: -1, stopKeys: [...letters] })),
+    stop: key => ({ lat: POSITIONS[key][0], lon: POSITIONS[key][1] }),
+});
+const through = letters => [...letters].map(key => project(...POSITIONS[key]));
+
+test('without shapes, streets run from stop to stop, and a shared one comes once', () => {
+    const streets = streetsOf(withoutShapes('abc', 'cba', 'abd'));
+
+    expect(streets.map(street => street.points)).toEqual([through('abc'), through('bd')]);
+});
+
+test('a stop with no position is passed over', () => {
+    expect(streetsOf(withoutShapes('axb'))[0].points).toEqual(through('ab'));
+});
+
+test('every point of every shape is on a street', () => {
+    const timetable = openTimetable(importTimetable(bytesSource(demoFeed('static', Date.UTC(2026, 2, 10)))));
+    const corners = streetsOf(timetable).flatMap(street => street.points);
+    const points = Array.from({ length: timetable.shapeCount }, (_, shape) => timetable.shapePoints(shape)).flat();
+
+    expect(points.filter(point => !nearest(corners, project(...point), 5))).toEqual([]);
+    expect(corners.length).toBeLessThan(points.length / 2);
+});

@@ -1,0 +1,77 @@
+import { getDistance } from 'geolib';
+
+import { demoFeed } from '../../../lib/demo/feeds.js';
+import { unproject } from '../../../lib/map/projection.js';
+import { routeOf } from '../../../lib/route/branches.js';
+import { describeBus } from '../../../lib/route/busWording.js';
+import { mapLines } from '../../../lib/route/mapLines.js';
+import { bytesSource, importTimetable } from '../../../lib/timetable/import.js';
+import { openTimetable } from '../../../lib/timetable/Timetable.js';
+import { CENTRAL_STATION, MARKET_SQUARE } from '../../support/demoTown.js';
+
+const timetable = openTimetable(importTimetable(bytesSource(demoFeed('static', Date.UTC(2026, 2, 10)))));
+const route = (stopKey, lineIds, directions, saved = []) =>
+    routeOf(timetable, { regionId: 'demo', stopKey, lineIds, directions }, saved);
+const headsigns = ({ branches }) => branches.map(branch => branch.pattern.headsign);
+
+describe('routeOf', () => {
+    test('takes only the direction that serves the stop', () => {
+        expect(headsigns(route(MARKET_SQUARE.stopKey, ['22', '7']))).toEqual(['University', 'Harbour']);
+    });
+
+    test('takes both directions where both call, unless one is watched', () => {
+        expect(headsigns(route(CENTRAL_STATION.stopKey, ['7'])).sort()).toEqual(['Harbour', 'Millbrook']);
+        expect(headsigns(route(CENTRAL_STATION.stopKey, ['7'], { 7: 1 }))).toEqual(['Millbrook']);
+    });
+
+    test('leaves out lines that do not call, and lines past the third', () => {
+        expect(route(MARKET_SQUARE.stopKey, ['15', 'gone', '7', '22']).selection.lineIds).toEqual(['7']);
+    });
+
+    test.each([
+        [undefined, ['7']],
+        ['nowhere', ['7']],
+        [MARKET_SQUARE.stopKey, []],
+        [MARKET_SQUARE.stopKey, ['15']],
+    ])('has nothing for stop %s and lines %j', (stopKey, lineIds) => {
+        expect(route(stopKey, lineIds)).toBeNull();
+    });
+
+    test('finds a saved stop and line whose ids have changed', () => {
+        const saved = { ...MARKET_SQUARE, stopKey: 'old stop', lineIds: ['old line'], lineNames: { 'old line': '7' } };
+
+        expect(route('old stop', ['old line'], {}, [saved]).selection).toMatchObject({
+            stopKey: MARKET_SQUARE.stopKey,
+            lineIds: ['7'],
+        });
+    });
+});
+
+test('a line is solid from its start to the user’s stop, and fades from there to its end', () => {
+    const { branches } = route(MARKET_SQUARE.stopKey, ['7']);
+    const [{ stretches }] = mapLines(timetable, branches, [{ id: '7', ink: '#1f66b3' }]);
+    const ends = stretches.reverse().flatMap(({ paths: [{ points }] }) => [points[0], points.at(-1)]);
+    const metresTo = (stopKey, point) => getDistance(timetable.stop(stopKey), unproject(point));
+
+    expect(stretches.map(stretch => stretch.opacity)).toEqual([1, 0.62, 0.52, 0.43]);
+    expect(metresTo('millbrook', ends[0])).toBeLessThan(15);
+    expect(metresTo(MARKET_SQUARE.stopKey, ends[1])).toBeLessThan(15);
+    expect(ends[2]).toEqual(ends[1]);
+    expect(metresTo('harbour', ends.at(-1))).toBeLessThan(15);
+});
+
+test.each([
+    [3, true, '3 stops away'],
+    [1, false, 'About 1 stop away'],
+    [0, true, 'Approaching'],
+    [-2, false, 'Past your stop'],
+])('a bus %i stops away (reported: %s) reads "%s"', (stopsAway, reported, where) => {
+    const [branch] = route(MARKET_SQUARE.stopKey, ['7']).branches;
+    const bus = { branch, stopsAway, reported, nextStop: 2, headsign: 'Harbour' };
+
+    expect(describeBus(timetable, bus, [{}, bus, {}])).toEqual({
+        where,
+        turn: 'Bus 2 of 3 · Harbour',
+        nextStop: 'Next: Old Mill',
+    });
+});
