@@ -1,12 +1,19 @@
 // npm runs this before it packs, and after it installs a checkout or a git URL, so the package carries the web build.
 import { existsSync } from 'node:fs';
 
+import { installPackages } from './installPackages.js';
 import { toolPath } from './run.js';
 import { buildWeb } from './webBuild.js';
 
-if (existsSync(toolPath('expo'))) {
-    buildWeb();
-} else if (process.env.npm_command === 'pack' || process.env.npm_command === 'publish') {
-    console.error('The package needs the web build, which needs Expo. Run "npm ci" first.');
-    process.exitCode = 1;
+const { npm_command: command, npm_config_global: global, npm_config_install_links: copies } = process.env;
+const fromGitUrl = '_PACOTE_NO_PREPARE_' in process.env;
+
+if (fromGitUrl && global === 'true' && copies !== 'true') {
+    // npm would report success, and leave only a link to a clone that it has deleted.
+    console.error('To install globally from a git URL, add --install-links.');
+    process.exit(1);
 }
+
+// A global install, and packing a fresh clone, bring no development packages.
+if (fromGitUrl || global === 'true' || command === 'pack') installPackages();
+if (existsSync(toolPath('expo'))) buildWeb();

@@ -5,6 +5,9 @@ import { ROOT } from '../launcher/packageInfo.cjs';
 
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+/** For what `npm pack` may run, which keeps stdout for the tarball's name. */
+export const TO_STDERR = ['ignore', 2, 2];
+
 /** Runs a program in the project's root. If it fails, this process ends with the same status. */
 export function run(program, args, { env, ...options } = {}) {
     const { status, error } = spawnSync(program, args, {

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { ROOT, WEB_BUILD } from '../launcher/packageInfo.cjs';
 import { writeAppFileList } from './appFileList.js';
-import { runTool } from './run.js';
+import { runTool, TO_STDERR } from './run.js';
 
 const SOURCES = /^(App\.js|index\.js|app\.|babel\.|metro\.|package|(assets|components|data|lib|modules|public)$)/;
 const STAMP = path.join(WEB_BUILD, '.sources');
@@ -29,9 +29,8 @@ export function buildWeb() {
     if (fs.existsSync(STAMP) && fs.readFileSync(STAMP, 'utf8') === sources) return;
 
     const output = path.join(ROOT, '.expo', 'web-build');
-    // Expo's log goes to stderr, because `npm pack` prints the tarball's name on stdout.
     runTool('expo', ['export', '--platform', 'web', '--max-workers', '2', '--output-dir', output], {
-        stdio: ['ignore', 2, 2],
+        stdio: TO_STDERR,
     });
     writeAppFileList(output);
 
