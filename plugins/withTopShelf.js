@@ -2,7 +2,7 @@ import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import plist from '@expo/plist';
-import { withXcodeProject } from 'expo/config-plugins.js';
+import configPlugins from 'expo/config-plugins.js';
 
 const TARGET = 'TopShelf';
 const SOURCES = ['_shared/Snapshot.swift', 'top-shelf/ShelfProvider.swift'];
@@ -59,7 +59,7 @@ function addTarget({ modResults: project, ios, name, version }) {
 
 /** Adds the Apple TV top-shelf extension, a kind of target that @bacons/apple-targets lacks. */
 export default function withTopShelf(config) {
-    return withXcodeProject(config, mod => {
+    return configPlugins.withXcodeProject(config, mod => {
         writeFiles(mod);
         if (!mod.modResults.pbxTargetByName(`"${TARGET}"`)) addTarget(mod);
         return mod;

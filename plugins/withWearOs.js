@@ -1,10 +1,10 @@
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins.js';
+import configPlugins from 'expo/config-plugins.js';
 
-const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = configPlugins.AndroidConfig.Manifest;
 
 /** Marks the Android app as one for watches that works without a phone. */
 export default function withWearOs(config) {
-    return withAndroidManifest(config, mod => {
+    return configPlugins.withAndroidManifest(config, mod => {
         const application = getMainApplicationOrThrow(mod.modResults);
         mod.modResults.manifest['uses-feature'] = [{ $: { 'android:name': 'android.hardware.type.watch' } }];
         addMetaDataItemToMainApplication(application, 'com.google.android.wearable.standalone', 'true');

@@ -2,7 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import plist from '@expo/plist';
-import { withDangerousMod, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins.js';
+import configPlugins from 'expo/config-plugins.js';
 
 const SOURCES = ['_shared/Snapshot.swift', '_shared/FaceProvider.swift', 'widget/NextBus.swift'];
 
@@ -21,17 +21,17 @@ async function replaceProvider({ projectRoot, platformProjectRoot }) {
  * Live Activities, which it always asks for, are taken out.
  */
 export default function withWidgetTimeline(config) {
-    const withoutPush = withEntitlementsPlist(config, mod => {
+    const withoutPush = configPlugins.withEntitlementsPlist(config, mod => {
         delete mod.modResults['aps-environment'];
         return mod;
     });
-    const withoutActivities = withInfoPlist(withoutPush, mod => {
+    const withoutActivities = configPlugins.withInfoPlist(withoutPush, mod => {
         delete mod.modResults.NSSupportsLiveActivities;
         delete mod.modResults.NSSupportsLiveActivitiesFrequentUpdates;
         return mod;
     });
 
-    return withDangerousMod(withoutActivities, [
+    return configPlugins.withDangerousMod(withoutActivities, [
         'ios',
         async mod => {
             await replaceProvider(mod.modRequest);

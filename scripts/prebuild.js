@@ -1,0 +1,10 @@
+// Generates ios/ or android/ for one of the native apps.
+import { ROOT } from '../launcher/packageInfo.cjs';
+import { APPS, prebuild } from './native/apps.js';
+
+const [name] = process.argv.slice(2);
+if (!Object.hasOwn(APPS, name)) {
+    console.error(`Usage: node scripts/prebuild.js ${Object.keys(APPS).join('|')}`);
+    process.exit(2);
+}
+prebuild(APPS[name], ROOT);
