@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { lineArrivals, toArrival } from '../lib/arrivals/arrivals.js';
+import { lineOf } from '../lib/arrivals/Run.js';
 import { describeDayAndTime, describeRows } from '../lib/arrivals/wording.js';
 import { Fault } from '../lib/Fault.js';
 import { checkLimit } from '../lib/limits.js';
@@ -89,7 +90,7 @@ export async function arrivalsCommand(argv) {
     const realtime = readRealtime(timetable, flags, now);
     // A diverted or extra trip can bring a line to a stop that its timetable never serves.
     const diverted = Object.values(realtime?.runs ?? {}).filter(run => run.journey);
-    const visitors = diverted.map(run => run.lineId ?? timetable.patternOfTrip(run.trip).lineId);
+    const visitors = diverted.map(run => lineOf(timetable, run));
 
     const boards = stopKeys.map(stopKey => {
         const selection = { stopKey, lineIds: [...new Set([...timetable.stop(stopKey).lineIds, ...visitors])] };

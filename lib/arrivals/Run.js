@@ -4,6 +4,8 @@ import { Pattern } from '../timetable/Pattern.js';
 export const keyOf = ({ trip, day, start, extraId }) =>
     trip === 0 ? `extra ${extraId}` : `${trip} ${day} ${start}${extraId ? ` ${extraId}` : ''}`;
 
+export const lineOf = (timetable, { trip, lineId }) => (trip === 0 ? lineId : timetable.patternOfTrip(trip).lineId);
+
 const clampShare = share => (share > 0 ? Math.min(1, share) : 0);
 
 function patternOfJourney(timetable, { trip, lineId, journey }) {

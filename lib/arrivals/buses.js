@@ -1,4 +1,3 @@
-import { leastBy } from '../leastBy.js';
 import { memoByObject } from '../memo.js';
 import { dayAt } from '../time.js';
 import { metresAtPlace, nearestPasses, placeAlong, pointAlong, routePath } from './routePath.js';
@@ -17,9 +16,9 @@ function busAt(pattern, place, position, identity) {
     const atEnd = place.nextStop >= pattern.length;
 
     return {
-        ...identity,
         lineId: pattern.lineId,
         headsign: pattern.headsign,
+        ...identity,
         pattern,
         nextStop: atEnd ? pattern.length - 1 : place.nextStop,
         progress: atEnd ? 1 : place.progress,
@@ -28,30 +27,34 @@ function busAt(pattern, place, position, identity) {
     };
 }
 
-function busOfRun(run, now) {
-    if ((run.live.update?.status ?? 'running') !== 'running') return [];
-
-    const vehicle = run.vehicleAt(now);
-    const place = vehicle?.place ?? run.placeByTime(now);
-    const reported = Boolean(vehicle?.place ?? vehicle?.position);
-    return place ? busAt(run.pattern, place, vehicle?.position, { key: run.key, tripId: run.tripId, reported }) : [];
-}
-
-/** A vehicle that names only its line goes on the busiest pattern that passes its position. */
-function busOfStray(timetable, { id, lineId, position }) {
-    for (const pattern of timetable.patternsOf(lineId)) {
-        const path = routePath(timetable, pattern);
-        const metres = leastBy(nearestPasses(path, position), pass => pass);
-        if (metres !== undefined) {
-            return busAt(pattern, placeAlong(path, metres), position, {
-                key: `stray ${id}`,
-                tripId: null,
-                reported: true,
-            });
-        }
+/** A bus with no pattern in the timetable goes on the busiest of `patterns` that passes its position. */
+function busPassing(patterns, position, identity) {
+    for (const pattern of patterns) {
+        const path = routePath(pattern.timetable, pattern);
+        const [metres] = nearestPasses(path, position);
+        if (metres !== undefined) return busAt(pattern, placeAlong(path, metres), position, identity);
     }
     return [];
 }
+
+function busOfRun(run, now) {
+    const vehicle = run.vehicleAt(now);
+    const place = vehicle?.place ?? run.placeByTime(now);
+    if (!place || (run.live.update?.status ?? 'running') !== 'running') return [];
+
+    const { pattern, timetable } = run;
+    const reported = Boolean(vehicle?.place ?? vehicle?.position);
+    const identity = { key: run.key, tripId: run.tripId, headsign: pattern.headsign, reported };
+    const bus = busAt(pattern, place, vehicle?.position, identity);
+    if (!run.live.journey) return bus;
+
+    const nextStopKey = pattern.stopKeys[bus.nextStop];
+    const patterns = timetable.patternsOf(pattern.lineId).filter(({ stopKeys }) => stopKeys.includes(nextStopKey));
+    return busPassing(patterns, [bus.lat, bus.lon], identity);
+}
+
+const busOfStray = (timetable, { id, lineId, position }) =>
+    busPassing(timetable.patternsOf(lineId), position, { key: `stray ${id}`, tripId: null, reported: true });
 
 function scheduledRuns(timetable, lineId, taken, now) {
     const index = tripsOfLine(timetable, lineId);

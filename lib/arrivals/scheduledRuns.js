@@ -1,5 +1,5 @@
 import { DAY, dayAt, SECOND, serviceDayStart } from '../time.js';
-import { keyOf, Run } from './Run.js';
+import { keyOf, lineOf, Run } from './Run.js';
 
 /**
  * The trips of some patterns, ready to search by day. `spans(pattern, times)` lists the parts of a trip that matter, as
@@ -67,7 +67,7 @@ export function liveRunsOf(timetable, realtime, lineId) {
     if (realtime?.timetableId !== timetable.id) return { runs: [], taken: new Set() };
 
     const runs = Object.values(realtime.runs)
-        .filter(live => (live.lineId ?? timetable.patternOfTrip(live.trip).lineId) === lineId)
+        .filter(live => lineOf(timetable, live) === lineId)
         .map(live => new Run(timetable, live));
     return { runs, taken: new Set(runs.map(({ live }) => keyOf({ ...live, start: live.replaces ?? live.start }))) };
 }

@@ -1,4 +1,5 @@
-import { Run } from '../arrivals/Run.js';
+import { keyOf, Run } from '../arrivals/Run.js';
+import { leastBy } from '../leastBy.js';
 import { dayAt, parseDay, SECOND, serviceDayStart } from '../time.js';
 import { instantOf, sent, STOP, TRIP } from './decode.js';
 import { matchRun, parseStartTime } from './matchRun.js';
@@ -81,4 +82,27 @@ export function identifyRun(timetable, tripUpdate, sentAt) {
     const extraId =
         tripProperties?.tripId || descriptor.tripId || `${descriptor.routeId} ${descriptor.startTime || vehicle?.id}`;
     return journey ? { trip: 0, lineId: descriptor.routeId, extraId, journey } : null;
+}
+
+/** Which run a vehicle serves, as one of `runs` or as `matchRun` gives it. Undefined when that cannot be told. */
+export function runOfVehicle(timetable, runs, { trip: descriptor, vehicle }, sentAt) {
+    const known = Object.values(runs);
+    const tripId = descriptor?.tripId ?? '';
+    const trip = timetable.tripNumber(tripId);
+    const extra = trip === 0 && known.find(run => run.extraId === tripId);
+    if (extra) return extra;
+
+    // Its trip updates have times, which say better than a bare descriptor which run of a trip this is.
+    const assigned = known
+        .filter(live => live.update?.status === 'running' && live.update.vehicleId === vehicle?.id)
+        .map(live => new Run(timetable, live));
+    const nearest = candidates =>
+        leastBy(candidates, run => Math.max(run.origin - sentAt, sentAt - run.lastKnownEnd()))?.live;
+    const ofTrip = trip !== 0 && nearest(assigned.filter(run => run.live.trip === trip));
+    if (ofTrip) return ofTrip;
+
+    const anyRun = trip !== 0 && timetable.calendar.frequenciesOf(trip) && !descriptor.startTime;
+    const named = descriptor && !anyRun && matchRun(timetable, descriptor, [], sentAt);
+    if (named) return runs[keyOf(named)] ?? named;
+    return tripId ? undefined : nearest(assigned);
 }

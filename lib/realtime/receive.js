@@ -1,32 +1,25 @@
-import { keyOf, Run } from '../arrivals/Run.js';
-import { leastBy } from '../leastBy.js';
+import { keyOf, lineOf, Run } from '../arrivals/Run.js';
 import { MINUTE } from '../time.js';
 import { decodeFeed, instantOf, TRIP } from './decode.js';
-import { identifyRun } from './identify.js';
-import { matchRun } from './matchRun.js';
+import { identifyRun, runOfVehicle } from './identify.js';
 import { placeVehicle, positionOf } from './placeVehicle.js';
 import { predict } from './predict.js';
-import { remembered, withMemory } from './remember.js';
+import { isOver, remembered, withMemory } from './remember.js';
 
 /**
  * Realtime is plain data, matched to one timetable on receipt:
- * `{ timetableId, lineIds, fetchedAt, headerAt, runs: { key: run }, strays, heard, matched }`.
+ * `{ timetableId, lineIds, fetchedAt, headerAt, mismatched, runs: { key: run }, strays }`.
  * A run is what `identifyRun` gives, with its last `update`, its last `vehicle`, and `behind`: the number of its calls
- * that came due. Strays are vehicles that name a line but no run. `matched` of the `heard` trips are in the timetable.
+ * that came due. Strays are vehicles that name a line but no run.
  */
 
 const PREDICTIONS_COUNT_FOR = 10 * MINUTE;
 const VEHICLES_COUNT_FOR = 3 * MINUTE;
 const NOT_RUNNING = { [TRIP.CANCELED]: 'cancelled', [TRIP.DELETED]: 'deleted' };
 
-function onLines(timetable, lineIds) {
-    const lines = new Set(lineIds);
-
-    return ({ tripId, routeId }) => {
-        const trip = timetable.tripNumber(tripId);
-        return lines.has(trip === 0 ? routeId : timetable.patternOfTrip(trip).lineId);
-    };
-}
+/** The timetable's word on a trip's line comes first: some feeds' route ids are not the timetable's. */
+const lineNamed = (timetable, { tripId, routeId }) =>
+    lineOf(timetable, { trip: timetable.tripNumber(tripId), lineId: routeId });
 
 /** A feed's messages with the instant of each, oldest first, so that the newer of two for one run wins. */
 function oldestFirst(messages, headerAt, now) {
@@ -36,13 +29,16 @@ function oldestFirst(messages, headerAt, now) {
         .map(({ message, sentAt }) => ({ message, sentAt: Math.min(sentAt, now) }));
 }
 
-/** `previous`, if it was matched to this timetable. */
-export const realtimeFor = (timetable, previous) => (previous?.timetableId === timetable.id ? previous : null);
-
-/** Takes in a trip updates feed. Throws a Fault when it does not decode. */
-export function receiveTripUpdates({ timetable, lineIds, bytes, previous, now }) {
-    const { headerAt, updates } = decodeFeed(bytes, { wantsUpdate: onLines(timetable, lineIds) });
-    const before = realtimeFor(timetable, previous) ?? { runs: {}, strays: [] };
+function readTripUpdates(timetable, { lineIds, runs: before }, bytes, now) {
+    const lines = new Set(lineIds);
+    const heardLines = new Set();
+    const { headerAt = null, updates } = decodeFeed(bytes, {
+        wantsUpdate(descriptor) {
+            const lineId = lineNamed(timetable, descriptor);
+            heardLines.add(lineId);
+            return lines.has(lineId);
+        },
+    });
     const runs = {};
     let matched = 0;
 
@@ -58,55 +54,29 @@ export function receiveTripUpdates({ timetable, lineIds, bytes, previous, now })
             liveUntil: sentAt + PREDICTIONS_COUNT_FOR,
         };
         const key = keyOf(identity);
-        runs[key] = withMemory(timetable, { ...identity, update }, before.runs[key], now);
+        runs[key] = withMemory(timetable, { ...identity, update }, before[key], now);
         matched++;
     }
-    for (const [key, run] of Object.entries(before.runs)) {
+    for (const [key, run] of Object.entries(before)) {
         const kept = runs[key] ?? remembered(timetable, run, now);
         if (kept) runs[key] = kept;
     }
 
-    const counts = { heard: updates.length, matched };
-    return {
-        ...before,
-        timetableId: timetable.id,
-        lineIds,
-        fetchedAt: now,
-        headerAt: headerAt ?? null,
-        runs,
-        ...counts,
-    };
+    const allStrange = heardLines.size > 0 && ![...heardLines].some(lineId => timetable.line(lineId));
+    return { fetchedAt: now, headerAt, mismatched: matched * 2 < updates.length || allStrange, runs };
 }
 
-/** The run that a vehicle serves: the one it names, else the one under way among those whose update names it. */
-function runOfVehicle(timetable, runs, { trip, vehicle }, sentAt) {
-    const known = Object.values(runs);
-    const extra =
-        trip?.tripId && known.find(run => run.extraId === trip.tripId && run.extraId !== timetable.tripIdOf(run.trip));
-    if (extra) return extra;
-
-    const number = timetable.tripNumber(trip?.tripId ?? '');
-    const vague = number !== 0 && timetable.calendar.frequenciesOf(number) && !trip.startTime;
-    const assigned = known.filter(
-        run => vehicle?.id && run.update?.vehicleId === vehicle.id && (number === 0 || run.trip === number),
-    );
-    const named = trip && !vague && !assigned.some(run => run.trip === number) && matchRun(timetable, trip, [], sentAt);
-    if (named) return runs[keyOf(named)] ?? named;
-    if (number === 0 && trip?.tripId) return undefined;
-
-    const unfinished = assigned
-        .map(run => new Run(timetable, run))
-        .filter(run => run.lastKnownEnd() >= sentAt || number !== 0);
-    return leastBy(unfinished, run => Math.abs(run.origin - sentAt))?.live;
-}
-
-/** Adds a vehicle positions feed to `realtime`. Throws a Fault when it does not decode. */
-export function receiveVehicles({ timetable, realtime, bytes, now }) {
-    const wanted = onLines(timetable, realtime.lineIds);
-    const { headerAt, vehicles } = decodeFeed(bytes, {
-        wantsVehicle: trip => wanted(trip) || !(trip.tripId || trip.routeId),
+function readVehicles(timetable, { lineIds, runs: before }, bytes, now) {
+    const lines = new Set(lineIds);
+    const extraIds = new Set(Object.values(before).map(run => run.extraId));
+    const { headerAt = null, vehicles } = decodeFeed(bytes, {
+        // A vehicle that names no trip may be named by a trip update.
+        wantsVehicle: trip =>
+            !(trip.tripId || trip.routeId) || lines.has(lineNamed(timetable, trip)) || extraIds.has(trip.tripId),
     });
-    const runs = { ...realtime.runs };
+    const runs = Object.fromEntries(
+        Object.entries(before).filter(([, run]) => run.update || !isOver(timetable, run, now)),
+    );
     const strays = [];
 
     for (const { message, sentAt } of oldestFirst(vehicles, headerAt, now)) {
@@ -119,24 +89,29 @@ export function receiveVehicles({ timetable, realtime, bytes, now }) {
             const vehicle = { ...seen, place: placeVehicle(run, message, sentAt), begun: run.hasBegun(sentAt) };
             runs[run.key] = { ...live, vehicle };
         } else if (seen.position && message.trip) {
-            const trip = timetable.tripNumber(message.trip.tripId);
-            const lineId = trip === 0 ? message.trip.routeId : timetable.patternOfTrip(trip).lineId;
-            strays.push({ ...seen, lineId, id: message.vehicle?.id || String(strays.length) });
+            const id = message.vehicle?.id || String(strays.length);
+            strays.push({ ...seen, id, lineId: lineNamed(timetable, message.trip) });
         }
     }
-    return { ...realtime, runs, strays };
+    return { vehiclesHeaderAt: headerAt, runs, strays };
 }
 
-/** Takes in either feed or both. */
+/**
+ * Takes in the bytes of either feed or both, for the given lines only. `previous` is the last result, whose memory
+ * keeps buses from vanishing or returning between fetches. Throws a Fault when a feed does not decode.
+ */
 export function receiveRealtime({ timetable, lineIds, tripUpdates, vehiclePositions, previous, now }) {
-    const realtime = tripUpdates
-        ? receiveTripUpdates({ timetable, lineIds, bytes: tripUpdates, previous, now })
-        : (realtimeFor(timetable, previous) ?? {
-              timetableId: timetable.id,
-              lineIds,
-              fetchedAt: now,
-              runs: {},
-              strays: [],
-          });
-    return vehiclePositions ? receiveVehicles({ timetable, realtime, bytes: vehiclePositions, now }) : realtime;
+    const empty = {
+        timetableId: timetable.id,
+        fetchedAt: now,
+        headerAt: null,
+        mismatched: false,
+        runs: {},
+        strays: [],
+    };
+    const realtime = { ...(previous?.timetableId === timetable.id ? previous : empty), lineIds };
+
+    if (tripUpdates) Object.assign(realtime, readTripUpdates(timetable, realtime, tripUpdates, now));
+    if (vehiclePositions) Object.assign(realtime, readVehicles(timetable, realtime, vehiclePositions, now));
+    return realtime;
 }

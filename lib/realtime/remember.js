@@ -5,6 +5,8 @@ import { HOUR, MINUTE } from '../time.js';
 const DUE_WITHIN = MINUTE;
 const KEPT_AFTER_END = HOUR;
 
+export const isOver = (timetable, live, now) => now > new Run(timetable, live).lastKnownEnd() + KEPT_AFTER_END;
+
 /** How many of a run's calls came due while their prediction was live, or were known to be behind the bus before. */
 function callsBehind(run, now) {
     const { update, behind = 0 } = run.live;
@@ -33,9 +35,10 @@ export function withMemory(timetable, fresh, before, now) {
  * cancelled trip once it is due to start, so a cancellation is taken as withdrawn only before then.
  */
 export function remembered(timetable, before, now) {
-    const run = new Run(timetable, before);
-    if (before.trip === 0 || now > run.lastKnownEnd() + KEPT_AFTER_END) return null;
+    if (before.trip === 0 || isOver(timetable, before, now)) return null;
     if (!before.update) return before;
+
+    const run = new Run(timetable, before);
     if (now < run.scheduledDeparture(0) && !before.vehicle) return null;
 
     const update = { ...before.update, liveUntil: Math.min(before.update.liveUntil, now - 1) };

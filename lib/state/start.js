@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { setPageLanguage } from '../device/display';
 import { chooseLanguage, language } from '../text';
 import { startGlance } from './glance';
+import { startPolling } from './poller';
 import { loadRegions } from './regions';
 import { loadStoredState } from './stored';
 import { startSync } from './sync';
@@ -14,6 +15,7 @@ export async function startApp() {
     setPageLanguage(language());
     await loadStoredState();
     await loadRegions();
+    startPolling();
     startWall();
     startSync();
     startGlance();

@@ -65,6 +65,15 @@ export default {
         },
     },
     fault: {
+        timeout: 'The server did not answer for 10 seconds.',
+        unreachable: 'The server could not be reached.',
+        refused: 'The server answered with error %{status}.',
+        busy: 'The server is busy, and has asked for a pause.',
+        cancelled: 'The download was cancelled.',
+        interrupted: 'The app was closed before the last timetable import had finished.',
+        diskFull: 'There is no room on this device to store the timetable.',
+        unwritable: 'The timetable could not be stored: %{cause}',
+        regionNotListed: 'The region "%{id}" is not among those that this app lists.',
         unexpected: 'Something went wrong: %{cause}',
         inFile: '%{file}: %{cause}',
         fileMissing: 'There is no file %{file}.',
@@ -101,5 +110,82 @@ export default {
         feedEmpty: 'The live feed is empty.',
         feedIsPage: 'The live feed is a web page or text, not GTFS-Realtime data.',
         feedDamaged: 'The live feed is cut off, or is not GTFS-Realtime data.',
+    },
+
+    span: {
+        minutes: { zero: 'under a minute', one: '1 min', other: '%{count} min' },
+        hours: { other: '%{count} hours' },
+        days: { other: '%{count} days' },
+    },
+    timetable: {
+        opening: 'Opening the timetable',
+        downloading: 'Downloading the %{name} timetable',
+        importing: 'Preparing the %{name} timetable',
+        failed: 'The timetable could not be loaded',
+        cancelled: 'No timetable yet',
+        once: 'It stays on this device, so next time the board opens at once.',
+    },
+    banner: {
+        hint: 'Explains more',
+        age: 'Live data is %{span} old.',
+        noData: 'No live data yet.',
+        onPredictions: 'Times use its last estimates and the timetable.',
+        onTimetable: 'Times come from the timetable.',
+        offline: {
+            title: 'Offline',
+            explanation:
+                'This device has no network. The last live estimates count for 10 minutes, with their LIVE tags in grey, and then the stored timetable takes over. New delays and cancellations are not shown. The board updates by itself when the network is back.',
+        },
+        error: {
+            title: 'Live times are unavailable',
+            explanation:
+                'The last live estimates count for 10 minutes, and then the timetable takes over. New delays and cancellations are not shown. The board tries again by itself, at least once a minute.',
+        },
+        stale: {
+            title: 'Live times are out of date',
+            explanation:
+                'Nothing has come from the agency for over 90 seconds. The last live estimates count for 10 minutes, with their LIVE tags in grey, and then the timetable takes over. The board tries again by itself, at least once a minute.',
+        },
+        frozen: {
+            title: 'Live times are out of date',
+            explanation:
+                'The agency answers, but its data has stopped changing. The last live estimates count for 10 minutes, with their LIVE tags in grey, and then the timetable takes over. The board keeps checking every 30 seconds.',
+        },
+        busy: {
+            title: 'Live times are on hold',
+            explanation:
+                'The agency is limiting requests. The board waits as long as it was asked to, then tries again by itself. Meanwhile, new delays and cancellations are not shown.',
+        },
+        expired: {
+            title: 'The timetable has expired',
+            detail: 'It ended on %{date}. Buses may be running that the board cannot show.',
+            explanation:
+                'The board asks the agency for a newer timetable every day, and takes it as soon as there is one.',
+        },
+        notBegun: {
+            title: 'The timetable has not started',
+            detail: 'It starts on %{date}. Buses may be running that the board cannot show.',
+            explanation:
+                'The agency has published only its next timetable. If that date has passed, check the date on this device.',
+        },
+        clock: {
+            title: 'This device’s clock is wrong',
+            slow: 'It is %{span} slow. Times use the agency’s clock.',
+            fast: 'It is %{span} fast. Times use the agency’s clock.',
+            explanation:
+                'The agency’s server and its live data agree on the time, and this device does not, so the board follows them. Turn on automatic date and time in the device’s settings.',
+        },
+        stopLost: {
+            title: 'This stop is not in the timetable',
+            detail: 'The agency has moved, renamed or closed it.',
+            explanation:
+                'The board could not be sure which stop takes its place, so it shows no times. The stop stays saved in case it returns. To replace it, find the stop again.',
+        },
+        notUpdated: {
+            title: 'The timetable could not be updated',
+            detail: '%{cause}',
+            explanation:
+                'The board goes on with the timetable that it has, and tries again later. Your saved stops are untouched.',
+        },
     },
 };

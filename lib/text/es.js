@@ -65,6 +65,15 @@ export default {
         },
     },
     fault: {
+        timeout: 'El servidor no respondió en 10 segundos.',
+        unreachable: 'No se pudo conectar con el servidor.',
+        refused: 'El servidor respondió con el error %{status}.',
+        busy: 'El servidor está ocupado y ha pedido una pausa.',
+        cancelled: 'Se canceló la descarga.',
+        interrupted: 'La app se cerró antes de terminar de importar el último horario.',
+        diskFull: 'No hay espacio en este dispositivo para guardar el horario.',
+        unwritable: 'No se pudo guardar el horario: %{cause}',
+        regionNotListed: 'La región "%{id}" no está entre las que ofrece esta app.',
         unexpected: 'Algo salió mal: %{cause}',
         inFile: '%{file}: %{cause}',
         fileMissing: 'No existe el archivo %{file}.',
@@ -101,5 +110,81 @@ export default {
         feedEmpty: 'Los datos en vivo están vacíos.',
         feedIsPage: 'Los datos en vivo son una página web o texto, no datos GTFS-Realtime.',
         feedDamaged: 'Los datos en vivo están cortados o no son datos GTFS-Realtime.',
+    },
+
+    span: {
+        minutes: { zero: 'menos de un minuto', one: '1 min', other: '%{count} min' },
+        hours: { other: '%{count} horas' },
+        days: { other: '%{count} días' },
+    },
+    timetable: {
+        opening: 'Abriendo el horario',
+        downloading: 'Descargando el horario de %{name}',
+        importing: 'Preparando el horario de %{name}',
+        failed: 'No se pudo cargar el horario',
+        cancelled: 'Aún no hay horario',
+        once: 'Se queda en este dispositivo, así que la próxima vez el panel se abre al instante.',
+    },
+    banner: {
+        hint: 'Explica más',
+        age: 'Datos en vivo de hace %{span}.',
+        noData: 'Aún no hay datos en vivo.',
+        onPredictions: 'Se usan sus últimas estimaciones y el horario.',
+        onTimetable: 'Los tiempos salen del horario.',
+        offline: {
+            title: 'Sin conexión',
+            explanation:
+                'Este dispositivo no tiene red. Las últimas estimaciones valen 10 minutos, con la etiqueta EN VIVO en gris, y después se usa el horario guardado. No se ven retrasos ni cancelaciones nuevos. El panel se actualiza solo cuando vuelve la red.',
+        },
+        error: {
+            title: 'Tiempos en vivo no disponibles',
+            explanation:
+                'Las últimas estimaciones valen 10 minutos, y después se usa el horario. No se ven retrasos ni cancelaciones nuevos. El panel lo reintenta solo, al menos una vez por minuto.',
+        },
+        stale: {
+            title: 'Tiempos en vivo desactualizados',
+            explanation:
+                'No llega nada de la empresa desde hace más de 90 segundos. Las últimas estimaciones valen 10 minutos, con la etiqueta EN VIVO en gris, y después se usa el horario. El panel lo reintenta solo, al menos una vez por minuto.',
+        },
+        frozen: {
+            title: 'Tiempos en vivo desactualizados',
+            explanation:
+                'La empresa responde, pero sus datos han dejado de cambiar. Las últimas estimaciones valen 10 minutos, con la etiqueta EN VIVO en gris, y después se usa el horario. El panel sigue consultando cada 30 segundos.',
+        },
+        busy: {
+            title: 'Tiempos en vivo en pausa',
+            explanation:
+                'La empresa está limitando las consultas. El panel espera lo que se le ha pedido y lo reintenta solo. Mientras tanto, no se ven retrasos ni cancelaciones nuevos.',
+        },
+        expired: {
+            title: 'El horario ha caducado',
+            detail: 'Terminó el %{date}. Puede haber autobuses que el panel no muestre.',
+            explanation: 'El panel pide cada día un horario nuevo a la empresa, y lo usa en cuanto existe.',
+        },
+        notBegun: {
+            title: 'El horario aún no ha empezado',
+            detail: 'Empieza el %{date}. Puede haber autobuses que el panel no muestre.',
+            explanation:
+                'La empresa solo ha publicado su próximo horario. Si esa fecha ya pasó, revisa la fecha de este dispositivo.',
+        },
+        clock: {
+            title: 'El reloj del dispositivo va mal',
+            slow: 'Atrasa %{span}. Se usa el reloj de la empresa.',
+            fast: 'Adelanta %{span}. Se usa el reloj de la empresa.',
+            explanation:
+                'El servidor de la empresa y sus datos en vivo coinciden en la hora y este dispositivo no, así que el panel los sigue a ellos. Activa la fecha y hora automáticas en los ajustes del dispositivo.',
+        },
+        stopLost: {
+            title: 'Esta parada no está en el horario',
+            detail: 'La empresa la ha movido, renombrado o cerrado.',
+            explanation:
+                'El panel no pudo saber con certeza qué parada la sustituye, así que no muestra tiempos. La parada sigue guardada por si vuelve. Para cambiarla, búscala de nuevo.',
+        },
+        notUpdated: {
+            title: 'No se pudo actualizar el horario',
+            detail: '%{cause}',
+            explanation:
+                'El panel sigue con el horario que tiene y lo reintenta más tarde. Tus paradas guardadas no cambian.',
+        },
     },
 };

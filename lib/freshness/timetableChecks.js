@@ -1,0 +1,32 @@
+import { MEGABYTE } from '../limits.js';
+import { DAY, dayAt, MINUTE, SECOND } from '../time.js';
+import { backoff } from './retry.js';
+
+const ENDING_WITHIN_DAYS = 3;
+const UPDATE_RETRY = 15 * MINUTE;
+const RETRY_PER_MEGABYTE = 10 * SECOND;
+
+/** Whether a newer timetable that was put off, because it had not begun, begins by `now`. */
+export const awaitedHasBegun = (timetable, check, now) =>
+    Number.isInteger(check?.awaitedDay) && dayAt(now, timetable.timezone) >= check.awaitedDay;
+
+/** Whether to ask for a newer zip: weekly, and daily when this one is ending or realtime no longer matches it. */
+export function isCheckDue({ timetable, check, mismatched, now }) {
+    if (check?.timetableId !== timetable.id || awaitedHasBegun(timetable, check, now)) return true;
+
+    const ending = timetable.lastDay - dayAt(now, timetable.timezone) <= ENDING_WITHIN_DAYS;
+    return Math.abs(now - check.checkedAt) >= (ending || mismatched ? DAY : 7 * DAY);
+}
+
+/** Whether a downloaded timetable takes the place of the current one. */
+export function supersedes(next, current, now) {
+    if (!current) return true;
+
+    const today = dayAt(now, next.timezone);
+    if (next.firstDay > today) return current.firstDay > today;
+    return today <= next.lastDay || current.lastDay < next.lastDay;
+}
+
+/** The wait after a failed download. It grows with the bytes wasted, so a large broken zip cannot drain a data plan. */
+export const retryDelay = ({ failures, bytes, hasTimetable }) =>
+    Math.max(hasTimetable ? UPDATE_RETRY : backoff(failures), (bytes / MEGABYTE) * RETRY_PER_MEGABYTE * failures);

@@ -1,0 +1,131 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import { readFile } from '../device/files';
+import { Fault } from '../Fault';
+import { isCheckDue, retryDelay } from '../freshness/timetableChecks';
+import { openTimetable } from '../timetable/Timetable';
+import { boardNow } from './clock';
+import { refreshRegions, regionById } from './regions';
+import { fetchTimetable, lastCheck, timetableFile } from './timetableUpdates';
+
+const UNOPENED = { timetable: null, phase: 'opening', progress: null, fault: null };
+// Faults of the connection pass by themselves, and the live feed's banner already tells of them.
+const PASSING_FAULTS = ['timeout', 'unreachable', 'busy'];
+
+/** For each region, `{ timetable, phase, progress, fault }`. `phase` is 'opening', 'downloading', 'importing' or 'idle'. */
+export const useTimetables = create(() => ({}));
+
+const openings = new Map();
+const downloads = new Map();
+const retries = new Map();
+
+export const timetableState = regionId => useTimetables.getState()[regionId] ?? UNOPENED;
+
+const update = (regionId, changes) =>
+    useTimetables.setState({ [regionId]: { ...timetableState(regionId), ...changes } });
+
+const holdOff = (regionId, failures, delay) =>
+    retries.set(regionId, { failures, from: Date.now(), until: Date.now() + delay });
+
+async function open(regionId) {
+    try {
+        const bytes = await readFile(timetableFile(regionId));
+        if (bytes) update(regionId, { timetable: openTimetable(bytes), phase: 'idle' });
+    } catch (error) {
+        update(regionId, { fault: Fault.from(error) });
+    }
+    if (!lastCheck(regionId)?.importing) return;
+
+    update(regionId, { fault: new Fault('interrupted') });
+    if (timetableState(regionId).timetable)
+        holdOff(regionId, 1, retryDelay({ failures: 1, bytes: 0, hasTimetable: true }));
+}
+
+/** A region's timetable if the device has it, else null. Never downloads. */
+export async function storedTimetable(regionId) {
+    if (!openings.has(regionId)) openings.set(regionId, open(regionId));
+    await openings.get(regionId);
+    return timetableState(regionId).timetable;
+}
+
+async function listedRegion(regionId) {
+    const listed = regionById(regionId) || (await refreshRegions());
+    if (!regionById(regionId)) throw listed ? new Fault('regionNotListed', { id: regionId }) : new Fault('unreachable');
+    return regionById(regionId);
+}
+
+async function runDownload(regionId, cancel) {
+    const { timetable: current } = timetableState(regionId);
+    let bytes = 0;
+
+    function report({ phase, progress, received }) {
+        const shown = { phase, progress: progress && Math.floor(progress * 100) / 100 };
+        const state = timetableState(regionId);
+        bytes = received;
+        // An update happens behind the board.
+        if (!current && (shown.phase !== state.phase || shown.progress !== state.progress)) update(regionId, shown);
+    }
+
+    try {
+        const result = await fetchTimetable(await listedRegion(regionId), current, { cancel, report });
+        retries.delete(regionId);
+        update(regionId, { ...result, phase: 'idle', progress: null });
+    } catch (error) {
+        const fault = Fault.from(error);
+        const failures = (retries.get(regionId)?.failures ?? 0) + 1;
+        const delay =
+            fault.code === 'cancelled' ? Infinity : retryDelay({ failures, bytes, hasTimetable: Boolean(current) });
+        holdOff(regionId, failures, delay);
+        update(regionId, {
+            phase: 'idle',
+            progress: null,
+            fault: current && PASSING_FAULTS.includes(fault.code) ? null : fault,
+        });
+    }
+}
+
+/** Downloads now, or joins the download under way. Never rejects. */
+export function downloadTimetable(regionId) {
+    if (!downloads.has(regionId)) {
+        const controller = new AbortController();
+        const done = runDownload(regionId, controller.signal).finally(() => downloads.delete(regionId));
+        downloads.set(regionId, { controller, done });
+    }
+    return downloads.get(regionId).done;
+}
+
+export const cancelTimetable = regionId => downloads.get(regionId)?.controller.abort();
+
+/** When a failed download is next tried, by the device's clock. 0 when it may be now, Infinity after a cancel. */
+export function timetableRetryAt(regionId) {
+    const { from, until } = retries.get(regionId) ?? {};
+    return from <= Date.now() && Date.now() < until ? until : 0;
+}
+
+/** Lets downloads that failed be tried again at once. */
+export function forgetTimetableFailures() {
+    for (const [regionId, { until }] of retries) if (until !== Infinity) retries.delete(regionId);
+}
+
+/** A region's timetable, downloaded if the device lacks it. Null when that failed. */
+export async function loadTimetable(regionId) {
+    if (!(await storedTimetable(regionId)) && !timetableRetryAt(regionId)) await downloadTimetable(regionId);
+    return timetableState(regionId).timetable;
+}
+
+/** Starts a check for a newer zip if one is due. */
+export function keepTimetableCurrent(regionId, { mismatched }) {
+    const { timetable } = timetableState(regionId);
+    const due = timetable && isCheckDue({ timetable, check: lastCheck(regionId), mismatched, now: boardNow() });
+    if (due && !timetableRetryAt(regionId)) downloadTimetable(regionId);
+}
+
+/** A region's timetable state. Opens it, or downloads it on first use. */
+export function useTimetable(regionId) {
+    useEffect(() => {
+        if (regionId) loadTimetable(regionId).then(() => keepTimetableCurrent(regionId, { mismatched: false }));
+    }, [regionId]);
+
+    return useTimetables(state => state[regionId] ?? UNOPENED);
+}
