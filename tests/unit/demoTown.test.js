@@ -4,10 +4,14 @@ import fc from 'fast-check';
 import { getDistance } from 'geolib';
 import bindings from 'gtfs-realtime-bindings';
 
+import { lineArrivals } from '../../lib/arrivals/arrivals.js';
 import { demoFeed } from '../../lib/demo/feeds.js';
 import { PATTERNS, STOPS } from '../../lib/demo/network.js';
 import { DEMO_REGION } from '../../lib/demo/region.js';
 import { LINES } from '../../lib/demo/town.js';
+import { receiveRealtime } from '../../lib/realtime/receive.js';
+import { bytesSource, importTimetable } from '../../lib/timetable/import.js';
+import { openTimetable } from '../../lib/timetable/Timetable.js';
 import { demoCalls, MARKET_SQUARE, NEAR_MARKET_SQUARE } from '../support/demoTown.js';
 
 const { FeedMessage } = bindings.transit_realtime;
@@ -70,6 +74,31 @@ test('predictions are stamped now, run forward, and say what then happens', () =
             if (!atMarket) continue;
             const at = atMarket.arrival.time * 1000;
             expect(demoCalls(MARKET_SQUARE.stopKey, trip.routeId, at)[0].at).toBe(at);
+        }
+    });
+});
+
+test('the app reads the town as it really is: live on 7 and 22, by timetable on 104', () => {
+    const timetable = openTimetable(importTimetable(bytesSource(demoFeed('static', MORNING))));
+    const { stopKey, lineIds } = MARKET_SQUARE;
+
+    always(now => {
+        const feeds = {
+            tripUpdates: demoFeed('trip-updates', now),
+            vehiclePositions: demoFeed('vehicle-positions', now),
+        };
+        const realtime = receiveRealtime({ timetable, lineIds, ...feeds, previous: null, now });
+
+        for (const { lineId, calls } of lineArrivals({ timetable, realtime, selection: MARKET_SQUARE, now })) {
+            const { tripId, scheduledAt, at } = demoCalls(stopKey, lineId, now).find(call => !call.cancelled);
+            const isLive = lineId !== '104' && at - now < 20 * MINUTE;
+
+            expect(calls.find(call => call.at >= now)).toMatchObject({
+                tripId,
+                scheduledAt,
+                ...(isLive && { estimatedAt: at }),
+            });
+            if (lineId === '104') expect(calls.map(call => call.estimatedAt)).toEqual([null, null]);
         }
     });
 });
