@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../ui/theme';
 
 /** Pill buttons that share a line, and wrap when their labels need more. */
-export default function ButtonRow({ children }) {
+export default function ButtonRow({ style, children }) {
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, style]}>
             {Children.map(children, button => button && cloneElement(button, { style: styles.button }))}
         </View>
     );

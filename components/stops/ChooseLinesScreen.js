@@ -1,5 +1,63 @@
+import { regionById } from '../../lib/state/regions';
+import { useSavedStops } from '../../lib/state/savedStops';
+import { detailLine } from '../../lib/stops/describeStop';
+import { refindSelection } from '../../lib/stops/refind';
+import { MAX_LINES } from '../../lib/stops/selection';
+import { t } from '../../lib/text';
+import PillButton from '../ui/PillButton';
 import ScreenFrame from '../ui/ScreenFrame';
+import LineOption from './LineOption';
+import MutedText from './MutedText';
+import StopGate from './StopGate';
+import useLineChoice from './useLineChoice';
 
-export default function ChooseLinesScreen() {
-    return <ScreenFrame title="ChooseLinesScreen" />;
+function LineChecklist({ timetable, regionId, stop, saved }) {
+    const { choice, toggle, setDirection, save } = useLineChoice({ timetable, regionId, stop, saved });
+    const count = choice.lineIds.length;
+
+    return (
+        <ScreenFrame
+            title={t('lines.title')}
+            subtitle={detailLine(stop.name, regionById(regionId).demo && t('common.demo'))}
+            footer={<PillButton tone="strong" label={t('common.save')} disabled={count === 0} onPress={save} />}
+        >
+            <MutedText role="status">
+                {stop.lineIds.length > 0 ? t('lines.hint', { limit: MAX_LINES, ticked: count }) : t('stop.noLines')}
+            </MutedText>
+            {stop.lineIds.map(lineId => (
+                <LineOption
+                    key={lineId}
+                    timetable={timetable}
+                    stopKey={stop.stopKey}
+                    lineId={lineId}
+                    checked={choice.lineIds.includes(lineId)}
+                    direction={choice.directions[lineId] ?? null}
+                    onToggle={() => toggle(lineId)}
+                    onDirection={direction => setDirection(lineId, direction)}
+                />
+            ))}
+        </ScreenFrame>
+    );
+}
+
+export default function ChooseLinesScreen({ route }) {
+    const params = route.params ?? {};
+    const saved = useSavedStops().find(stop => stop.id === params.saved);
+    const regionId = saved?.regionId ?? params.region;
+
+    function find(timetable) {
+        const { selection, stopLost } = refindSelection(
+            timetable,
+            saved ?? { stopKey: params.stop ?? '', lineIds: [] },
+        );
+        return stopLost ? null : timetable.stop(selection.stopKey);
+    }
+
+    return (
+        <StopGate title={t('lines.title')} regionId={regionId} find={find}>
+            {(timetable, stop) => (
+                <LineChecklist key={stop.stopKey} timetable={timetable} regionId={regionId} stop={stop} saved={saved} />
+            )}
+        </StopGate>
+    );
 }

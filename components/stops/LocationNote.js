@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { recheckLocation, useLocation } from '../../lib/state/location';
 import { useRegions } from '../../lib/state/regions';
@@ -11,7 +11,6 @@ import MutedText from './MutedText';
 
 /** Why no stops nearby are listed, when the location is the reason. */
 export default function LocationNote() {
-    const { colors } = useTheme();
     const { status, position, locating } = useLocation();
     const regions = useRegions(state => state.regions);
     if (position && regionAt(regions, position)) return null;
@@ -21,9 +20,7 @@ export default function LocationNote() {
     return (
         <View style={styles.note}>
             <View role="status" style={styles.text}>
-                <Text variant="titleSmall" style={{ color: colors.text }}>
-                    {t(`location.${state}.title`)}
-                </Text>
+                <Text variant="titleSmall">{t(`location.${state}.title`)}</Text>
                 <MutedText>{t(`location.${state}.detail`)}</MutedText>
             </View>
             <RoundButton
@@ -36,6 +33,6 @@ export default function LocationNote() {
 }
 
 const styles = StyleSheet.create({
-    note: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    note: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingBottom: SPACE.sm },
     text: { flex: 1 },
 });

@@ -11,6 +11,7 @@ export default function ResultList({ renderRow, ...props }) {
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode="on-drag"
                 maintainVisibleContentPosition={{ disabled: true }}
+                ListHeaderComponentStyle={styles.header}
                 renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
                 {...props}
             />
@@ -20,5 +21,6 @@ export default function ResultList({ renderRow, ...props }) {
 
 const styles = StyleSheet.create({
     list: { flex: 1 },
+    header: { marginBottom: SPACE.xs },
     row: { paddingBottom: SPACE.sm },
 });

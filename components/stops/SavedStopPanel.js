@@ -29,26 +29,28 @@ export default function SavedStopPanel({ stop, first, last }) {
 
     return (
         <Panel testID="saved-stop" role="group" aria-label={name}>
-            <View style={styles.top}>
-                <View style={styles.words}>
-                    <ListHeading title={name} />
-                    <MutedText>
-                        {detailLine(stop.customName && stop.name, codeLabel(stop), region?.name ?? stop.regionId)}
-                    </MutedText>
-                    <MutedText>{t('saved.lines', { count: lines.length, lines: lines.join(', ') })}</MutedText>
+            <View style={styles.about}>
+                <View style={styles.top}>
+                    <View style={styles.title}>
+                        <ListHeading title={name} />
+                    </View>
+                    <RoundButton
+                        icon="arrow-up"
+                        label={t('saved.moveUp')}
+                        disabled={first}
+                        onPress={() => moveStop(stop.id, -1)}
+                    />
+                    <RoundButton
+                        icon="arrow-down"
+                        label={t('saved.moveDown')}
+                        disabled={last}
+                        onPress={() => moveStop(stop.id, 1)}
+                    />
                 </View>
-                <RoundButton
-                    icon="arrow-up"
-                    label={t('saved.moveUp')}
-                    disabled={first}
-                    onPress={() => moveStop(stop.id, -1)}
-                />
-                <RoundButton
-                    icon="arrow-down"
-                    label={t('saved.moveDown')}
-                    disabled={last}
-                    onPress={() => moveStop(stop.id, 1)}
-                />
+                <MutedText>
+                    {detailLine(stop.customName && stop.name, codeLabel(stop), region?.name ?? stop.regionId)}
+                </MutedText>
+                <MutedText>{t('saved.lines', { count: lines.length, lines: lines.join(', ') })}</MutedText>
             </View>
             {doing === 'rename' ? (
                 <RenameForm stop={stop} onDone={done} />
@@ -73,6 +75,7 @@ export default function SavedStopPanel({ stop, first, last }) {
 }
 
 const styles = StyleSheet.create({
-    top: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs },
-    words: { flex: 1, paddingLeft: SPACE.xs },
+    about: { paddingLeft: SPACE.xs },
+    top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+    title: { flex: 1 },
 });

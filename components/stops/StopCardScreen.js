@@ -1,5 +1,89 @@
-import ScreenFrame from '../ui/ScreenFrame';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
 
-export default function StopCardScreen() {
-    return <ScreenFrame title="StopCardScreen" />;
+import { useBasemap } from '../../lib/device/basemap';
+import { nearestPlaceName } from '../../lib/map/places';
+import { regionById } from '../../lib/state/regions';
+import { codeLabel, detailLine, stopAddress, towardsFrom } from '../../lib/stops/describeStop';
+import { t } from '../../lib/text';
+import RegionMap from '../map/RegionMap';
+import Glyph from '../ui/Glyph';
+import Panel from '../ui/Panel';
+import PillButton from '../ui/PillButton';
+import ScreenFrame from '../ui/ScreenFrame';
+import { SPACE } from '../ui/theme';
+import LineSummary from './LineSummary';
+import MutedText from './MutedText';
+import StopGate from './StopGate';
+
+const MAP_METRES = 250;
+
+function StopCard({ timetable, regionId, stopKey }) {
+    const navigation = useNavigation();
+    const { colors } = useTheme();
+    const stops = useMemo(() => [timetable.stop(stopKey)], [timetable, stopKey]);
+    const [stop] = stops;
+    const address = stopAddress(stop, nearestPlaceName(useBasemap(timetable), stop));
+    const boardable = stop.lineIds.length > 0;
+
+    return (
+        <ScreenFrame
+            title={stop.name}
+            subtitle={detailLine(codeLabel(stop), regionById(regionId).name)}
+            footer={
+                boardable && (
+                    <PillButton
+                        tone="strong"
+                        label={t('stop.setUp')}
+                        onPress={() => navigation.navigate('ChooseLines', { region: regionId, stop: stopKey })}
+                    />
+                )
+            }
+        >
+            <RegionMap
+                timetable={timetable}
+                camera={{ lat: stop.lat, lon: stop.lon, metres: MAP_METRES }}
+                stops={stops}
+                focusStopKey={stopKey}
+                interactive={false}
+                style={styles.map}
+            />
+            {address && (
+                <View style={styles.address}>
+                    <Glyph name="map-marker-outline" color={colors.mutedText} />
+                    <Text variant="bodyLarge" style={styles.addressText}>
+                        {address}
+                    </Text>
+                </View>
+            )}
+            <Panel title={t('find.lines')}>
+                {stop.lineIds.map(lineId => (
+                    <LineSummary
+                        key={lineId}
+                        line={timetable.line(lineId)}
+                        detail={towardsFrom(timetable, stopKey, lineId)}
+                    />
+                ))}
+                {!boardable && <MutedText>{t('stop.noLines')}</MutedText>}
+            </Panel>
+        </ScreenFrame>
+    );
 }
+
+export default function StopCardScreen({ route }) {
+    const { region: regionId, stop: stopKey = '' } = route.params ?? {};
+
+    return (
+        <StopGate title={t('stop.title')} regionId={regionId} find={timetable => timetable.stop(stopKey)}>
+            {timetable => <StopCard timetable={timetable} regionId={regionId} stopKey={stopKey} />}
+        </StopGate>
+    );
+}
+
+const styles = StyleSheet.create({
+    map: { flex: 0, minHeight: 200 },
+    address: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
+    addressText: { flex: 1 },
+});

@@ -17,7 +17,7 @@ import ResultList from './ResultList';
 import StopRow from './StopRow';
 
 /** One region's results as a list, with the map above or beside it when `showMap`. */
-export default function StopFinder({ timetable, region, query, focus, showMap, onFocus }) {
+export default function StopFinder({ timetable, region, query, focus, note, showMap, onFocus }) {
     const navigation = useNavigation();
     const { width, height } = useScreenSize();
     const position = useLocation(state => state.position);
@@ -61,6 +61,7 @@ export default function StopFinder({ timetable, region, query, focus, showMap, o
                 {/* New results get a new list: it starts at the top, with its rows in reading order. */}
                 <ResultList
                     key={JSON.stringify([query, focus, position])}
+                    ListHeaderComponent={note}
                     data={results.items}
                     keyExtractor={item => item.key}
                     getItemType={item => item.type}

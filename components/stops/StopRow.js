@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { codeLabel, detailLine, towardsFrom } from '../../lib/stops/describeStop';
+import { badgeLines, codeLabel, detailLine, towardsFrom } from '../../lib/stops/describeStop';
 import { t } from '../../lib/text';
 import LineBadge from '../ui/LineBadge';
 import ListRow from '../ui/ListRow';
@@ -9,6 +9,8 @@ import { SPACE } from '../ui/theme';
 
 /** A stop among results. One with `metres` shows how far it is. */
 export default function StopRow({ timetable, stop, onPress }) {
+    const { lines, more } = badgeLines(timetable, stop);
+
     return (
         <ListRow
             testID="stop-result"
@@ -22,14 +24,15 @@ export default function StopRow({ timetable, stop, onPress }) {
             onPress={onPress}
         >
             <View style={styles.badges}>
-                {stop.lineIds.map(lineId => (
-                    <LineBadge key={lineId} line={timetable.line(lineId)} size={12} />
+                {lines.map(line => (
+                    <LineBadge key={line.id} line={line} size={12} />
                 ))}
+                {more > 0 && <Text variant="labelLarge">{t('find.moreLines', { more })}</Text>}
             </View>
         </ListRow>
     );
 }
 
 const styles = StyleSheet.create({
-    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
 });

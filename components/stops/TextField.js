@@ -7,13 +7,13 @@ import RoundButton from '../ui/RoundButton';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../ui/theme';
 
 /** A pill-shaped field, with a button that clears it. */
-export default function TextField({ label, icon, value, onChangeText, ...props }) {
+export default function TextField({ label, icon, value, onChangeText, style, ...props }) {
     const { colors, fonts } = useTheme();
     const { fontFamily, fontSize } = fonts.bodyLarge;
     const look = { fontFamily, fontSize, color: colors.text, borderColor: colors.outline, outlineColor: colors.accent };
 
     return (
-        <View style={styles.field}>
+        <View style={[styles.field, style]}>
             <TextInput
                 aria-label={label}
                 value={value}

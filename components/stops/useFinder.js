@@ -10,7 +10,7 @@ import useDebounced from './useDebounced';
 const DEBOUNCE_MS = 300;
 
 /** Find Stop's state. A region opened by hand is in the screen's address, where no location fix can change it. */
-export default function useFinder(openedId) {
+export default function useFinder(openedId, { mapFitsKeyboard }) {
     const navigation = useNavigation();
     const { regions, currentRegionId } = useRegions();
     const { status, position } = useLocation();
@@ -24,7 +24,7 @@ export default function useFinder(openedId) {
     const region = opened ?? regionById(currentRegionId);
     const mayHaveNearby = status === 'unknown' || Boolean(region && position && regionAt([region], position));
     const query = isSearchable(text) && isSearchable(settledText) ? settledText : '';
-    const view = chosenView ?? (mayHaveNearby || query ? 'list' : 'map');
+    const view = chosenView ?? (mayHaveNearby ? 'list' : 'map');
 
     // Nobody is in the demo town, so opening it is no reason for a prompt.
     const [ask] = useState(!opened?.demo);
@@ -39,8 +39,7 @@ export default function useFinder(openedId) {
     function type(typed) {
         setText(typed);
         setFocus(null);
-        // The keyboard leaves no room for the map.
-        if (typed !== '') setView('list');
+        if (typed !== '') setView(mapFitsKeyboard ? view : 'list');
     }
 
     function openRegion({ id }, stopQuery) {

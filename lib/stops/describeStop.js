@@ -2,6 +2,9 @@ import { t } from '../text/index.js';
 import { foldText } from './foldText.js';
 
 const MAX_HEADSIGNS = 2;
+// About two rows on a phone, where a badge's padding is as wide as three characters.
+const BADGE_ROOM = 70;
+const BADGE_PADDING = 3;
 
 /** "towards A, B", or null without a headsign. */
 export function towards(headsigns) {
@@ -12,17 +15,35 @@ export function towards(headsigns) {
     return t('stop.towards', { places: places.slice(0, MAX_HEADSIGNS).join(', ') + more });
 }
 
+/** A line's directions at a stop. Some feeds start each headsign with the line's name, which would read as an address. */
+function directionsOf(timetable, stopKey, lineId) {
+    const prefix = `${timetable.line(lineId).shortName} `;
+    const plain = headsign => (headsign.startsWith(prefix) ? headsign.slice(prefix.length) : headsign);
+
+    return timetable.directionsAt(stopKey, lineId).map(way => ({ ...way, headsigns: way.headsigns.map(plain) }));
+}
+
 /** Where the buses from a stop go, by one line or by all: each direction's usual headsign, busiest first. */
 export function towardsFrom(timetable, stopKey, lineId) {
     const lineIds = lineId === undefined ? timetable.patternsAt(stopKey).map(pattern => pattern.lineId) : [lineId];
-    const directions = [...new Set(lineIds)].flatMap(id => timetable.directionsAt(stopKey, id));
+    const directions = [...new Set(lineIds)].flatMap(id => directionsOf(timetable, stopKey, id));
     return towards(directions.map(({ headsigns }) => headsigns[0]));
 }
 
 /** The directions to choose between: two where the line leaves this stop both ways, else none. */
 export function directionChoices(timetable, stopKey, lineId) {
-    const known = timetable.directionsAt(stopKey, lineId).filter(({ direction }) => direction !== null);
+    const known = directionsOf(timetable, stopKey, lineId).filter(({ direction }) => direction !== null);
     return known.length > 1 ? known : [];
+}
+
+/** The lines whose badges fit a result row, at least one, and how many `more` there are. */
+export function badgeLines(timetable, stop) {
+    let room = BADGE_ROOM;
+    const lines = stop.lineIds
+        .map(lineId => timetable.line(lineId))
+        .filter((line, index) => (room -= line.shortName.length + BADGE_PADDING) >= 0 || index === 0);
+
+    return { lines, more: stop.lineIds.length - lines.length };
 }
 
 export const codeLabel = stop => (stop.code ? t('stop.code', { code: stop.code }) : null);

@@ -33,8 +33,12 @@ function onLine(timetable, line) {
 }
 
 function matching(timetable, query) {
-    const { lines, stops } = searchStops(timetable, query);
-    const items = [...section(t('find.lines'), lines.map(lineItem)), ...section(t('find.stops'), stops.map(stopItem))];
+    const { lines, stops, similarLines } = searchStops(timetable, query);
+    const items = [
+        ...section(t('find.lines'), lines.map(lineItem)),
+        ...section(t('find.stops'), stops.map(stopItem)),
+        ...section(t('find.similarLines'), similarLines.map(lineItem)),
+    ];
 
     return { items: items.length > 0 ? items : [note(t('find.noMatch', { query: query.trim() }))], stops };
 }

@@ -74,12 +74,12 @@ function rankStops(entries, phrase) {
 }
 
 /**
- * `{ lines, stops }` for a name, code, street or line, best first. A line named exactly brings its stops, after those
- * with that very code or name; other lines that match are listed in `lines`.
+ * `{ lines, stops, similarLines }` for a name, code, street or line, best first. `lines` are named exactly, and bring
+ * their stops, after those with that very code or name.
  */
 export function searchStops(timetable, query) {
     const phrase = foldText(query.slice(0, MAX_QUERY_LENGTH));
-    if (!isSearchable(query) || phrase === '') return { lines: [], stops: [] };
+    if (!isSearchable(query) || phrase === '') return { lines: [], similarLines: [], stops: [] };
 
     const index = prepareSearch(timetable);
     const lineName = phrase.replace(LINE_WORD, '');
@@ -90,7 +90,8 @@ export function searchStops(timetable, query) {
     const onLines = named.map(line => stopsOfLine(timetable, line.id));
 
     return {
-        lines: [...new Set([...named, ...similar])],
+        lines: named,
+        similarLines: similar.filter(line => !named.includes(line)),
         stops: [...new Set(byCode.concat(byName, ...onLines, ...rest))],
     };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getDistance } from 'geolib';
 
-import { directionChoices, stopAddress, towardsFrom } from '../../../lib/stops/describeStop.js';
+import { badgeLines, directionChoices, stopAddress, towardsFrom } from '../../../lib/stops/describeStop.js';
 import { findResults } from '../../../lib/stops/findResults.js';
 import { choiceStillOffered, NO_LINES, withDirection, withLineToggled } from '../../../lib/stops/lineChoice.js';
 import { nearbyStops, regionAt } from '../../../lib/stops/nearby.js';
@@ -28,7 +28,7 @@ const timetable = streetTimetable(
             headsign: 'Harbour',
             stops: ['old', 'market', 'super'],
         },
-        { line: 'r7', name: '7', longName: 'Harbour Link', direction: 1, headsign: 'Mill', stops: ['market'] },
+        { line: 'r7', name: '7', longName: 'Harbour Link', direction: 1, headsign: '7 Mill', stops: ['market'] },
         { line: 'r22', name: '22', direction: 0, headsign: 'Campus', stops: ['johns', 'lodz', 'market'] },
         { line: 'r220', name: '220', stops: ['9153', 'avenue'] },
     ],
@@ -108,11 +108,13 @@ describe('search', () => {
     });
 
     test.each([
-        ['22', ['22', '220']],
-        ['harb', ['7']],
-        ['Línea 7', ['7']],
-    ])('%j finds the lines %j', (query, expected) => {
-        expect(searchStops(timetable, query).lines.map(line => line.shortName)).toEqual(expected);
+        ['22', ['Lines', '22', 'Stops', 'Similar lines', '220']],
+        ['harb', ['Similar lines', '7']],
+        ['Línea 7', ['Lines', '7', 'Stops']],
+    ])('%j lists %j, so that similar lines never bury the stops', (query, expected) => {
+        const items = findResults({ timetable, query }).items.filter(item => item.type !== 'stop');
+
+        expect(items.map(item => item.title ?? item.line.shortName)).toEqual(expected);
     });
 
     test('one character still offers every line', () => {
@@ -133,6 +135,17 @@ describe('search', () => {
 });
 
 describe('describing a stop', () => {
+    test.each([
+        [20, 'X', 11],
+        [3, 'A line with a name that runs on and on, well past what two whole rows can hold ', 1],
+    ])('of %i lines named like %j, %i get a badge', (count, name, shown) => {
+        const runs = Array.from({ length: count }, (_, index) => ({ line: `${name}${index + 10}`, stops: ['hub'] }));
+        const busy = streetTimetable([{ id: 'hub', name: 'Hub' }], runs);
+        const { lines, more } = badgeLines(busy, busy.stop('hub'));
+
+        expect([lines.length, more]).toEqual([shown, count - shown]);
+    });
+
     test('towards names where its buses go', () => {
         expect(towardsFrom(timetable, 'old')).toBe('towards Harbour');
         expect(towardsFrom(timetable, 'market', 'r7')).toBe('towards Harbour, Mill');
