@@ -58,7 +58,7 @@ export default function StopFinder({ timetable, region, query, focus, note, show
             )}
             <View style={styles.list}>
                 {results.title && <ListHeading title={results.title} onClose={() => onFocus(null)} />}
-                {/* New results get a new list: it starts at the top, with its rows in reading order. */}
+                {/* New results get a new list, which starts at the top. */}
                 <ResultList
                     key={JSON.stringify([query, focus, position])}
                     ListHeaderComponent={note}

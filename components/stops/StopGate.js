@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { regionById } from '../../lib/state/regions';
+import { useRegion } from '../../lib/state/regions';
 import { useTimetable } from '../../lib/state/timetables';
 import { t } from '../../lib/text';
 import TimetableGate from '../board/TimetableGate';
@@ -14,7 +14,8 @@ import ScreenFrame from '../ui/ScreenFrame';
  */
 export default function StopGate({ title, regionId, find, children }) {
     const navigation = useNavigation();
-    const { timetable } = useTimetable(regionId);
+    const region = useRegion(regionId);
+    const { timetable } = useTimetable(region?.id);
     const stop = timetable && find(timetable);
     if (stop && stop.lat !== null) return children(timetable, stop);
 
@@ -23,14 +24,14 @@ export default function StopGate({ title, regionId, find, children }) {
             <PillButton
                 tone="strong"
                 label={t('find.title')}
-                onPress={() => navigation.popTo('FindStop', { region: regionId })}
+                onPress={() => navigation.popTo('FindStop', { region: region?.id })}
             />
         </Notice>
     );
 
     return (
         <ScreenFrame title={title}>
-            {regionById(regionId) ? <TimetableGate regionId={regionId}>{missing}</TimetableGate> : missing()}
+            {region ? <TimetableGate regionId={regionId}>{missing}</TimetableGate> : missing()}
         </ScreenFrame>
     );
 }
