@@ -23,6 +23,8 @@ function coordinateOf(point) {
     return { latitude: lat, longitude: lon };
 }
 
+const offsetOf = ({ dx, dy }) => ({ x: dx, y: dy });
+
 const overlaysOf = layers =>
     layers.flatMap(({ key, paths, fill, stroke, width, opacity = 1 }) =>
         paths
@@ -56,20 +58,21 @@ const Marks = memo(function Marks({ sights, view, size, onStopPress }) {
     return marksIn(sights, boxInView(view, size), view.scale).map(mark => (
         <Fragment key={mark.key}>
             {mark.label && (
-                <Marker coordinate={coordinateOf(mark)} centerOffset={{ x: mark.label.shift, y: 0 }}>
+                <Marker coordinate={coordinateOf(mark)} centerOffset={offsetOf(mark.label)}>
                     <MarkLabel mark={mark} />
                 </Marker>
             )}
             {mark.stop && (
                 <Marker
                     coordinate={coordinateOf(mark)}
-                    zIndex={1}
+                    centerOffset={offsetOf(mark.dot)}
+                    zIndex={mark.kind === 'focus' ? 3 : 1}
                     accessible
                     role="button"
                     aria-label={mark.stop.name}
                     onAccessibilityTap={() => onStopPress?.(mark.stop)}
                 >
-                    <MarkDot kind={mark.kind} />
+                    <MarkDot kind={mark.kind} dot={mark.dot} />
                 </Marker>
             )}
         </Fragment>

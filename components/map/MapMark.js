@@ -1,53 +1,52 @@
+import { colord } from 'colord';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { LABEL, MARK_RADIUS } from '../../lib/map/marks';
 import { t } from '../../lib/text';
 import Glyph from '../ui/Glyph';
-import { FONT, RADIUS, SPACE } from '../ui/theme';
+import { FONT, RADIUS } from '../ui/theme';
 
-const ALIGN = { left: 'flex-end', centre: 'center', right: 'flex-start' };
+const ALIGN = { left: 'flex-start', center: 'center', right: 'flex-end' };
+const FAMILY = { place: FONT.medium, stop: FONT.regular, focus: FONT.heavy };
 
 export function MarkLabel({ mark: { kind, label } }) {
     const { colors } = useTheme();
     const type = {
-        fontSize: (LABEL.fontSize * label.height) / LABEL.height,
-        lineHeight: label.height,
-        fontFamily: { place: FONT.medium, stop: FONT.regular, focus: FONT.heavy }[kind],
+        fontSize: label.fontSize,
+        lineHeight: label.lineHeight,
+        fontFamily: FAMILY[kind],
+        textAlign: label.align,
         color: kind === 'place' ? colors.mutedText : colors.text,
-        backgroundColor: kind === 'place' ? undefined : colors.land,
+        backgroundColor: kind === 'place' ? undefined : colord(colors.land).alpha(0.8).toRgbString(),
     };
 
     return (
-        <View aria-hidden style={{ width: label.width, alignItems: ALIGN[label.side] }}>
-            <Text allowFontScaling={false} numberOfLines={1} style={[styles.name, type]}>
+        <View aria-hidden style={{ width: label.width, alignItems: ALIGN[label.align] }}>
+            <Text allowFontScaling={false} numberOfLines={label.rows} style={[styles.name, type]}>
                 {label.text}
             </Text>
         </View>
     );
 }
 
-/** The dot for a 'stop', the 'focus' stop or the 'user'. */
-export const MarkDot = memo(function MarkDot({ kind }) {
+/** A stop's dot, or the pin of the stop in focus. */
+export const MarkDot = memo(function MarkDot({ kind, dot: { width, height } }) {
     const { colors } = useTheme();
-    if (kind === 'user') {
-        const fill = { backgroundColor: colors.live, borderColor: colors.liveSurface };
-        return <View accessible role="img" aria-label={t('map.you')} style={[styles.dot, styles.user, fill]} />;
-    }
+    if (kind === 'focus') return <Glyph name="map-marker" color={colors.accent} size={height} />;
 
-    const across = 2 * MARK_RADIUS[kind];
-    const [backgroundColor, borderColor] = kind === 'focus' ? [colors.accent, colors.land] : [colors.land, colors.text];
-
-    return (
-        <View style={[styles.dot, { width: across, height: across, backgroundColor, borderColor }]}>
-            {kind === 'focus' && <Glyph name="bus-stop" color={colors.onAccent} size={20} />}
-        </View>
-    );
+    return <View style={[styles.dot, { width, height, backgroundColor: colors.land, borderColor: colors.text }]} />;
 });
 
+export function UserDot() {
+    const { colors } = useTheme();
+    const fill = { backgroundColor: colors.live, borderColor: colors.liveSurface };
+
+    return <View accessible role="img" aria-label={t('map.you')} style={[styles.dot, styles.user, fill]} />;
+}
+
 const styles = StyleSheet.create({
-    name: { maxWidth: '100%', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.tag, overflow: 'hidden' },
-    dot: { borderRadius: RADIUS.pill, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+    name: { maxWidth: '100%', paddingHorizontal: 2, borderRadius: 4, overflow: 'hidden' },
+    dot: { borderRadius: RADIUS.pill, borderWidth: 2 },
     user: { width: 24, height: 24, borderWidth: 5 },
 });

@@ -31,10 +31,10 @@ function gesturesOf(controls, onTap, enabled) {
 /**
  * A window of `size` onto a plane, moved by drag, pinch, wheel, keys and buttons. `draw({ view, size, reveal })`
  * paints a sheet larger than the window. While the view moves, that sheet is only transformed; it is painted again when
- * the view comes to rest or nears its edge. `onTap` gets a point of the plane and the scale. See useViewport for the
- * other props.
+ * the view comes to rest or nears its edge. `onTap` gets a point of the plane and the scale. With `isList`, the wheel scrolls
+ * and the zoom buttons keep off the text. See useViewport for the other props.
  */
-export default function PanZoom({ size, draw, label, interactive = true, wheelScrolls, onTap, testID, ...options }) {
+export default function PanZoom({ size, draw, label, interactive = true, isList, onTap, testID, ...options }) {
     const { view, sheet, controls } = useViewport({ size, ...options });
     const frame = useRef(null);
     const painted = useMemo(() => draw({ ...sheet, reveal: controls.reveal }), [draw, sheet, controls]);
@@ -42,7 +42,7 @@ export default function PanZoom({ size, draw, label, interactive = true, wheelSc
         const tapped = point => onTap?.(toPlane(point, controls.view(), size), controls.view().scale);
         return gesturesOf(controls, tapped, interactive);
     }, [controls, onTap, size, interactive]);
-    useDesktopInput(frame, interactive ? controls : null, wheelScrolls);
+    useDesktopInput(frame, interactive ? controls : null, isList);
 
     const placing = {
         ...sheet.size,
@@ -57,7 +57,7 @@ export default function PanZoom({ size, draw, label, interactive = true, wheelSc
 
     return (
         <>
-            {interactive && <ZoomButtons onZoom={controls.zoomStep} />}
+            {interactive && <ZoomButtons side={isList ? 'left' : 'right'} onZoom={controls.zoomStep} />}
             <View
                 ref={frame}
                 testID={testID}

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-const ROOM = 200;
+const ROOM = 280;
 
-/** Centres its child on a pixel of the sheet. Touches pass through it. */
-export default function Pinned({ at: { x, y }, children }) {
-    return <View style={[styles.pinned, { left: x - ROOM / 2, top: y - ROOM / 2 }]}>{children}</View>;
+/** Centres its child on a pixel of the sheet, or on a patch beside it. Touches pass through it. */
+export default function Pinned({ at, patch = { dx: 0, dy: 0 }, raised = false, children }) {
+    const corner = { left: at.x + patch.dx - ROOM / 2, top: at.y + patch.dy - ROOM / 2 };
+
+    return <View style={[styles.pinned, corner, raised && styles.raised]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -16,4 +18,5 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         pointerEvents: 'none',
     },
+    raised: { zIndex: 1 },
 });

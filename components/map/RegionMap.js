@@ -9,7 +9,7 @@ import { memoByObject } from '../../lib/memo';
 import useScreenSize from '../ui/useScreenSize';
 import MapCanvas from './MapCanvas';
 import MapFrame from './MapFrame';
-import { MarkDot } from './MapMark';
+import { UserDot } from './MapMark';
 
 const NONE = [];
 // How far the middle of the map may stray from the region's stops, in units of the plane.
@@ -50,7 +50,7 @@ export default function RegionMap({
         return { stops: points, places: basemap.places, focusStopKey, textScale };
     }, [stops, basemap, focusStopKey, textScale]);
     const placedPins = useMemo(() => {
-        const user = userPosition ? [{ ...userPosition, key: 'user', element: <MarkDot kind="user" /> }] : [];
+        const user = userPosition ? [{ ...userPosition, key: 'user', element: <UserDot /> }] : [];
         return [...user, ...pins].map(pin => ({ ...pin, ...project(pin.lat, pin.lon) }));
     }, [userPosition, pins]);
     const scene = { camera, cameraKey, extent, ground, lines, sights, pins: placedPins };

@@ -41,7 +41,7 @@ const Marks = memo(function Marks({ sights, view, size, windowSize, onStopPress 
     const marks = marksIn(sights, boxInView(view, size), view.scale);
 
     function drawDot(mark) {
-        const dot = <MarkDot kind={mark.kind} />;
+        const dot = <MarkDot kind={mark.kind} dot={mark.dot} />;
         if (!onStopPress || !boxHolds(inWindow, mark)) return dot;
 
         return (
@@ -57,11 +57,15 @@ const Marks = memo(function Marks({ sights, view, size, windowSize, onStopPress 
         return (
             <Fragment key={mark.key}>
                 {mark.label && (
-                    <Pinned at={{ x: at.x + mark.label.shift, y: at.y }}>
+                    <Pinned at={at} patch={mark.label}>
                         <MarkLabel mark={mark} />
                     </Pinned>
                 )}
-                {mark.stop && <Pinned at={at}>{drawDot(mark)}</Pinned>}
+                {mark.stop && (
+                    <Pinned at={at} patch={mark.dot} raised={mark.kind === 'focus'}>
+                        {drawDot(mark)}
+                    </Pinned>
+                )}
             </Fragment>
         );
     });

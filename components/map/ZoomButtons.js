@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import { t } from '../../lib/text';
 import RoundButton from '../ui/RoundButton';
@@ -6,15 +7,19 @@ import { SPACE } from '../ui/theme';
 
 export const ZOOM_STEP = 1.75;
 
-export default function ZoomButtons({ onZoom }) {
+export default function ZoomButtons({ side, onZoom }) {
+    const { colors } = useTheme();
+    const look = [styles.button, { backgroundColor: colors.surface, borderColor: colors.outline }];
+
     return (
-        <View style={styles.buttons}>
-            <RoundButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(ZOOM_STEP)} />
-            <RoundButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(1 / ZOOM_STEP)} />
+        <View style={[styles.buttons, { [side]: SPACE.sm }]}>
+            <RoundButton icon="plus" label={t('map.zoomIn')} style={look} onPress={() => onZoom(ZOOM_STEP)} />
+            <RoundButton icon="minus" label={t('map.zoomOut')} style={look} onPress={() => onZoom(1 / ZOOM_STEP)} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    buttons: { position: 'absolute', zIndex: 1, right: SPACE.sm, bottom: SPACE.sm, gap: SPACE.sm },
+    buttons: { position: 'absolute', zIndex: 1, bottom: SPACE.sm, gap: SPACE.sm },
+    button: { borderWidth: StyleSheet.hairlineWidth },
 });

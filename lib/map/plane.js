@@ -85,6 +85,19 @@ export const keptIn = (view, box) => ({
     y: clamp(view.y, box.top, box.bottom),
 });
 
+/** The view kept from showing anything past `box`, and centred on it in a direction in which all of it shows. */
+export function filledBy(box, view, size) {
+    const along = (value, from, to, pixels) => {
+        const [middle, slack] = [(from + to) / 2, Math.max(to - from - pixels / view.scale, 0) / 2];
+        return clamp(value, middle - slack, middle + slack);
+    };
+    return {
+        ...view,
+        x: along(view.x, box.left, box.right, size.width),
+        y: along(view.y, box.top, box.bottom, size.height),
+    };
+}
+
 /** An SVG path through lists of points, in the pixels of a view. */
 export function pathData(paths, view, size) {
     const pixels = point => {

@@ -2,7 +2,7 @@ import { refindSelection } from '../stops/refind.js';
 import { MAX_LINES } from '../stops/selection.js';
 
 const STOPS_PER_SHADE = 3;
-const SHADES_PAST_STOP = [0.62, 0.52, 0.43, 0.35, 0.28];
+const SHADES_PAST_STOP = [0.68, 0.6, 0.53, 0.46, 0.4];
 
 /**
  * The patterns of a selection's lines that serve its stop in the watched direction: by line, then busiest first.

@@ -10,8 +10,8 @@ const LEAST_DIFFERENCE = 0.15;
 const SPARE_COLORS = ['#c2570c', '#00838f', '#a1309b', '#4d7c0f', '#1f66b3'];
 
 /**
- * Adds to each line the `ink` that draws it on `background`. Many agencies give all their lines one colour, so a line
- * that would look like an earlier one takes a spare colour, for its badge too.
+ * The lines by id, each with the `ink` that draws it on `background`. Many agencies give all their lines one colour, so
+ * a line that would look like an earlier one takes a spare colour, for its badge too.
  */
 export function inkLines(lines, background) {
     const inked = [];
@@ -22,5 +22,5 @@ export function inkLines(lines, background) {
         const choices = [line.color, ...SPARE_COLORS].map(color => withColor(line, color));
         inked.push(choices.find(standsOut) ?? choices[0]);
     }
-    return inked;
+    return new Map(inked.map(line => [line.id, line]));
 }

@@ -25,7 +25,7 @@ function stretchesOf(timetable, branch) {
 
 /** inkLines' lines in the form that RegionMap draws. */
 export const mapLines = (timetable, branches, lines) =>
-    lines.map(({ id, ink }) => {
+    [...lines.values()].map(({ id, ink }) => {
         const all = branches.filter(branch => branch.lineId === id).flatMap(branch => stretchesOf(timetable, branch));
         const opacities = [...new Set(all.map(stretch => stretch.opacity))].sort((a, b) => a - b);
         const pathsAt = opacity => all.filter(stretch => stretch.opacity === opacity).map(stretch => stretch.path);

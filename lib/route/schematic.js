@@ -7,7 +7,7 @@ import { mergeIntoRows } from './rows.js';
 
 export const TRACK_WIDTH = 6;
 
-const ROW_HEIGHT = 48;
+const ROW_HEIGHT = 54;
 const BADGES_HEIGHT = 24;
 const LANE_GAP = 10;
 const FIRST_LANE_EDGE = 22;

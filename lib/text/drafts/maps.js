@@ -42,7 +42,7 @@ export default {
             credit: 'Agua del mapa: GSHHG (Wessel y Smith), LGPL 3.0. Nombres de lugares: GeoNames, CC BY 4.0.',
         },
         route: {
-            fullRoute: 'Recorrido completo',
+            fullRoute: 'Ruta completa',
             lineMap: 'Mapa de la línea',
             line: 'Línea %{name}',
             schematic: 'Esquema',

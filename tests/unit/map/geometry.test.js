@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { getDistance, isPointInPolygon } from 'geolib';
 
 import { pathOf, shiftedAside, visiblePaths } from '../../../lib/map/paths.js';
-import { boxHolds, boxInView, toPlane, zoomed } from '../../../lib/map/plane.js';
+import { boxHolds, boxInView, filledBy, toPlane, zoomed } from '../../../lib/map/plane.js';
 import {
     cameraOfView,
     project,
@@ -51,6 +51,13 @@ describe('cameras', () => {
             expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(1e-3);
         });
     });
+});
+
+test('a view stops at the ends of a long box, and centres on a narrow one', () => {
+    const box = { left: 0, top: 0, right: 200, bottom: 2000 };
+
+    expect(filledBy(box, { x: -90, y: -90, scale: 1 }, SIZE)).toEqual({ x: 100, y: 250, scale: 1 });
+    expect(filledBy(box, { x: -90, y: 5000, scale: 2 }, SIZE)).toEqual({ x: 75, y: 1875, scale: 2 });
 });
 
 describe('visiblePaths', () => {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { MARK_RADIUS, marksIn, pixelBox, stopUnderThumb } from '../../../lib/map/marks.js';
+import { pixelBox } from '../../../lib/map/labels.js';
+import { marksIn, stopUnderThumb } from '../../../lib/map/marks.js';
 import { boxesMeet } from '../../../lib/map/plane.js';
 
 const BOX = { left: 0, top: 0, right: 2000, bottom: 2000 };
@@ -22,9 +23,7 @@ test('no label covers another, or a stop', () => {
             );
             const marks = marksIn(sights, BOX, scale);
             const labels = marks.filter(mark => mark.label).map(mark => pixelBox(mark, scale, mark.label));
-            const dots = marks
-                .filter(mark => mark.stop)
-                .map(mark => pixelBox(mark, scale, { width: 0, height: 0 }, MARK_RADIUS[mark.kind]));
+            const dots = marks.filter(mark => mark.stop).map(mark => pixelBox(mark, scale, mark.dot));
 
             expect(labels.filter(a => [...labels, ...dots].some(b => a !== b && boxesMeet(a, b)))).toEqual([]);
             expect(new Set(marks.map(mark => mark.key)).size).toBe(marks.length);

@@ -4,12 +4,17 @@ import fc from 'fast-check';
 import { inkLines } from '../../../lib/route/inks.js';
 
 const LANDS = ['#faf0ec', '#17100e'];
-const linesOf = colors => colors.map((color, id) => ({ id, color }));
+const inked = (colors, land) => [
+    ...inkLines(
+        colors.map((color, id) => ({ id, color })),
+        land,
+    ).values(),
+];
 
 test.each(LANDS)('lines of different colours keep them on %s', land => {
     const colors = ['#1f66b3', '#be4936', '#256b3a'];
 
-    expect(inkLines(linesOf(colors), land).map(line => line.color)).toEqual(colors);
+    expect(inked(colors, land).map(line => line.color)).toEqual(colors);
 });
 
 test('any three lines read on the land and differ from each other', () => {
@@ -20,7 +25,7 @@ test('any three lines read on the land and differ from each other', () => {
 
     fc.assert(
         fc.property(fc.tuple(anyColor, anyColor, anyColor), fc.constantFrom(...LANDS), (colors, land) => {
-            const lines = inkLines(linesOf(colors), land);
+            const lines = inked(colors, land);
 
             expect(lines[0].color).toBe(colors[0]);
             lines.forEach(({ ink }, i) => {

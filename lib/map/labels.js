@@ -1,0 +1,72 @@
+import { boxesMeet, widened } from './plane.js';
+
+/**
+ * A patch is `{ width, height, dx, dy }` in pixels, where `dx` and `dy` lead from a mark's point to the patch's middle.
+ * A label is a patch with `text`, `align`, `rows`, `fontSize` and `lineHeight`.
+ */
+
+const FONT_SIZE = 12;
+const LINE_HEIGHT = 15;
+// Generous for the app's font, so that few names are cut short. Capitals are wider.
+const LETTER_WIDTH = { mixed: 7, capitals: 8 };
+const ONE_ROW_LETTERS = 20;
+const MOST_LETTERS = 24;
+const PADDING = 10;
+const GAP = 2;
+const PLACE_ROOM = 14;
+
+/** Where a mark's patch lies, in pixels from the plane's origin. */
+export function pixelBox({ x, y }, scale, { width, height, dx, dy }) {
+    const [left, top] = [x * scale + dx - width / 2, y * scale + dy - height / 2];
+    return { left, top, right: left + width, bottom: top + height };
+}
+
+function measure(text, textScale) {
+    const rows = text.length > ONE_ROW_LETTERS ? 2 : 1;
+    const letters = rows === 1 ? text.length : Math.min(text.length / 2 + 3, MOST_LETTERS);
+    const letterWidth = text === text.toUpperCase() ? LETTER_WIDTH.capitals : LETTER_WIDTH.mixed;
+    const [fontSize, lineHeight] = [FONT_SIZE * textScale, LINE_HEIGHT * textScale];
+
+    return {
+        text,
+        rows,
+        fontSize,
+        lineHeight,
+        width: letters * letterWidth * textScale + PADDING,
+        height: rows * lineHeight,
+    };
+}
+
+function placesAround(dot, label) {
+    const [across, down] = [(dot.width + label.width) / 2 + GAP, (dot.height + label.height) / 2 + 2 * GAP];
+
+    return [
+        { ...label, dx: across, dy: dot.dy, align: 'left' },
+        { ...label, dx: -across, dy: dot.dy, align: 'right' },
+        { ...label, dx: 0, dy: dot.dy + down, align: 'center' },
+        { ...label, dx: 0, dy: dot.dy - down, align: 'center' },
+    ];
+}
+
+/**
+ * Makes a function that finds a label clear of `dots` and of the labels before it, or none. A label goes beside its
+ * mark's dot, or on a mark that has no dot. A text is used once, since both sides of a street often share a name.
+ */
+export function labeller(dots, scale, textScale) {
+    const taken = dots.map(mark => pixelBox(mark, scale, mark.dot));
+    const texts = new Set();
+    const isFree = wanted => !taken.some(box => boxesMeet(box, wanted));
+
+    return function labelFor(mark, text) {
+        if (texts.has(text)) return undefined;
+
+        const size = measure(text, textScale);
+        const choices = mark.dot ? placesAround(mark.dot, size) : [{ ...size, dx: 0, dy: 0, align: 'center' }];
+        const label = choices.find(choice => isFree(widened(pixelBox(mark, scale, choice), mark.dot ? 0 : PLACE_ROOM)));
+        if (label) {
+            taken.push(pixelBox(mark, scale, label));
+            texts.add(text);
+        }
+        return label;
+    };
+}
