@@ -1,1 +1,3 @@
-export default [];
+import TvScreen from './TvScreen';
+
+export default [{ name: 'Board', path: '', component: TvScreen }];

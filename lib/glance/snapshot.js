@@ -4,7 +4,6 @@
  */
 import { LOOK_AHEAD } from '../arrivals/arrivals.js';
 import { memoByObject } from '../memo.js';
-import { realtimeFor } from '../realtime/receive.js';
 import { refindSelection } from '../stops/refind.js';
 import { stopTitle } from '../stops/savedStop.js';
 import { t } from '../text/index.js';
@@ -47,7 +46,7 @@ function* timelineOf(savedStop, { timetable, realtime, ...rest }) {
 
     const query = { ...rest, timetable, selection };
     const week = yield* weekOf(savedStop, query);
-    if (!realtimeFor(timetable, realtime)) return { ...week, entries: entriesFrom(week.entries, query.from) };
+    if (realtime?.timetableId !== timetable.id) return { ...week, entries: entriesFrom(week.entries, query.from) };
 
     // Predictions last for minutes, but a cancellation may be hours ahead.
     const until = Math.min(query.from + LOOK_AHEAD, week.entries.at(-1).from);

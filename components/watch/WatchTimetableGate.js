@@ -1,0 +1,29 @@
+import { describePending } from '../../lib/arrivals/board';
+import { regionById } from '../../lib/state/regions';
+import { cancelTimetable, downloadTimetable, useTimetable } from '../../lib/state/timetables';
+import { detailLine } from '../../lib/stops/describeStop';
+import { t } from '../../lib/text';
+import WatchButton from './WatchButton';
+import WatchNote from './WatchNote';
+
+/** Calls `children` with a region's timetable. Until then it shows the download, in words that fit a watch. */
+export default function WatchTimetableGate({ regionId, children }) {
+    const state = useTimetable(regionId);
+    if (state.timetable) return children(state.timetable);
+    if (state.phase === 'opening') return null;
+
+    const { title, message, progress } = describePending(state, regionById(regionId));
+    const failed = state.phase === 'idle';
+
+    return (
+        <>
+            <WatchNote role="status">
+                {detailLine(title, failed ? message : progress > 0 && `${Math.round(progress * 100)}%`)}
+            </WatchNote>
+            <WatchButton
+                label={t(failed ? 'common.retry' : 'common.cancel')}
+                onPress={() => (failed ? downloadTimetable : cancelTimetable)(regionId)}
+            />
+        </>
+    );
+}

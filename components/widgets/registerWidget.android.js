@@ -1,0 +1,27 @@
+import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+
+import { loadSharedSnapshot, onSnapshotShared } from '../../lib/device/glanceShare';
+import { faceAt } from '../../lib/glance/face';
+import { t } from '../../lib/text';
+import { clockTime } from '../../lib/time';
+import { THEMES } from '../ui/theme';
+import AndroidWidget from './AndroidWidget';
+
+function drawing(snapshot, height) {
+    const now = Date.now();
+    const face = faceAt(snapshot, now);
+    const stamp = t('glance.asOf', { time: clockTime(now, Intl.DateTimeFormat().resolvedOptions().timeZone) });
+    const inTheme = ({ colors }) => <AndroidWidget face={face} stamp={stamp} height={height} colors={colors} />;
+
+    return { light: inTheme(THEMES.light), dark: inTheme(THEMES.dark) };
+}
+
+/** Redraws the widget when the app has a new snapshot, and when Android asks, which it does with the app closed. */
+export function registerWidget() {
+    registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) =>
+        renderWidget(drawing(await loadSharedSnapshot(), widgetInfo.height)),
+    );
+    onSnapshotShared(snapshot =>
+        requestWidgetUpdate({ widgetName: 'NextBus', renderWidget: ({ height }) => drawing(snapshot, height) }),
+    );
+}

@@ -1,0 +1,2 @@
+// Each platform has a widget of its own.
+import './platformCases';
