@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { marksIn, stopUnderThumb } from '../../lib/map/marks';
-import { boxHolds, boxInView, keptIn, pathData, toScreen } from '../../lib/map/plane';
+import { boxHolds, boxInView, keptIn, pathData, toScreen, widened } from '../../lib/map/plane';
 import { cameraOfView, SCALES, viewOfCamera } from '../../lib/map/projection';
 import { groundLayers, lineLayers } from '../../lib/map/strokes';
 import { t } from '../../lib/text';
@@ -12,6 +12,7 @@ import { RADIUS, TOUCH_TARGET } from '../ui/theme';
 import { MarkDot, MarkLabel } from './MapMark';
 import PanZoom from './PanZoom';
 import Pinned from './Pinned';
+import { ZOOM_CORNER } from './ZoomButtons';
 
 const Layers = memo(function Layers({ ground, lines, view, size }) {
     const box = boxInView(view, size);
@@ -35,14 +36,20 @@ const Layers = memo(function Layers({ ground, lines, view, size }) {
     );
 });
 
+/** Whether a button at this pixel of the window shows, clear of the zoom buttons. */
+function isInReach(point, { width, height }) {
+    const whole = { left: 0, top: 0, right: width, bottom: height };
+    const corner = { ...whole, left: width - ZOOM_CORNER.width, top: height - ZOOM_CORNER.height };
+    return boxHolds(whole, point) && !boxHolds(widened(corner, TOUCH_TARGET), point);
+}
+
 /** Stops lie closer than a thumb is wide, so a tap goes to the nearest. Their buttons serve keys and screen readers. */
 const Marks = memo(function Marks({ sights, view, size, windowSize, onStopPress }) {
-    const inWindow = boxInView(view, windowSize);
     const marks = marksIn(sights, boxInView(view, size), view.scale);
 
     function drawDot(mark) {
         const dot = <MarkDot kind={mark.kind} dot={mark.dot} />;
-        if (!onStopPress || !boxHolds(inWindow, mark)) return dot;
+        if (!onStopPress || !isInReach(toScreen(mark, view, windowSize), windowSize)) return dot;
 
         return (
             <Tappable style={styles.target} aria-label={mark.stop.name} onPress={() => onStopPress(mark.stop)}>

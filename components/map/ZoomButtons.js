@@ -3,9 +3,11 @@ import { useTheme } from 'react-native-paper';
 
 import { t } from '../../lib/text';
 import RoundButton from '../ui/RoundButton';
-import { SPACE } from '../ui/theme';
+import { SPACE, TOUCH_TARGET } from '../ui/theme';
 
 export const ZOOM_STEP = 1.75;
+/** The corner that the buttons take. */
+export const ZOOM_CORNER = { width: TOUCH_TARGET + SPACE.sm, height: 2 * (TOUCH_TARGET + SPACE.sm) };
 
 export default function ZoomButtons({ side, onZoom }) {
     const { colors } = useTheme();

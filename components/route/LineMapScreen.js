@@ -1,5 +1,9 @@
-import ScreenFrame from '../ui/ScreenFrame';
+import { t } from '../../lib/text';
+import RouteMap from './RouteMap';
+import RouteScreen from './RouteScreen';
+
+const titleOf = line => (line ? t('route.line', { name: line.shortName }) : t('route.lineMap'));
 
 export default function LineMapScreen() {
-    return <ScreenFrame title="LineMapScreen" />;
+    return <RouteScreen titleOf={titleOf} Picture={RouteMap} />;
 }

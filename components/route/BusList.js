@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { describeBus } from '../../lib/route/busWording';
+import LineBadge from '../ui/LineBadge';
+import ListRow from '../ui/ListRow';
+
+/** The buses in stepping order, where a wide screen has room for them. */
+export default function BusList({ timetable, lines, buses, focusKey, onPress }) {
+    return buses.map(bus => {
+        const { where, nextStop } = describeBus(timetable, bus, buses);
+
+        return (
+            <ListRow
+                key={bus.key}
+                title={where}
+                detail={nextStop}
+                selected={bus.key === focusKey}
+                trailing={<LineBadge line={lines.get(bus.lineId)} style={styles.badge} />}
+                onPress={() => onPress(bus.key)}
+            />
+        );
+    });
+}
+
+const styles = StyleSheet.create({
+    badge: { maxWidth: '35%' },
+});

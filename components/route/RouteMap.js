@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { mapLines, stopsOn } from '../../lib/route/mapLines';
+import RegionMap from '../map/RegionMap';
+
+const CLOSE_UP_METRES = 600;
+
+function boundsOf(stops) {
+    const [lats, lons] = [stops.map(stop => stop.lat), stops.map(stop => stop.lon)];
+    return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+}
+
+/** The watched lines on the region's map. It opens on the whole of them, and closes in when the focus moves. */
+export default function RouteMap({ timetable, stop, branches, lines, buses, drawBus, focus, onStopPress }) {
+    const drawnLines = useMemo(() => mapLines(timetable, branches, lines), [timetable, branches, lines]);
+    const stops = useMemo(() => stopsOn(timetable, branches), [timetable, branches]);
+    const pins = useMemo(
+        () =>
+            [...buses]
+                .sort((a, b) => (a.key === focus.key) - (b.key === focus.key))
+                .map(bus => ({ key: bus.key, lat: bus.lat, lon: bus.lon, element: drawBus(bus) })),
+        [buses, drawBus, focus.key],
+    );
+    const { lat, lon } = pins.find(pin => pin.key === focus.key) ?? stop;
+
+    return (
+        <RegionMap
+            timetable={timetable}
+            camera={
+                focus.turn === 0 || lat === null ? { bounds: boundsOf(stops) } : { lat, lon, metres: CLOSE_UP_METRES }
+            }
+            cameraKey={focus.turn}
+            lines={drawnLines}
+            stops={stops}
+            focusStopKey={stop.stopKey}
+            pins={pins}
+            onStopPress={onStopPress}
+        />
+    );
+}

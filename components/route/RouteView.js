@@ -1,0 +1,95 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { busesInTurn, stepBus } from '../../lib/route/busOrder';
+import { inkLines } from '../../lib/route/inks';
+import { useBoard } from '../../lib/state/useBoard';
+import { useBuses } from '../../lib/state/useBuses';
+import DataBanner from '../board/DataBanner';
+import { SPACE } from '../ui/theme';
+import useScreenSize from '../ui/useScreenSize';
+import BusList from './BusList';
+import BusMarker from './BusMarker';
+import BusStepper from './BusStepper';
+
+const SIDE_BY_SIDE_WIDTH = 640;
+
+/**
+ * Watched lines and their buses, drawn by `Picture` (Schematic or RouteMap), with the controls that step between them.
+ * The focus is the `key` of a bus, or null for the user's stop. Its `turn` counts presses, so that each one recentres.
+ */
+export default function RouteView({ timetable, selection, branches, Picture, switcher }) {
+    const navigation = useNavigation();
+    const active = useIsFocused();
+    const { colors } = useTheme();
+    const { width, height } = useScreenSize();
+    const board = useBoard(selection, { active });
+    const everyBus = useBuses(selection, { active });
+    const [focus, setFocus] = useState({ key: null, turn: 0 });
+    const stale = !['fresh', 'loading'].includes(board.status);
+
+    const buses = useMemo(() => busesInTurn(everyBus, branches), [everyBus, branches]);
+    const lines = useMemo(
+        () =>
+            inkLines(
+                selection.lineIds.map(lineId => timetable.line(lineId)),
+                colors.land,
+            ),
+        [timetable, selection, colors],
+    );
+    const drawBus = useCallback(
+        bus => <BusMarker bus={bus} line={lines.get(bus.lineId)} focused={bus.key === focus.key} stale={stale} />,
+        [lines, focus.key, stale],
+    );
+    const onStopPress = useCallback(
+        ({ stopKey }) => navigation.navigate('StopCard', { region: selection.regionId, stop: stopKey }),
+        [navigation, selection],
+    );
+    const focusOn = key => setFocus({ key, turn: focus.turn + 1 });
+
+    const stop = timetable.stop(selection.stopKey);
+    const picture = <Picture {...{ timetable, stop, branches, lines, buses, drawBus, focus, onStopPress }} />;
+    const banner = <DataBanner banner={board.banner} />;
+    const stepper = (
+        <BusStepper
+            {...{ timetable, lines, buses }}
+            bus={buses.find(bus => bus.key === focus.key)}
+            onStep={by => focusOn(stepBus(buses, focus.key, by).key)}
+            onMyStop={() => focusOn(null)}
+        />
+    );
+
+    if (width >= SIDE_BY_SIDE_WIDTH && width > height) {
+        return (
+            <View style={styles.sideBySide}>
+                {picture}
+                <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+                    {switcher}
+                    {banner}
+                    {stepper}
+                    <BusList {...{ timetable, lines, buses }} focusKey={focus.key} onPress={focusOn} />
+                </ScrollView>
+            </View>
+        );
+    }
+
+    return (
+        <ScrollView contentContainerStyle={styles.stacked} bounces={false}>
+            {switcher}
+            {banner}
+            <View style={styles.picture}>{picture}</View>
+            {stepper}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    sideBySide: { flex: 1, flexDirection: 'row', gap: SPACE.lg },
+    side: { flexGrow: 0, flexShrink: 0, width: 320 },
+    sideContent: { gap: SPACE.md },
+    stacked: { flexGrow: 1, gap: SPACE.md },
+    // With large text on a small phone the screen scrolls, and the picture keeps a usable size.
+    picture: { flex: 1, minHeight: 200 },
+});
