@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { checkForNewBuild } from '../../lib/device/offlineShell';
-import { useRegions } from '../../lib/state/regions';
 import { useSavedStops, useSelectedStop } from '../../lib/state/savedStops';
 import { syncNow } from '../../lib/state/sync';
 import { useTimetable } from '../../lib/state/timetables';
@@ -9,7 +8,7 @@ import { useBoard } from '../../lib/state/useBoard';
 import { stopTitle } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';
 import { HOUR, MINUTE } from '../../lib/time';
-import { checkAgainstTimetable, describeBadParam } from '../../lib/wall/address';
+import { checkAgainstTimetable } from '../../lib/wall/address';
 import WallFrame from './WallFrame';
 
 const SYNC_EVERY_MS = 5 * MINUTE;
@@ -23,27 +22,25 @@ function useEvery(period, task) {
     }, [period, task]);
 }
 
-function LiveBoard({ selection, title, ...frame }) {
-    const { stopName, demo, banner, rows, pending } = useBoard(selection, { active: true });
+function LiveBoard({ selection, title, message, ...frame }) {
+    const { stopName, demo, banner, rows, pending } = useBoard(selection);
 
-    return (
-        <WallFrame
-            {...frame}
-            title={title ?? stopName ?? undefined}
-            demo={demo}
-            banner={banner}
-            rows={rows}
-            message={pending}
-        />
-    );
+    if (message) return <WallFrame {...frame} demo={demo} message={message} />;
+    return <WallFrame {...frame} title={title ?? stopName} demo={demo} banner={banner} rows={rows} message={pending} />;
 }
 
+/** Goes on polling under a message about its address, since a later timetable or list of regions may put it right. */
 function AddressedBoard({ selection, notes, clock }) {
-    const { timetable } = useTimetable(selection.regionId);
-    const check = timetable && checkAgainstTimetable(selection, timetable);
+    const { problem, fatal } = checkAgainstTimetable(selection, useTimetable(selection.regionId));
 
-    if (check?.fatal) return <WallFrame clock={clock} notes={notes} message={addressMessage([check.problem])} />;
-    return <LiveBoard selection={selection} clock={clock} notes={[...notes, check?.problem]} />;
+    return (
+        <LiveBoard
+            selection={selection}
+            clock={clock}
+            notes={fatal ? notes : [...notes, problem]}
+            message={fatal && addressMessage([problem])}
+        />
+    );
 }
 
 /** Follows edits from other devices. If its stop is deleted there, it goes on with the one that the app has selected. */
@@ -59,13 +56,14 @@ function SavedBoard({ savedId, ...frame }) {
 
 /** The lit board for an address. Everything that fetches is in here, so nothing does while the wall is paused. */
 export default function WallBoard({ address: { selection, problems, unknown }, savedId, clock, warning }) {
-    const isListed = useRegions(({ regions }) => regions.some(region => region.id === selection?.regionId));
     const notes = [warning, unknown.length > 0 && t('wall.address.unknown', { names: unknown.join(', ') })];
     const frame = { clock, notes };
     useEvery(HOUR, checkForNewBuild);
 
     if (problems.length > 0) return <WallFrame {...frame} message={addressMessage(problems)} />;
-    if (!selection) return <SavedBoard {...frame} savedId={savedId} />;
-    if (isListed) return <AddressedBoard {...frame} selection={selection} />;
-    return <WallFrame {...frame} message={addressMessage([describeBadParam('region', selection.regionId)])} />;
+    return selection ? (
+        <AddressedBoard {...frame} selection={selection} />
+    ) : (
+        <SavedBoard {...frame} savedId={savedId} />
+    );
 }

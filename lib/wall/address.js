@@ -6,6 +6,7 @@ import { isValidSetting } from './settings.js';
 
 const SELECTION_PARAMS = ['region', 'stop', 'lines', 'directions'];
 const LONGEST_QUOTE = 40;
+const SOUND = { problem: null, fatal: false };
 
 const readNumber = text => (/^\d+$/.test(text) ? Number(text) : NaN);
 const readTime = text => text.padStart(5, '0');
@@ -26,8 +27,8 @@ const KNOWN_PARAMS = [...SELECTION_PARAMS, ...Object.keys(SETTING_READERS), 'sav
 const shorten = text => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
 
 /** A sentence that names a parameter, quotes its value and says what it needs. */
-export function describeBadParam(name, value, need = name) {
-    const values = { name, value: shorten(String(value)), need: t(`wall.address.needs.${need}`, { max: MAX_LINES }) };
+function describeBadParam(name, value) {
+    const values = { name, value: shorten(String(value)), need: t(`wall.address.needs.${name}`, { max: MAX_LINES }) };
     return t(value ? 'wall.address.wrong' : 'wall.address.missing', values);
 }
 
@@ -78,13 +79,19 @@ export function wallAddress(selection, settings) {
     return `/wall?${params.map(([name, value]) => `${name}=${encode(value)}`).join('&')}`;
 }
 
-/** Checks an address against its timetable. A board goes on while it has any line left, so `fatal` may be false. */
-export function checkAgainstTimetable({ stopKey, lineIds }, timetable) {
+/** Checks an address's ids, as `{ problem, fatal }`. A board goes on while it has any line left. */
+export function checkAgainstTimetable({ regionId, stopKey, lineIds }, { timetable, fault }) {
+    if (!timetable) {
+        return fault?.code === 'regionNotListed'
+            ? { fatal: true, problem: describeBadParam('region', regionId) }
+            : SOUND;
+    }
+
     const stop = timetable.stop(stopKey);
     if (!stop) return { fatal: true, problem: describeBadParam('stop', stopKey) };
 
     const strangers = lineIds.filter(lineId => !stop.lineIds.includes(lineId));
-    if (strangers.length === 0) return null;
+    if (strangers.length === 0) return SOUND;
 
     return {
         fatal: strangers.length === lineIds.length,

@@ -7,11 +7,13 @@ function fitBanner({ title, detail }, width, unit) {
     const padding = unit * 1.2;
     const border = Math.max(1, unit * 0.3);
     const inner = width - padding * 4 - border * 2;
-    const size = unit * 4.8;
+    const size = unit * 4.6;
     const parts = [title, detail].filter(Boolean);
     const oneLine = parts.join(' · ');
     const lines = (emWidth(oneLine) * size * 0.8 <= inner ? [oneLine] : parts).map((text, index) =>
-        fitText(text, { width: inner, height: size * LINE_HEIGHT, size: index === 0 ? size : size * 0.7 }),
+        index === 0
+            ? fitText(text, { width: inner, height: size * LINE_HEIGHT, size })
+            : fitText(text, { width: inner, height: size * 1.6, size: size * 0.64 }),
     );
     const textHeight = lines.reduce((sum, line) => sum + line.height, 0);
 

@@ -83,9 +83,9 @@ test('a board survives the trip through its address, whatever its ids hold', () 
 
 test('ids that the timetable lacks are named, and one lost line does not stop the rest', () => {
     const timetable = { stop: stopKey => (stopKey === 'S1' ? { lineIds: ['A', 'C'] } : null) };
-    const check = (stopKey, lineIds) => checkAgainstTimetable({ stopKey, lineIds }, timetable);
+    const check = (stopKey, lineIds) => checkAgainstTimetable({ stopKey, lineIds }, { timetable });
 
-    expect(check('S1', ['A'])).toBeNull();
+    expect(check('S1', ['A'])).toEqual({ fatal: false, problem: null });
     expect(check('S9', ['A'])).toEqual({ fatal: true, problem: expect.stringMatching(/“stop”.*“S9”/) });
     expect(check('S1', ['B'])).toEqual({ fatal: true, problem: expect.stringMatching(/“lines”.*“B”.*A, C/) });
     expect(check('S1', ['A', 'B']).fatal).toBe(false);

@@ -5,7 +5,10 @@ import { layoutFrame } from '../../../lib/wall/frameLayout';
 import { layoutRows } from '../../../lib/wall/rowLayout';
 
 const ROUNDING = 1e-6;
-const BANNER = { title: 'Times may be out of date', detail: 'Last updated 12 min ago' };
+const BANNER = {
+    title: 'Live times are out of date',
+    detail: 'Live data is 4 minutes old. Times use its last estimates and the timetable.',
+};
 const FIGURES = [
     ['4', 'min'],
     ['59', 'min'],

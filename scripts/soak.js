@@ -1,0 +1,14 @@
+/** `npm run soak [-- --short] [--seed N]`: a simulated month of the poller and stores, then a day in Chromium. */
+import { parseArgs } from 'node:util';
+
+import { installBrowser } from './browser.js';
+import { run, runTool, toolPath } from './run.js';
+
+const { values } = parseArgs({ options: { short: { type: 'boolean' }, seed: { type: 'string', default: '1' } } });
+const env = { SOAK_DAYS: values.short ? '3' : '30', SOAK_HOURS: values.short ? '4' : '24', SOAK_SEED: values.seed };
+
+run(process.execPath, ['--expose-gc', toolPath('jest'), '--runInBand', '--config', 'tests/soak/jest.config.js'], {
+    env,
+});
+installBrowser();
+runTool('playwright', ['test', '--config', 'tests/soak/playwright.config.js'], { env });
