@@ -1,3 +1,9 @@
+import assert from 'node:assert/strict';
+import { runInNewContext } from 'node:vm';
+
+import { faceAt } from '../../lib/glance/face.js';
+import { demoSnapshot, HOME, MORNING } from '../../tests/support/snapshots.js';
+import { loadAppleWidget } from '../../tests/support/widgetRuntime.js';
 import { runTool } from '../run.js';
 import { APPS } from './apps.js';
 import { assertHolds } from './expectations.js';
@@ -27,6 +33,17 @@ const CONTENTS = {
 
 const packageOrPath = source => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? source.replace(/^\//, '');
 
+/** The widget ships as text inside the bundle, and would fail on any helper that the compiler made it depend on. */
+function assertWidgetRuns(bundle) {
+    const [literal] = /([`"'])function\(face,environment\)(?:\\.|(?!\1).)*\1/s.exec(bundle);
+    const render = loadAppleWidget(runInNewContext(literal));
+    const face = faceAt(demoSnapshot([HOME]), MORNING);
+
+    for (const widgetFamily of ['systemSmall', 'systemMedium', 'accessoryRectangular', 'accessoryCircular']) {
+        assert.ok(JSON.stringify(render(face, { widgetFamily })).includes(face.buses[0].time), widgetFamily);
+    }
+}
+
 /** Exports an app's JavaScript, and reads from the source map which packages and files went into it. */
 export function checkBundle(name) {
     const { platform, env } = APPS[name];
@@ -40,4 +57,5 @@ export function checkBundle(name) {
 
     const sources = filesUnder(output, '.map').flatMap(map => JSON.parse(readText(map)).sources);
     assertHolds(sources.map(packageOrPath), CONTENTS[name], `The ${name} bundle`);
+    if (name === 'ios') assertWidgetRuns(readText(filesUnder(output, '.map')[0].replace(/\.map$/, '')));
 }
