@@ -154,8 +154,7 @@ test.describe('/widget', () => {
         await expectAccessible(page);
 
         await page.getByRole('link').click();
-        await expect(button(page, 'Wall mode')).toBeVisible();
-        await expect(title(page)).toHaveText('Home');
+        await expect(page).toHaveURL('/?saved=home');
     });
 
     test('acceptance 11: a stop deleted in another window leaves the widget', async ({ page, context }) => {
