@@ -11,8 +11,8 @@ const PICTURES = { schematic: Schematic, map: RouteMap };
 export default function FullRouteScreen() {
     const [picture, setPicture] = useState('schematic');
     const choices = [
-        { value: 'schematic', label: t('route.schematic') },
-        { value: 'map', label: t('map.label') },
+        { value: 'schematic', label: t('route.schematic'), showSelectedCheck: true },
+        { value: 'map', label: t('map.label'), showSelectedCheck: true },
     ];
 
     return (

@@ -1,14 +1,10 @@
 import { useMemo } from 'react';
 
+import { boundsOf } from '../../lib/map/projection';
 import { mapLines, stopsOn } from '../../lib/route/mapLines';
 import RegionMap from '../map/RegionMap';
 
 const CLOSE_UP_METRES = 600;
-
-function boundsOf(stops) {
-    const [lats, lons] = [stops.map(stop => stop.lat), stops.map(stop => stop.lon)];
-    return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
-}
 
 /** The watched lines on the region's map. It opens on the whole of them, and closes in when the focus moves. */
 export default function RouteMap({ timetable, stop, branches, lines, buses, drawBus, focus, onStopPress }) {

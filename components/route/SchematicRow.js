@@ -22,11 +22,7 @@ export default memo(function SchematicRow({ row, stop, lines, onPress, onFocus }
         borderColor: colors.text,
     };
     const served = row.lineIds.map(lineId => lines.get(lineId));
-    const spoken = [
-        stop.name,
-        row.home && t('route.yourStop'),
-        ...served.map(line => t('route.line', { name: line.shortName })),
-    ];
+    const spoken = [stop.name, ...served.map(line => line.shortName), row.home && t('route.yourStop')];
 
     return (
         <Tappable

@@ -1,3 +1,5 @@
+import { getBounds } from 'geolib';
+
 import { boxAround, boxInView, clamp } from './plane.js';
 
 /**
@@ -24,6 +26,11 @@ export const unproject = ({ x, y }) => ({
 
 /** How many units of the plane a metre takes at a latitude. */
 export const unitsPerMetre = lat => 1 / Math.cos(lat * RADIANS);
+
+export function boundsOf(positions) {
+    const { minLng, minLat, maxLng, maxLat } = getBounds(positions);
+    return [minLng, minLat, maxLng, maxLat];
+}
 
 const boxOfBounds = ([minLon, minLat, maxLon, maxLat]) => boxAround([project(minLat, minLon), project(maxLat, maxLon)]);
 
