@@ -23,10 +23,14 @@ function useEvery(period, task) {
 }
 
 function LiveBoard({ selection, title, message, ...frame }) {
-    const { stopName, demo, banner, rows, pending } = useBoard(selection);
+    const { status, stopName, demo, banner, rows, pending } = useBoard(selection);
 
     if (message) return <WallFrame {...frame} demo={demo} message={message} />;
-    return <WallFrame {...frame} title={title ?? stopName} demo={demo} banner={banner} rows={rows} message={pending} />;
+    if (pending) {
+        const words = status === 'loading' ? pending.message : `${pending.message} ${t('wall.retrying')}`;
+        return <WallFrame {...frame} title={title} demo={demo} message={{ ...pending, message: words }} />;
+    }
+    return <WallFrame {...frame} title={title ?? stopName} demo={demo} banner={banner} rows={rows} />;
 }
 
 /** Goes on polling under a message about its address, since a later timetable or list of regions may put it right. */

@@ -5,7 +5,7 @@ const ignoreRefusal = () => {};
 
 export function enterFullScreen() {
     page.toggleAttribute('data-wall', true);
-    if (document.fullscreenElement) return;
+    if (document.fullscreenElement || navigator.userActivation?.isActive === false) return;
 
     page.requestFullscreen?.({ navigationUI: 'hide' })
         // Without the lock, the browser keeps Escape for itself and only leaves full screen.

@@ -76,7 +76,7 @@ for (const fault of ['error', 'timeout', 'freeze']) {
 test('a first timetable that fails to download is tried again with no taps', async ({ page, clock, launcher }) => {
     launcher.setFault('error', ['static']);
     await page.goto(WALL);
-    await expect(content(page).getByRole('status')).toContainText(/500/);
+    await expect(content(page).getByRole('status')).toContainText(/500.*tries again by itself/);
     await expect(page.getByRole('button')).toHaveCount(0);
 
     launcher.setFault('none');

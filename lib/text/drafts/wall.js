@@ -7,6 +7,7 @@ export default {
             paused: 'Wall mode paused until %{time}',
             pausedUntilDay: 'Wall mode paused until %{time} on %{day}',
             maySleep: 'This screen cannot be kept awake. Tap it once, or turn off its sleep timer.',
+            retrying: 'The board tries again by itself.',
             restarting: 'Restarting the board…',
             noStop: {
                 title: 'No stop to show',
@@ -84,6 +85,7 @@ export default {
             paused: 'Modo pared en pausa hasta las %{time}',
             pausedUntilDay: 'Modo pared en pausa hasta las %{time} del %{day}',
             maySleep: 'No se puede mantener esta pantalla encendida. Tócala una vez o desactiva su suspensión.',
+            retrying: 'El panel vuelve a intentarlo solo.',
             restarting: 'Reiniciando el panel…',
             noStop: {
                 title: 'No hay ninguna parada que mostrar',
