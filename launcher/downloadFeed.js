@@ -23,7 +23,7 @@ export async function downloadFeed(url, file, limitKind) {
     });
 
     try {
-        if (reply.status !== 200) throw new Fault('check.status', { status: reply.status });
+        if (reply.status !== 200) throw new Fault('refused', { status: reply.status });
         checkLimit(limitKind, Number(reply.headers['content-length']));
         await pipeline(upTo(limitKind, reply.data), createWriteStream(file));
     } catch (error) {

@@ -1,11 +1,11 @@
 /** What `check` says about a feed that could be read: `{ facts, problems }`, each a list of texts. */
+import { STALE_AFTER } from '../lib/freshness/status.js';
 import { decodeFeed } from '../lib/realtime/decode.js';
 import { surveyRealtime } from '../lib/realtime/survey.js';
 import { regionAt } from '../lib/stops/nearby.js';
 import { t } from '../lib/text/index.js';
 import { DAY, dayAt, HOUR, isoDate, MINUTE, SECOND } from '../lib/time.js';
 
-const STALE_AFTER = 90 * SECOND;
 const LONG_UNITS = Object.entries({ d: DAY, h: HOUR, min: MINUTE });
 
 const say = (key, values) => t(`command.check.${key}`, values);

@@ -106,7 +106,7 @@ describe('the command', () => {
         expect({ status, stderr }).toEqual({ status: 1, stderr: 'bus-board: 1 problem found.\n' });
         expect(lines.slice(1)).toEqual([
             'Timetable:',
-            '  Problem: The server answered with status 403.',
+            '  Problem: The server answered with error 403.',
             expect.stringMatching(/^Trip updates: [\d.]+ kB, \d+ s old$/),
             'Vehicle positions: none listed',
         ]);
