@@ -19,7 +19,7 @@ const ROOMY_HEIGHT = 660;
 /** The frame of Line Map and Full Route, for the selection in the address. `titleOf` gets the first line, once known. */
 export default function RouteScreen({ titleOf, ...props }) {
     const navigation = useNavigation();
-    const { height } = useScreenSize();
+    const { height, textScale } = useScreenSize();
     const { params } = useRoute();
     const savedStops = useSavedStops();
     const asked = useMemo(() => selectionFromParams(params), [params]);
@@ -31,7 +31,7 @@ export default function RouteScreen({ titleOf, ...props }) {
             wide={Boolean(route)}
             scroll={!route}
             title={titleOf(route && timetable.line(route.selection.lineIds[0]))}
-            subtitle={route && height >= ROOMY_HEIGHT && timetable.stop(route.selection.stopKey).name}
+            subtitle={route && height / textScale >= ROOMY_HEIGHT && timetable.stop(route.selection.stopKey).name}
         >
             <TimetableGate regionId={asked.regionId}>
                 {() =>

@@ -1,6 +1,7 @@
 import { t } from '../text/index.js';
 
-function describeWhere({ stopsAway, reported }) {
+function describeWhere({ stopsAway, atStop, reported }) {
+    if (atStop) return t('arrival.atStop');
     if (stopsAway < 0) return t('route.pastYourStop');
     return t(`arrival.${reported ? 'known' : 'estimated'}.${stopsAway === 0 ? 'approaching' : 'away'}`, {
         count: stopsAway,

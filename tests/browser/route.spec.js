@@ -138,8 +138,9 @@ test('the Map toggle keeps the bus in focus', async ({ page }) => {
     await press(page, 'Next bus');
     const name = await page.getByTestId('focused-bus').getAttribute('aria-label');
 
-    await page.getByText('Map', { exact: true }).click();
+    await press(page, 'Map');
 
+    await expect(button(page, 'Map')).toHaveAttribute('aria-pressed', 'true');
     await expect(page.getByTestId('map').getByTestId('focused-bus')).toHaveAccessibleName(name);
     await expectCentred(page.getByTestId('map'), page.getByTestId('focused-bus'));
 });
@@ -226,7 +227,7 @@ test('a region’s basemap loads only when its map opens, and the streets show w
     await liveBus(page).waitFor();
     expect(asked).toEqual([]);
 
-    await page.getByText('Map', { exact: true }).click();
+    await press(page, 'Map');
 
     await expect.poll(() => asked).toEqual([expect.stringContaining('demo')]);
     await expect(button(page, 'Market Square')).toBeVisible();

@@ -16,11 +16,13 @@ test('buses come nearest first, then from the far end back, without those on oth
             bus('second visit', 2, 7),
             bus('close behind', 1, 5, 0.1),
             bus('arriving', 1, 5, 0.9),
+            { ...bus('standing there', 1, 6, 0), standing: true },
         ],
         branches,
     );
 
     expect(buses.map(({ key, stopsAway }) => [key, stopsAway])).toEqual([
+        ['standing there', 0],
         ['arriving', 0],
         ['close behind', 0],
         ['second visit', 2],

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import Glyph from '../ui/Glyph';
+import Tappable from '../ui/Tappable';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../ui/theme';
+
+/** Segmented buttons for `choices` of `{ value, label }`. Unlike Paper's, they tell a browser which one is chosen. */
+export default function Segments({ choices, value, onChange }) {
+    const { colors } = useTheme();
+
+    return (
+        <View style={[styles.segments, { borderColor: colors.outline }]}>
+            {choices.map(choice => {
+                const chosen = choice.value === value;
+
+                return (
+                    <Tappable
+                        key={choice.value}
+                        aria-pressed={chosen}
+                        accessibilityState={{ selected: chosen }}
+                        style={[styles.segment, chosen && { backgroundColor: colors.softAccent }]}
+                        onPress={() => onChange(choice.value)}
+                    >
+                        {chosen && <Glyph name="check" color={colors.text} size={18} />}
+                        <Text variant="labelLarge">{choice.label}</Text>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    segments: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: RADIUS.card },
+    segment: {
+        flexGrow: 1,
+        minWidth: '35%',
+        minHeight: TOUCH_TARGET,
+        paddingHorizontal: SPACE.sm,
+        borderRadius: RADIUS.card,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: SPACE.xs,
+    },
+});
