@@ -1,4 +1,5 @@
 /** Leaves the real wall board untouched in Chromium for SOAK_HOURS simulated hours, with an outage in each. */
+import { REPLY_TIMEOUT } from '../../lib/freshness/retry.js';
 import { HOUR, MINUTE, SECOND } from '../../lib/time.js';
 import { expect, test } from '../browser/fixtures.js';
 import { expectWakeLocks, grantWakeLocks, openWall } from '../browser/support/wall.js';
@@ -6,7 +7,8 @@ import { expectWakeLocks, grantWakeLocks, openWall } from '../browser/support/wa
 const HOURS = Number(process.env.SOAK_HOURS);
 const FAULTS = ['error', 'timeout', 'freeze', 'empty', 'busy'];
 const MEGABYTE = 1e6;
-const step = 30 * SECOND;
+// Replies arrive between steps, so a longer step would make healthy requests time out.
+const step = REPLY_TIMEOUT - SECOND;
 
 // Even a short run passes the start of dimming, and midnight.
 test.use({ viewport: { width: 1280, height: 800 }, startAt: '2026-03-10T21:10:00Z' });
