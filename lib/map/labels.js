@@ -37,15 +37,16 @@ function measure(text, textScale) {
     };
 }
 
-function placesAround(dot, label) {
+function placesAround({ kind, dot }, label) {
     const [across, down] = [(dot.width + label.width) / 2 + GAP, (dot.height + label.height) / 2 + 2 * GAP];
-
-    return [
+    const beside = [
         { ...label, dx: across, dy: dot.dy, align: 'left' },
         { ...label, dx: -across, dy: dot.dy, align: 'right' },
-        { ...label, dx: 0, dy: dot.dy + down, align: 'center' },
-        { ...label, dx: 0, dy: dot.dy - down, align: 'center' },
     ];
+    const stacked = [-down, down].map(dy => ({ ...label, dx: 0, dy: dot.dy + dy, align: 'center' }));
+
+    // The focus is usually in the middle of the map, where a name beside it would run off a phone's edge.
+    return kind === 'focus' ? [...stacked, ...beside] : [...beside, ...stacked];
 }
 
 /**
@@ -61,7 +62,7 @@ export function labeller(dots, scale, textScale) {
         if (texts.has(text)) return undefined;
 
         const size = measure(text, textScale);
-        const choices = mark.dot ? placesAround(mark.dot, size) : [{ ...size, dx: 0, dy: 0, align: 'center' }];
+        const choices = mark.dot ? placesAround(mark, size) : [{ ...size, dx: 0, dy: 0, align: 'center' }];
         const label = choices.find(choice => isFree(widened(pixelBox(mark, scale, choice), mark.dot ? 0 : PLACE_ROOM)));
         if (label) {
             taken.push(pixelBox(mark, scale, label));

@@ -54,3 +54,10 @@ test('a tap goes to the nearest stop under the thumb', () => {
 
     expect([tap(100, 105), tap(115, 120), tap(100, 140)]).toEqual(['North side', 'South side', undefined]);
 });
+
+test('the focused stop’s name is centred above its pin', () => {
+    const [{ label }] = marksIn(sightsOf([stopAt(5, 5, 'Quay')], { focusStopKey: '5 5' }), BOX, 0.5);
+
+    expect(label.dx).toBe(0);
+    expect(label.dy).toBeLessThan(-40);
+});
