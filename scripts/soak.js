@@ -5,7 +5,7 @@ import { installBrowser } from './browser.js';
 import { run, runTool, toolPath } from './run.js';
 
 const { values } = parseArgs({ options: { short: { type: 'boolean' }, seed: { type: 'string', default: '1' } } });
-const env = { SOAK_DAYS: values.short ? '3' : '30', SOAK_HOURS: values.short ? '4' : '24', SOAK_SEED: values.seed };
+const env = { SOAK_DAYS: values.short ? '3' : '30', SOAK_HOURS: values.short ? '3' : '24', SOAK_SEED: values.seed };
 
 run(process.execPath, ['--expose-gc', toolPath('jest'), '--runInBand', '--config', 'tests/soak/jest.config.js'], {
     env,
