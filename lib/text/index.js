@@ -1,15 +1,9 @@
 import { I18n } from 'i18n-js';
 
-import computer from './drafts/computer.js';
-import glance from './drafts/glance.js';
-import maps from './drafts/maps.js';
-import stops from './drafts/stops.js';
-import wall from './drafts/wall.js';
 import en from './en.js';
 import es from './es.js';
 
 const i18n = new I18n({ en, es }, { defaultLocale: 'en', locale: 'en' });
-[computer, glance, maps, stops, wall].forEach(draft => i18n.store(draft));
 
 /** The text for a key, with `%{name}` filled from `values`. A `count` picks between `one` and `other`. */
 export const t = (key, values) => i18n.t(key, values);
