@@ -1,5 +1,37 @@
-import ScreenFrame from '../ui/ScreenFrame';
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-export default function BoardScreen() {
-    return <ScreenFrame title="BoardScreen" />;
+import { selectStop, useSelectedStop } from '../../lib/state/savedStops';
+import useScreenSize from '../ui/useScreenSize';
+import StopBoard from './StopBoard';
+import { StopPane } from './StopSwitcher';
+import Welcome from './Welcome';
+
+export default function BoardScreen({ navigation, route }) {
+    const stop = useSelectedStop();
+    const { twoPanes } = useScreenSize();
+    const underWall = useNavigationState(state => state.routes[state.index].name === 'Wall');
+    const asked = route.params?.saved;
+
+    useEffect(() => {
+        if (!asked) return;
+        selectStop(asked);
+        navigation.setParams({ saved: undefined });
+    }, [asked, navigation]);
+
+    // A wall runs for months, so nothing is kept up beneath it.
+    if (underWall) return null;
+
+    return (
+        <SafeAreaView role="main" style={styles.screen}>
+            {stop && twoPanes && <StopPane selected={stop} />}
+            {stop ? <StopBoard stop={stop} /> : <Welcome />}
+        </SafeAreaView>
+    );
 }
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+});

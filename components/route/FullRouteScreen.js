@@ -4,7 +4,7 @@ import { t } from '../../lib/text';
 import RouteMap from './RouteMap';
 import RouteScreen from './RouteScreen';
 import Schematic from './Schematic';
-import Segments from './Segments';
+import Segments from '../ui/Segments';
 
 const PICTURES = { schematic: Schematic, map: RouteMap };
 

@@ -7,7 +7,7 @@ import { t } from '../../lib/text';
 import PillButton from '../ui/PillButton';
 import ScreenFrame from '../ui/ScreenFrame';
 import LineOption from './LineOption';
-import MutedText from './MutedText';
+import MutedText from '../ui/MutedText';
 import StopGate from './StopGate';
 import useLineChoice from './useLineChoice';
 

@@ -7,7 +7,7 @@ import { regionAt } from '../../lib/stops/nearby';
 import { t } from '../../lib/text';
 import RoundButton from '../ui/RoundButton';
 import { SPACE } from '../ui/theme';
-import MutedText from './MutedText';
+import MutedText from '../ui/MutedText';
 
 /** Why no stops nearby are listed, when the location is the reason. */
 export default function LocationNote() {

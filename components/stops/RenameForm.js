@@ -5,7 +5,7 @@ import { customNameFrom, MAX_NAME_LENGTH } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';
 import PillButton from '../ui/PillButton';
 import ButtonRow from './ButtonRow';
-import MutedText from './MutedText';
+import MutedText from '../ui/MutedText';
 import TextField from './TextField';
 
 export default function RenameForm({ stop, onDone }) {

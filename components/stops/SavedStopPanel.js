@@ -14,7 +14,7 @@ import Sheet from '../ui/Sheet';
 import { SPACE } from '../ui/theme';
 import ButtonRow from './ButtonRow';
 import ListHeading from './ListHeading';
-import MutedText from './MutedText';
+import MutedText from '../ui/MutedText';
 import RenameForm from './RenameForm';
 
 export default function SavedStopPanel({ stop, first, last }) {

@@ -15,7 +15,7 @@ import PillButton from '../ui/PillButton';
 import ScreenFrame from '../ui/ScreenFrame';
 import { SPACE } from '../ui/theme';
 import LineSummary from './LineSummary';
-import MutedText from './MutedText';
+import MutedText from '../ui/MutedText';
 import StopGate from './StopGate';
 
 const MAP_METRES = 250;

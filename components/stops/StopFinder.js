@@ -11,7 +11,7 @@ import useScreenSize from '../ui/useScreenSize';
 import FinderMap from './FinderMap';
 import LineSummary from './LineSummary';
 import ListHeading from './ListHeading';
-import MutedText from './MutedText';
+import MutedText from '../ui/MutedText';
 import OptionRow from './OptionRow';
 import ResultList from './ResultList';
 import StopRow from './StopRow';

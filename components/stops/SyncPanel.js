@@ -6,7 +6,7 @@ import { t } from '../../lib/text';
 import Panel from '../ui/Panel';
 import PillButton from '../ui/PillButton';
 import ButtonRow from './ButtonRow';
-import MutedText from './MutedText';
+import MutedText from '../ui/MutedText';
 
 export default function SyncPanel() {
     const { colors } = useTheme();

@@ -39,6 +39,7 @@ export function describeBoard({ selection: saved, region, stored, feed, offline,
     const found = timetable && refindSelection(timetable, saved);
     const stop = found && !found.stopLost ? timetable.stop(found.selection.stopKey) : null;
     const header = {
+        selection: found?.selection ?? saved,
         stopName: stop?.name ?? saved.name ?? saved.stopKey,
         stopCode: (stop ?? saved).code ?? null,
         demo: Boolean(region?.demo),

@@ -22,6 +22,7 @@ function busAt(pattern, place, position, identity) {
         pattern,
         nextStop: atEnd ? pattern.length - 1 : place.nextStop,
         progress: atEnd ? 1 : place.progress,
+        standing: Boolean(place.standing),
         lat,
         lon,
     };

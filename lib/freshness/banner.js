@@ -3,7 +3,7 @@ import { t } from '../text/index.js';
 import { DAY, dayAt, HOUR, MINUTE } from '../time.js';
 import { isFrozen, isOld } from './status.js';
 
-function describeSpan(ms) {
+export function describeSpan(ms) {
     const [unit, size] = ms < 2 * HOUR ? ['minutes', MINUTE] : ms < 2 * DAY ? ['hours', HOUR] : ['days', DAY];
     return t(`span.${unit}`, { count: Math.floor(ms / size) });
 }

@@ -14,6 +14,7 @@ import {
     loadTimetable,
     timetableRetryAt,
     timetableState,
+    useTimetables,
 } from './timetables';
 
 const WATCHDOG_EVERY = 15 * SECOND;
@@ -148,6 +149,7 @@ export function refreshRegion(regionId) {
 export function startPolling() {
     let connected = true;
 
+    useTimetables.subscribe(() => pollers.forEach(poller => poller.schedule()));
     onAppVisibility(visible => {
         for (const poller of pollers.values()) {
             if (visible) {

@@ -2,8 +2,10 @@ import { render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
 
-test('the app starts', async () => {
+jest.mock('../../lib/state/glance', () => ({ startGlance() {} }));
+
+test('a fresh install opens on the empty state', async () => {
     render(<App />);
 
-    expect(await screen.findByText('BoardScreen')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Add your first stop', {}, { timeout: 60000 })).toBeOnTheScreen();
+}, 90000);

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import Glyph from '../ui/Glyph';
-import Tappable from '../ui/Tappable';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../ui/theme';
+import Glyph from './Glyph';
+import Tappable from './Tappable';
+import { RADIUS, SPACE, TOUCH_TARGET } from './theme';
 
 /** Segmented buttons for `choices` of `{ value, label }`. Unlike Paper's, they tell a browser which one is chosen. */
 export default function Segments({ choices, value, onChange }) {

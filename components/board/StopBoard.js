@@ -1,0 +1,109 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { recheckLocation } from '../../lib/state/location';
+import { useBoard } from '../../lib/state/useBoard';
+import { stopTitle } from '../../lib/stops/savedStop';
+import { selectionToParams } from '../../lib/stops/selection';
+import { t } from '../../lib/text';
+import PillButton from '../ui/PillButton';
+import RoundButton from '../ui/RoundButton';
+import ScreenHeader from '../ui/ScreenHeader';
+import { SPACE } from '../ui/theme';
+import useScreenSize from '../ui/useScreenSize';
+import BoardMenu from './BoardMenu';
+import DataBanner from './DataBanner';
+import Freshness from './Freshness';
+import LineCard from './LineCard';
+import PullToRefresh from './PullToRefresh';
+import { StopChips } from './StopSwitcher';
+import TimetableGate from './TimetableGate';
+
+const MAX_WIDTH = 760;
+
+/** A saved stop's board. */
+export default function StopBoard({ stop }) {
+    const { navigate } = useNavigation();
+    const active = useIsFocused();
+    const board = useBoard(stop, { active });
+    const { twoPanes, width: screenWidth } = useScreenSize();
+    const [width, setWidth] = useState(Math.min(screenWidth, MAX_WIDTH));
+    const [refreshing, setRefreshing] = useState(false);
+    const { selection } = board;
+
+    async function refresh() {
+        setRefreshing(true);
+        recheckLocation();
+        await board.refresh();
+        setRefreshing(false);
+    }
+
+    const editLines = () => navigate('ChooseLines', { region: stop.regionId, stop: stop.stopKey, saved: stop.id });
+    const openLine = ({ line }) => navigate('LineMap', selectionToParams({ ...selection, lineIds: [line.id] }));
+    const openRoute = () => navigate('FullRoute', selectionToParams(selection));
+    const actions = [
+        { icon: 'refresh', title: t('board.refresh'), run: refresh },
+        { icon: 'pencil-outline', title: t('board.editLines'), run: editLines },
+    ];
+
+    return (
+        <View
+            style={styles.board}
+            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        >
+            <View style={styles.inset}>
+                <ScreenHeader
+                    title={stopTitle(stop)}
+                    subtitle={
+                        <Freshness board={refreshing ? { ...board, status: 'loading' } : board} active={active} />
+                    }
+                    left={
+                        <RoundButton
+                            icon="transit-connection-variant"
+                            label={t('route.fullRoute')}
+                            onPress={openRoute}
+                        />
+                    }
+                    right={<BoardMenu actions={actions} />}
+                />
+            </View>
+            {!twoPanes && <StopChips selected={stop} />}
+            <PullToRefresh
+                refreshing={refreshing}
+                onRefresh={refresh}
+                contentContainerStyle={[styles.inset, styles.rows]}
+            >
+                <DataBanner banner={board.banner} />
+                {board.banner?.kind === 'stopLost' && (
+                    <PillButton
+                        tone="strong"
+                        label={t('board.findAgain')}
+                        onPress={() => navigate('FindStop', { region: stop.regionId })}
+                    />
+                )}
+                {board.pending && active && <TimetableGate regionId={stop.regionId}>{() => null}</TimetableGate>}
+                {board.rows?.map(row => (
+                    <LineCard
+                        key={`${row.line.id} ${row.lost}`}
+                        row={row}
+                        width={width - 2 * SPACE.lg}
+                        onPress={() => (row.lost ? editLines() : openLine(row))}
+                    />
+                ))}
+            </PullToRefresh>
+            <View style={[styles.inset, styles.footer]}>
+                <PillButton label={t('board.wallMode')} style={styles.wall} onPress={() => navigate('WallSettings')} />
+                {Platform.OS === 'web' && <RoundButton icon="refresh" label={t('board.refresh')} onPress={refresh} />}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    board: { flex: 1, maxWidth: MAX_WIDTH },
+    inset: { paddingHorizontal: SPACE.lg },
+    rows: { gap: SPACE.sm, paddingBottom: SPACE.xs },
+    footer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
+    wall: { flex: 1 },
+});
