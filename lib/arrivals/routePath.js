@@ -42,25 +42,33 @@ function fitStops(path, positions) {
     const segments = path.points.length - 1;
     if (segments * positions.length > MAX_PAIRS) return null;
 
-    // `cost[i]` is the least sum of gaps with the latest stop on segment i or an earlier one.
+    // `cost[i]` is the least sum of gaps with the latest stop on segment i. Going backward within a segment counts as a
+    // gap, or the stops of a street's way back would all fit its way out.
     const cost = new Float64Array(segments);
+    let metresBefore = new Float32Array(segments);
     const steps = positions.map(position => {
         const { gaps, metres } = project(path, position);
-        const best = new Int32Array(segments);
-        for (let i = 0; i < segments; i++) {
-            const here = cost[i] + gaps[i];
-            const earlier = i > 0 && cost[i - 1] <= here;
-            cost[i] = earlier ? cost[i - 1] : here;
-            best[i] = earlier ? best[i - 1] : i;
+        const cameFrom = new Int32Array(segments);
+        for (let i = 0, best = 0, least = Infinity; i < segments; i++) {
+            const before = cost[i];
+            const staying = before + Math.max(0, metresBefore[i] - metres[i]);
+            cameFrom[i] = least <= staying ? best : i;
+            cost[i] = Math.min(least, staying) + gaps[i];
+            if (before < least) {
+                best = i;
+                least = before;
+            }
         }
-        return { best, metres };
+        metresBefore = metres;
+        return { cameFrom, metres };
     });
-    if (cost[segments - 1] / positions.length > OFF_ROUTE_METRES) return null;
+    const total = cost.reduce((a, b) => Math.min(a, b));
+    if (total / positions.length > OFF_ROUTE_METRES) return null;
 
     const stopAlong = new Array(positions.length);
-    for (let stop = positions.length - 1, segment = segments - 1; stop >= 0; stop--) {
-        segment = steps[stop].best[segment];
+    for (let stop = positions.length - 1, segment = cost.indexOf(total); stop >= 0; stop--) {
         stopAlong[stop] = Math.min(steps[stop].metres[segment], stopAlong[stop + 1] ?? Infinity);
+        segment = steps[stop].cameFrom[segment];
     }
     return stopAlong;
 }

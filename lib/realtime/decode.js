@@ -15,15 +15,17 @@ const delimited = field => (field << 3) | 2;
 const FEED = { header: delimited(1), entity: delimited(2) };
 const ENTITY = { isDeleted: 2 << 3, tripUpdate: delimited(3), vehicle: delimited(4) };
 const TRIP_DESCRIPTOR = delimited(1);
+const LAST_INSTANT = Date.UTC(3000, 0);
 const NO_TRIP = new TripDescriptor();
 
 /** A field that was sent, else undefined. The bindings read an absent number as 0. */
 export const sent = (message, field) => (message && Object.hasOwn(message, field) ? message[field] : undefined);
 
-/** A POSIX time field as an instant. Feeds write 0 for "unknown". */
+/** A POSIX time field as an instant. Feeds write 0 or -1 for "unknown", and what no clock could read is unknown too. */
 export function instantOf(message, field) {
-    const seconds = sent(message, field);
-    return Number(seconds?.toNumber?.() ?? seconds) * SECOND || undefined;
+    const value = sent(message, field);
+    const instant = Number(value?.toNumber?.() ?? value) * SECOND;
+    return instant > 0 && instant < LAST_INSTANT ? instant : undefined;
 }
 
 /** Reads a length, and returns where the field that it measures ends. */

@@ -76,8 +76,8 @@ export function listZip(source) {
             entries.push(entry);
             at = extraEnd + u16(view, at + 32);
         }
-    } catch (error) {
-        throw error instanceof RangeError ? new Fault('zipDamaged') : error;
+    } catch {
+        throw new Fault('zipDamaged');
     }
     return entries;
 }
