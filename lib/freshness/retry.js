@@ -4,6 +4,8 @@ export const POLL_EVERY = 30 * SECOND;
 export const REPLY_TIMEOUT = 10 * SECOND;
 
 const BACKOFF = [5, 10, 30, 60].map(seconds => seconds * SECOND);
+// Date.parse alone would take any number in a malformed header for a year.
+const HTTP_DATE = /^\s*[a-z]+, \d+[ -][a-z]{3}[ -]\d+ \d\d:\d\d:\d\d/i;
 
 /** The wait after so many failures in a row. */
 export const backoff = failures => BACKOFF[Math.min(failures, BACKOFF.length) - 1];
@@ -14,6 +16,6 @@ export const nextPollAt = ({ startedAt, endedAt, failures }) =>
 
 /** The milliseconds that a reply's Retry-After asks for, up to a day. A date counts from the server's own clock. */
 export function retryAfter(header, serverNow) {
-    const wait = /^\s*\d+\s*$/.test(header) ? header * SECOND : Date.parse(header) - serverNow;
+    const wait = HTTP_DATE.test(header) ? Date.parse(header) - serverNow : header * SECOND;
     return wait > 0 ? Math.min(wait, DAY) : 0;
 }
