@@ -17,8 +17,8 @@ export default function LineCard({ row, width, onPress }) {
 
     return (
         <View testID="line-row">
-            <Tappable aria-label={spoken} style={styles.target} onPress={onPress}>
-                <Panel style={styles.card}>
+            <Tappable style={styles.target} onPress={onPress}>
+                <Panel role="img" aria-label={spoken} style={styles.card}>
                     <View style={styles.heading}>
                         <LineBadge line={line} size={18} />
                         <Text variant="titleMedium" style={styles.headsign}>

@@ -154,7 +154,8 @@ test.describe('/widget', () => {
         await expectAccessible(page);
 
         await page.getByRole('link').click();
-        await expect(page).toHaveURL('/?saved=home');
+        await expect(page.getByRole('button', { name: 'Wall mode' })).toBeVisible();
+        await expect(page.getByRole('heading', { level: 1 })).toHaveText('Home');
     });
 
     test('acceptance 11: a stop deleted in another window leaves the widget', async ({ page, context }) => {

@@ -1,11 +1,24 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import App from '../../App';
+import { readFile } from '../../lib/device/files';
+import { addStop } from '../../lib/state/savedStops';
+import { openTimetable } from '../../lib/timetable/Timetable';
+import { MARKET_SQUARE } from '../support/demoTown';
 
 jest.mock('../../lib/state/glance', () => ({ startGlance() {} }));
+jest.mock('react-native-maps', () => ({}));
+jest.mock('../../lib/device/ids', () => ({ newId: () => 'stop-1' }));
 
-test('a fresh install opens on the empty state', async () => {
+const PATIENT = { timeout: 90000 };
+
+test('a fresh install is empty, then imports the demo town into a file and shows its board', async () => {
     render(<App />);
+    expect(await screen.findByText('Add your first stop', {}, PATIENT)).toBeOnTheScreen();
 
-    expect(await screen.findByText('Add your first stop', {}, { timeout: 60000 })).toBeOnTheScreen();
-}, 90000);
+    act(() => addStop({ regionId: 'demo', stop: MARKET_SQUARE, lineIds: MARKET_SQUARE.lineIds }));
+
+    expect(await screen.findByLabelText(/^Line 104 to .*scheduled/, {}, PATIENT)).toBeOnTheScreen();
+    expect(screen.getAllByTestId('line-row')).toHaveLength(3);
+    expect(openTimetable(await readFile('demo.timetable')).stop(MARKET_SQUARE.stopKey).code).toBe('4021');
+}, 240000);
