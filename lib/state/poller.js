@@ -40,13 +40,13 @@ class Poller {
         return [...new Set(selections.flatMap(selection => refindSelection(timetable, selection).selection.lineIds))];
     };
 
-    /** Whether the last reply was decoded for other lines or another timetable than those on screen. */
+    /** Whether no reply has been decoded yet for the lines and the timetable on screen. */
     missesLines() {
         const { timetable } = timetableState(this.regionId);
         const { realtime, failures } = feedOf(this.regionId);
-        if (!timetable || !realtime || failures > 0 || !mainFeedUrl(regionById(this.regionId))) return false;
+        if (!timetable || failures > 0 || !mainFeedUrl(regionById(this.regionId))) return false;
         return (
-            realtime.timetableId !== timetable.id ||
+            realtime?.timetableId !== timetable.id ||
             this.watchedLines(timetable).some(id => !realtime.lineIds.includes(id))
         );
     }
