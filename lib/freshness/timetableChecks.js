@@ -27,6 +27,11 @@ export function supersedes(next, current, now) {
     return today <= next.lastDay || current.lastDay < next.lastDay;
 }
 
-/** The wait after a failed download. It grows with the bytes wasted, so a large broken zip cannot drain a data plan. */
-export const retryDelay = ({ failures, bytes, hasTimetable }) =>
-    Math.max(hasTimetable ? UPDATE_RETRY : backoff(failures), (bytes / MEGABYTE) * RETRY_PER_MEGABYTE * failures);
+/**
+ * The wait after a failed download. So that a broken zip cannot drain a data plan, an update that brought bytes counts
+ * as the day's check, and the wait for a first timetable grows with the bytes wasted.
+ */
+export function retryDelay({ failures, bytes, hasTimetable }) {
+    if (hasTimetable) return bytes > 0 ? DAY : UPDATE_RETRY;
+    return Math.max(backoff(failures), (bytes / MEGABYTE) * RETRY_PER_MEGABYTE * failures);
+}

@@ -50,7 +50,7 @@ test.each([
     [{ failures: 9, bytes: 0, hasTimetable: false }, 60_000],
     [{ failures: 1, bytes: 0, hasTimetable: true }, 900_000],
     [{ failures: 1, bytes: 50e6, hasTimetable: false }, 500_000],
-    [{ failures: 3, bytes: 50e6, hasTimetable: true }, 1_500_000],
+    [{ failures: 3, bytes: 50e6, hasTimetable: true }, 86_400_000],
 ])('a failed download %j waits %p ms', (failure, expected) => {
     expect(retryDelay(failure)).toBe(expected);
 });
