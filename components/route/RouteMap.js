@@ -8,7 +8,7 @@ const CLOSE_UP_METRES = 600;
 
 /** The watched lines on the region's map. It opens on the whole of them, and closes in when the focus moves. */
 export default function RouteMap({ timetable, stop, branches, lines, buses, drawBus, focus, onStopPress }) {
-    const drawnLines = useMemo(() => mapLines(timetable, branches, lines), [timetable, branches, lines]);
+    const drawnLines = useMemo(() => mapLines(branches, lines), [branches, lines]);
     const stops = useMemo(() => stopsOn(timetable, branches), [timetable, branches]);
     const pins = useMemo(
         () =>

@@ -11,7 +11,7 @@ const tripsOfLine = memoByObject((timetable, lineId) =>
 );
 
 function busAt(pattern, place, position, identity) {
-    const path = routePath(pattern.timetable, pattern);
+    const path = routePath(pattern);
     const [lat, lon] = position ?? pointAlong(path, metresAtPlace(path, place));
     const atEnd = place.nextStop >= pattern.length;
 
@@ -31,7 +31,7 @@ function busAt(pattern, place, position, identity) {
 /** A bus with no pattern in the timetable goes on the busiest of `patterns` that passes its position. */
 function busPassing(patterns, position, identity) {
     for (const pattern of patterns) {
-        const path = routePath(pattern.timetable, pattern);
+        const path = routePath(pattern);
         const [metres] = nearestPasses(path, position);
         if (metres !== undefined) return busAt(pattern, placeAlong(path, metres), position, identity);
     }

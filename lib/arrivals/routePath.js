@@ -73,7 +73,8 @@ function fitStops(path, positions) {
     return stopAlong;
 }
 
-const pathOf = memoByObject(pattern => {
+/** A pattern's route: its `points`, the metres `along` it at each point, and `stopAlong` at each stop. */
+export const routePath = memoByObject(pattern => {
     const { timetable } = pattern;
     const known = Array.from({ length: pattern.length }, (_, place) => timetable.stopPosition(pattern.stopAt(place)));
     let last = known.find(Boolean) ?? [0, 0];
@@ -86,9 +87,6 @@ const pathOf = memoByObject(pattern => {
     const straight = measure(positions);
     return { ...straight, stopAlong: straight.along, shaped: false };
 });
-
-/** A pattern's route: its `points`, the metres `along` it at each point, and `stopAlong` at each stop. */
-export const routePath = (timetable, pattern) => pathOf(pattern);
 
 /** The first index at which `values`, which ascend, reach `metres`, and the share of the way to it from the one before. */
 function locate(values, metres) {

@@ -22,7 +22,7 @@ function readingsOfPosition(run, vehicle) {
     const position = positionOf(vehicle);
     if (!position) return [];
 
-    const path = routePath(run.timetable, run.pattern);
+    const path = routePath(run.pattern);
     const stopped = sent(vehicle, 'currentStatus') === STOPPED_AT;
     const still = stopped || sent(vehicle.position, 'speed') <= STANDING_METRES_A_SECOND;
 

@@ -9,8 +9,8 @@ function pointsBetween(path, from, to) {
 }
 
 /** A branch's course, cut wherever its opacity changes. */
-function stretchesOf(timetable, branch) {
-    const path = routePath(timetable, branch.pattern);
+function stretchesOf(branch) {
+    const path = routePath(branch.pattern);
     const stretches = [];
 
     for (let place = 1, start = 0; place < branch.stopKeys.length; place++) {
@@ -24,9 +24,9 @@ function stretchesOf(timetable, branch) {
 }
 
 /** inkLines' lines in the form that RegionMap draws. */
-export const mapLines = (timetable, branches, lines) =>
+export const mapLines = (branches, lines) =>
     [...lines.values()].map(({ id, ink }) => {
-        const all = branches.filter(branch => branch.lineId === id).flatMap(branch => stretchesOf(timetable, branch));
+        const all = branches.filter(branch => branch.lineId === id).flatMap(branch => stretchesOf(branch));
         const opacities = [...new Set(all.map(stretch => stretch.opacity))].sort((a, b) => a - b);
         const pathsAt = opacity => all.filter(stretch => stretch.opacity === opacity).map(stretch => stretch.path);
 

@@ -49,7 +49,7 @@ describe('routeOf', () => {
 
 test('a line is solid from its start to the user’s stop, and fades from there to its end', () => {
     const { branches } = route(MARKET_SQUARE.stopKey, ['7']);
-    const [{ stretches }] = mapLines(timetable, branches, new Map([['7', { id: '7', ink: '#1f66b3' }]]));
+    const [{ stretches }] = mapLines(branches, new Map([['7', { id: '7', ink: '#1f66b3' }]]));
     const ends = stretches.reverse().flatMap(({ paths: [{ points }] }) => [points[0], points.at(-1)]);
     const metresTo = (stopKey, point) => getDistance(timetable.stop(stopKey), unproject(point));
 
