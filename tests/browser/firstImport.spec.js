@@ -1,0 +1,43 @@
+import { MARKET_SQUARE } from '../support/demoTown.js';
+import { expect, seedStops, seedStore, test } from './fixtures.js';
+
+const firstRow = page => page.getByTestId('line-row').first();
+
+test.beforeEach(({ page }) => seedStops(page, [MARKET_SQUARE]));
+
+test('a download can be cancelled, and tried again', async ({ page }) => {
+    await page.route('**/static', () => {});
+    await page.goto('/');
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await expect(page.getByText('The download was cancelled.')).toBeVisible();
+
+    await page.unroute('**/static');
+    await page.getByRole('button', { name: 'Try again' }).click();
+    await expect(firstRow(page)).toContainText('LIVE');
+});
+
+test('a full disk is named, and the board still shows', async ({ page }) => {
+    await page.addInitScript(() => {
+        IDBObjectStore.prototype.put = () => {
+            throw new DOMException('full', 'QuotaExceededError');
+        };
+    });
+    await page.goto('/');
+
+    await expect(page.getByTestId('data-banner')).toContainText('There is no room on this device');
+    await expect(firstRow(page)).toContainText('LIVE');
+});
+
+test('a kill in mid-import is named at the next start, which begins again', async ({ page }) => {
+    let release;
+    const held = new Promise(resolve => (release = resolve));
+    await seedStore(page, 'timetable-checks', { demo: { importing: true } });
+    await page.route('**/static', route => held.then(() => route.continue()));
+    await page.goto('/');
+    await expect(page.getByText('The app was closed before the last timetable import had finished.')).toBeVisible();
+
+    release();
+    await expect(firstRow(page)).toContainText('LIVE');
+    await expect(page.getByTestId('data-banner')).toHaveCount(0);
+});
