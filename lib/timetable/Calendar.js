@@ -10,12 +10,10 @@ export class Calendar {
         this.days = new Map();
         this.windowsByTrip = new Map();
 
-        const { trip, start, end, headway, exact } = data.frequencies;
+        const { trip, start, end, headway } = data.frequencies;
         trip.forEach((number, row) => {
             if (!this.windowsByTrip.has(number)) this.windowsByTrip.set(number, []);
-            this.windowsByTrip
-                .get(number)
-                .push({ start: start[row], end: end[row], headway: headway[row], exact: exact[row] === 1 });
+            this.windowsByTrip.get(number).push({ start: start[row], end: end[row], headway: headway[row] });
         });
     }
 
@@ -43,7 +41,7 @@ export class Calendar {
         return running;
     }
 
-    /** `[{ start, end, headway, exact }]` in seconds, or undefined for a trip with times of its own. */
+    /** `[{ start, end, headway }]` in seconds, or undefined for a trip with times of its own. */
     frequenciesOf(trip) {
         return this.windowsByTrip.get(trip);
     }

@@ -7,7 +7,7 @@ import { pack } from './format.js';
 import { readFeed } from './gtfs/readFeed.js';
 
 /** Packed bytes read in one step: the first for speed, the second for steps short enough for a phone's UI thread. */
-export const PIECE_SIZE = { fast: 1 << 16, short: 1 << 12 };
+export const PIECE_SIZE = { fast: 1 << 15, short: 1 << 12 };
 
 /** A source is `{ size, read(offset, length) }`, so that a zip in a file is never in memory whole. */
 export const bytesSource = bytes => ({

@@ -4,26 +4,27 @@ import { CALL, UNTIMED } from '../gtfs/stopTimes.js';
 const DAY_SECONDS = 24 * 3600;
 
 /** The calls in a trip's stretches, as `{ stop, sequence, boarding, distance, arrival, departure }` in order. */
-function gatherCalls({ stretches, stretchCalls, stretchTimes }, numbers, origin) {
+function gatherCalls({ calls, stretches, stretchCalls, stretchTimes }, numbers, origin) {
+    const { values } = calls.members;
+    const asFloats = new Float32Array(values.buffer);
     const gathered = [];
 
     for (const number of numbers) {
-        const calls = stretchCalls.get(stretches.calls.values[number]);
-        const distances = new Float32Array(calls.buffer, calls.byteOffset, calls.length);
         const times = stretchTimes.get(stretches.times.values[number]);
         const shift = stretches.start.values[number] - origin;
 
-        for (let call = 0, time = 0; call < calls.length; call += CALL.size, time += 2) {
-            const timed = times[time] !== UNTIMED;
+        stretchCalls.get(stretches.calls.values[number]).forEach((call, place) => {
+            const at = calls.starts.values[call];
+            const timed = times[place * 2] !== UNTIMED;
             gathered.push({
-                stop: calls[call + CALL.stop],
-                sequence: calls[call + CALL.sequence],
-                boarding: calls[call + CALL.boarding],
-                distance: distances[call + CALL.distance],
-                arrival: timed ? times[time] + shift : null,
-                departure: timed ? times[time + 1] + shift : null,
+                stop: values[at + CALL.stop],
+                sequence: values[at + CALL.sequence],
+                boarding: values[at + CALL.boarding],
+                distance: asFloats[at + CALL.distance],
+                arrival: timed ? times[place * 2] + shift : null,
+                departure: timed ? times[place * 2 + 1] + shift : null,
             });
-        }
+        });
     }
 
     if (gathered.every((call, i) => i === 0 || call.sequence > gathered[i - 1].sequence)) return gathered;

@@ -1,6 +1,7 @@
 import { Fault } from '../../Fault.js';
 import { Column } from '../columns.js';
 import { CsvRow, MAX_COLUMNS } from './CsvRow.js';
+import { sameBytes, viewOf } from './sameBytes.js';
 
 const LF = 10;
 const CR = 13;
@@ -9,6 +10,7 @@ const QUOTE = 34;
 const COMMA = 44;
 const MAX_ROW_BYTES = 1 << 20;
 const INCOMPLETE = -1;
+const NONE = -1;
 
 const endsCell = byte => byte === COMMA || byte === LF || byte === CR;
 
@@ -23,6 +25,9 @@ export class CsvReader {
         this.escapedCells = [];
         this.quotedLines = 0;
         this.started = false;
+        // The last first cell that was split, with its comma. The rows of a trip or a shape all begin alike.
+        this.leadStart = 0;
+        this.leadLength = 0;
         this.onRow = header => {
             header.takeAsHeader();
             this.onRow = begin(header);
@@ -59,55 +64,85 @@ export class CsvReader {
 
     /** Reads whole rows up to `limit`, which follows a line end. Returns where it stopped. */
     readRows(bytes, from, limit) {
-        const { row } = this;
-        const { starts, ends } = row;
+        const { row, escapedCells } = this;
+        const view = viewOf(bytes);
         row.bytes = bytes;
+        row.view = view;
+        this.leadLength = 0;
 
         for (let at = from; at < limit;) {
-            const rowStart = at;
-            let count = 0;
-            let filled = 0;
-            let byte;
+            const { leadStart, leadLength } = this;
+            row.sameLead =
+                leadLength > 0 && at + leadLength < limit && sameBytes(view, at, view, leadStart, leadLength);
 
-            do {
-                let start = at;
-                // Letters, digits and the marks within times and numbers all sort above the comma.
-                while ((byte = bytes[at]) > COMMA) at++;
+            const next = row.sameLead ? this.splitRow(at + leadLength, limit, 1) : this.splitRow(at, limit, 0);
+            if (next === INCOMPLETE) return this.putOff(at);
 
-                if (byte === COMMA || byte === LF || byte === CR) {
-                    starts[count] = start;
-                    ends[count] = at;
-                } else {
-                    at = this.readUntidyCell(bytes, start, limit, count);
-                    if (at === INCOMPLETE) return this.putOff(rowStart);
-                    byte = bytes[at];
-                    start = starts[count];
-                }
-                filled += ends[count] - start;
-                if (count < MAX_COLUMNS - 1) count++;
-                at++;
-            } while (byte === COMMA);
-
-            if (byte === CR && bytes[at] === LF) at++;
-            if (filled > 0) this.deliver(count);
+            while (escapedCells.length > 0) row.undoubleQuotes(escapedCells.pop());
+            if (row.filled) this.onRow(row);
             row.line += 1 + this.quotedLines;
             this.quotedLines = 0;
+            at = next;
         }
         return limit;
+    }
+
+    /** Finds a row's cells from `firstColumn` on. Returns the place of the next row. */
+    splitRow(from, limit, firstColumn) {
+        const { row } = this;
+        const { bytes, starts, ends, endings } = row;
+        const endingColumn = endings === null ? NONE : endings.column;
+        let endingStart = NONE;
+        let column = firstColumn;
+        let at = from;
+        let byte;
+        row.filled = firstColumn > 0;
+
+        do {
+            if (column === endingColumn) {
+                const skipped = endings.skip(row.view, at, limit);
+                if (skipped > 0) return at + skipped;
+                endingStart = at;
+            }
+
+            const start = at;
+            // Letters, digits and the marks within times and numbers all sort above the comma.
+            while ((byte = bytes[at]) > COMMA) at++;
+            if (byte === COMMA || byte === LF || byte === CR) {
+                starts[column] = start;
+                ends[column] = at;
+            } else {
+                at = this.readUntidyCell(bytes, start, limit, column);
+                if (at === INCOMPLETE) return INCOMPLETE;
+                byte = bytes[at];
+            }
+            at++;
+
+            if (!row.filled) row.filled = ends[column] > starts[column];
+            if (column === 0) {
+                this.leadStart = start;
+                this.leadLength = row.filled && byte === COMMA && this.isPlain() ? at - start : 0;
+            }
+            if (column < MAX_COLUMNS - 1) column++;
+        } while (byte === COMMA);
+
+        if (byte === CR && bytes[at] === LF) at++;
+        // An ending in a lone CR could later be mistaken for the first half of one in CRLF.
+        const repeatable = endingStart !== NONE && row.filled && bytes[at - 1] === LF && this.isPlain();
+        endings?.learn(bytes, repeatable ? endingStart : at, at);
+        row.endAt(column);
+        return at;
+    }
+
+    /** Whether the row so far has no line break or doubled quote inside a cell, which skipping it would miss. */
+    isPlain() {
+        return this.quotedLines === 0 && this.escapedCells.length === 0;
     }
 
     putOff(rowStart) {
         this.escapedCells.length = 0;
         this.quotedLines = 0;
         return rowStart;
-    }
-
-    deliver(count) {
-        const { row, escapedCells } = this;
-        for (let column = count; column < row.width; column++) row.ends[column] = row.starts[column];
-        while (escapedCells.length > 0) row.undoubleQuotes(escapedCells.pop());
-        row.count = count;
-        this.onRow(row);
     }
 
     /** Reads a cell with padding, quotes or punctuation. Returns the place of the comma or line end after it. */

@@ -2,9 +2,12 @@ import { strFromU8 } from 'fflate';
 
 import { Fault } from '../../Fault.js';
 import { parseDay } from '../../time.js';
+import { RowEndings } from './RowEndings.js';
+import { sameBytes, viewOf } from './sameBytes.js';
 
 export const MAX_COLUMNS = 512;
 export const BLANK = -1;
+export const MAX_WHOLE = 0x7fffffff;
 
 // Past every real column, so it always reads as blank.
 const ABSENT = MAX_COLUMNS;
@@ -22,11 +25,21 @@ export class CsvRow {
         this.file = file;
         this.line = 1;
         this.bytes = new Uint8Array(0);
+        this.view = viewOf(this.bytes);
         this.starts = new Int32Array(MAX_COLUMNS + 1);
         this.ends = new Int32Array(MAX_COLUMNS + 1);
         this.count = 0;
         this.width = 0;
         this.names = [];
+        this.filled = false;
+        this.sameLead = false;
+        this.endings = null;
+    }
+
+    /** A row that is shorter than the header reads as blank in the rest. */
+    endAt(count) {
+        this.count = count;
+        for (let column = count; column < this.width; column++) this.ends[column] = this.starts[column];
     }
 
     takeAsHeader() {
@@ -41,6 +54,20 @@ export class CsvRow {
     required(name) {
         if (!this.names.includes(name)) throw new Fault('missingColumn', { file: this.file, column: name });
         return this.names.indexOf(name);
+    }
+
+    /**
+     * Lets the reader skip the cells after the `varying` columns in a row that ends like an earlier one, unless one of
+     * the `steady` columns comes before that. Returns a function that gives a row's `read(row)`, which may look only at
+     * the steady columns, and is called once for each ending.
+     */
+    onceForEachEnding({ varying, steady }, read) {
+        const first = Math.max(...varying.filter(column => column !== ABSENT)) + 1;
+        if (steady.some(column => column < first)) return read;
+
+        const endings = (this.endings = new RowEndings(first));
+        const results = [];
+        return row => (endings.latest === 0 ? read(row) : (results[endings.latest] ??= read(row)));
     }
 
     invalid(column, kind) {
@@ -63,6 +90,13 @@ export class CsvRow {
         return this.starts[column] === this.ends[column];
     }
 
+    areSame(column, other) {
+        const { starts, ends, view } = this;
+        const start = starts[column];
+        const length = ends[column] - start;
+        return ends[other] - starts[other] === length && sameBytes(view, start, view, starts[other], length);
+    }
+
     text(column) {
         return strFromU8(this.bytes.subarray(this.starts[column], this.ends[column]));
     }
@@ -76,7 +110,7 @@ export class CsvRow {
 
     /** As `numberIn`, for an id that is likely the same as the row before's, whose number was `last`. */
     repeatedIn(texts, column, last) {
-        return texts.holds(last, this.bytes, this.starts[column], this.ends[column])
+        return (column === 0 && this.sameLead) || texts.holds(last, this.bytes, this.starts[column], this.ends[column])
             ? last
             : this.numberIn(texts, column);
     }

@@ -26,11 +26,12 @@ export class Draft {
         this.trips = columns('line', 'service', 'headsign', 'direction', 'shape');
         this.weeks = columns('service', 'weekdays', 'firstDay', 'lastDay');
         this.exceptions = { ...columns('dayNumber', 'change'), dayNumbers: new Map() };
-        this.frequencies = columns('trip', 'start', 'end', 'headway', 'exact');
+        this.frequencies = columns('trip', 'start', 'end', 'headway');
         this.shapePoints = columns('shape', 'sequence', 'lat', 'lon');
 
         // A stretch is a run of stop_times rows of one trip. A tidy feed has one stretch per trip.
         this.stretches = columns('trip', 'calls', 'times', 'start');
+        this.calls = new SliceSet(Int32Array);
         this.stretchCalls = new SliceSet(Int32Array);
         this.stretchTimes = new SliceSet(Int32Array);
     }

@@ -1,10 +1,9 @@
 import { isTimeZone } from '../../time.js';
-import { BLANK } from './CsvRow.js';
+import { BLANK, MAX_WHOLE } from './CsvRow.js';
 import { DEGREE, NO_POSITION } from './Draft.js';
 
 /** One reader for each GTFS file. Each takes the draft and the header, and returns what to do with a row. */
 
-const MAX_WHOLE = 0x7fffffff;
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const SERVICE_ADDED = 1;
 
@@ -111,7 +110,6 @@ export function readFrequencies({ frequencies, tripIds }, header) {
     const start = header.required('start_time');
     const end = header.required('end_time');
     const headway = header.required('headway_secs');
-    const exact = header.optional('exact_times');
 
     return row => {
         const blank = [start, end].find(column => row.isBlank(column));
@@ -122,7 +120,6 @@ export function readFrequencies({ frequencies, tripIds }, header) {
         frequencies.start.push(row.time(start));
         frequencies.end.push(row.time(end));
         frequencies.headway.push(row.whole(headway, MAX_WHOLE));
-        frequencies.exact.push(row.whole(exact, 1, 0));
     };
 }
 
@@ -134,8 +131,8 @@ export function readShapes({ shapePoints, shapeIds }, header) {
     let shape = 0;
 
     return row => {
-        if (row.isBlank(lat) || row.isBlank(lon)) return;
         shape = row.repeatedIn(shapeIds, id, shape);
+        if (row.isBlank(lat) || row.isBlank(lon)) return;
         shapePoints.shape.push(shape);
         shapePoints.sequence.push(row.whole(sequence, MAX_WHOLE));
         shapePoints.lat.push(stored(row.degrees(lat, 90)));

@@ -101,6 +101,21 @@ test.each([
     expect(timetableOf({ stops: [TOWN.stops[0], `C,${cell},40,-73`] }).stop('C').name).toBe(name);
 });
 
+test('a zip whose directory is found through ZIP64 records opens', () => {
+    const zip = Buffer.from(zipSync(filesOf(lines)));
+    const end = Buffer.from(zip.subarray(-22));
+    const record = Buffer.alloc(56);
+    const locator = Buffer.alloc(20);
+    record.write('PK\x06\x06');
+    record.writeUInt32LE(end.readUInt32LE(12), 40);
+    record.writeUInt32LE(end.readUInt32LE(16), 48);
+    locator.write('PK\x06\x07');
+    locator.writeUInt32LE(zip.length - end.length, 8);
+
+    const zip64 = Buffer.concat([zip.subarray(0, -end.length), record, locator, end.fill(0xff, 8, 20)]);
+    expect(contentOf(openZip(zip64))).toEqual(CONTENT);
+});
+
 describe('a zip is refused', () => {
     const zip = zipOf();
     const stored = zipSync(filesOf(lines), { level: 0 });

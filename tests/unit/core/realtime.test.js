@@ -1,5 +1,7 @@
+import { busesOn } from '../../../lib/arrivals/buses.js';
 import {
     afterFetches,
+    along,
     at,
     boardAt,
     due,
@@ -138,16 +140,21 @@ describe('a trip that is', () => {
     });
 });
 
-describe('a headway-only trip every 15 minutes', () => {
+describe.each(['0', '1'])('a trip every 15 minutes, with exact_times %s', exact => {
     const timetable = timetableOf({
         ...tripTables(['t1', '00:00']),
-        frequencies: ['trip_id,start_time,end_time,headway_secs', 't1,8:00:00,9:00:00,900'],
+        frequencies: ['trip_id,start_time,end_time,headway_secs,exact_times', `t1,8:00:00,9:00:00,900,${exact}`],
     });
     const run = (startTime, stops) => update({ tripId: 't1', startTime }, stops);
 
     test.each([
         ['a live run replaces the nearest', [run('08:03:00', [due('C', '08:13')])], 't1 08:13 live, t1 08:25'],
         ['which may be the later one', [run('08:12:00', [due('C', '08:22')])], 't1 08:10, t1 08:22 live'],
+        [
+            'an UNSCHEDULED run is a live run',
+            [update(as('UNSCHEDULED', 't1', { startTime: '08:03:00' }), [due('C', '08:13')])],
+            't1 08:13 live, t1 08:25',
+        ],
         ['with no start time', [run(undefined, [due('C', '08:23')])], 't1 08:10, t1 08:23 live'],
         [
             'two bunched runs both show',
@@ -160,6 +167,35 @@ describe('a headway-only trip every 15 minutes', () => {
             't1 08:10, t1 08:40, 08:25 cancelled',
         ],
     ])('%s', (_, entities, expected) => expect(boardAfter(timetable, entities)).toBe(expected));
+});
+
+describe('a vehicle that names no trip', () => {
+    const bus = { vehicle: { id: 'bus-1' } };
+
+    test('serves the run whose update names it', () => {
+        const realtime = afterFetches(town, [
+            '08:04',
+            update('t1', DELAY, bus),
+            vehicle(undefined, { ...bus, stopId: 'C' }),
+        ]);
+        expect(lineAt(town, realtime, at('08:04')).calls[0]).toMatchObject({ placedBy: 'vehicle', stopsAway: 0 });
+    });
+
+    test('but a line is drawn on that line, in place of the timetable’s guess', () => {
+        const realtime = afterFetches(town, ['08:04', vehicle({ routeId: 'R' }, { ...bus, position: along(2.5) })]);
+        expect(busesOn({ timetable: town, realtime, lineIds: ['R'], now: at('08:04') })).toMatchObject([
+            { tripId: null, reported: true, nextStop: 3 },
+        ]);
+    });
+});
+
+test.each([
+    ['its trips are known', [update('t1', DELAY)], false],
+    ['the watched line’s trips are unknown', [update({ tripId: 'x', routeId: 'R' }, DELAY)], true],
+    ['every line is unknown', [update({ tripId: 'x', routeId: 'Q' }, DELAY)], true],
+    ['it is empty', [], false],
+])('whether realtime calls for a newer timetable when %s', (_, entities, mismatched) => {
+    expect(afterFetches(town, ['08:00', ...entities]).mismatched).toBe(mismatched);
 });
 
 describe('age', () => {
