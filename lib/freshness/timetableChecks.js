@@ -1,5 +1,6 @@
 import { MEGABYTE } from '../limits.js';
-import { DAY, dayAt, MINUTE, SECOND } from '../time.js';
+import { DAY, dayAt, instantAt, MINUTE, SECOND } from '../time.js';
+import { serviceSpan } from '../timetable/serviceSpan.js';
 import { backoff } from './retry.js';
 
 const ENDING_WITHIN_DAYS = 3;
@@ -8,7 +9,8 @@ const RETRY_PER_MEGABYTE = 10 * SECOND;
 
 /** Whether a newer timetable that was put off, because it had not begun, begins by `now`. */
 export const awaitedHasBegun = (timetable, check, now) =>
-    Number.isInteger(check?.awaitedDay) && dayAt(now, timetable.timezone) >= check.awaitedDay;
+    Number.isInteger(check?.awaitedDay) &&
+    dayAt(now - (check.awaitedDelay ?? 0), timetable.timezone) >= check.awaitedDay;
 
 /** Whether to ask for a newer zip: weekly, and daily when this one is ending or realtime no longer matches it. */
 export function isCheckDue({ timetable, check, mismatched, now }) {
@@ -16,6 +18,15 @@ export function isCheckDue({ timetable, check, mismatched, now }) {
 
     const ending = timetable.lastDay - dayAt(now, timetable.timezone) <= ENDING_WITHIN_DAYS;
     return Math.abs(now - check.checkedAt) >= (ending || mismatched ? DAY : 7 * DAY);
+}
+
+/**
+ * How long after the midnight of its first day a timetable waits to take over: until the current one's buses from the
+ * evening before have finished, but not past its own first bus.
+ */
+export function handoverDelay(next, current) {
+    const handover = Math.min(serviceSpan(current, next.firstDay - 1).to, serviceSpan(next, next.firstDay).from);
+    return Math.max(0, handover - instantAt(next.firstDay * DAY, next.timezone));
 }
 
 /** Whether a downloaded timetable takes the place of the current one. */

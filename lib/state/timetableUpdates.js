@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { writeFile } from '../device/files';
 import { createZipFile } from '../device/zipFile';
 import { Fault } from '../Fault';
-import { awaitedHasBegun, supersedes } from '../freshness/timetableChecks';
+import { awaitedHasBegun, handoverDelay, supersedes } from '../freshness/timetableChecks';
 import { dayAt } from '../time';
 import { openTimetable } from '../timetable/Timetable';
 import { boardNow } from './clock';
@@ -17,6 +17,7 @@ const Check = v.partial(
         etag: v.nullable(v.string()),
         lastModified: v.nullable(v.string()),
         awaitedDay: v.nullable(v.number()),
+        awaitedDelay: v.number(),
         importing: v.boolean(),
     }),
 );
@@ -79,14 +80,18 @@ export async function fetchTimetable(region, current, options) {
     }
 
     const next = openTimetable(result.bytes);
-    const replaces = next.id !== current?.id && supersedes(next, current, checkedAt);
+    const changed = next.id !== current?.id;
+    const awaitedDelay = changed && current ? handoverDelay(next, current) : 0;
+    const replaces = changed && supersedes(next, current, checkedAt - awaitedDelay);
     const timetable = replaces ? next : current;
     const fault = replaces
         ? await writeFile(timetableFile(region.id), result.bytes).then(() => null, Fault.from)
         : null;
     const awaitedDay =
-        next.id !== timetable.id && next.firstDay > dayAt(checkedAt, next.timezone) ? next.firstDay : null;
+        next.id !== timetable.id && next.firstDay > dayAt(checkedAt - awaitedDelay, next.timezone)
+            ? next.firstDay
+            : null;
 
-    noteCheck(region.id, { ...result.validators, timetableId: timetable.id, checkedAt, awaitedDay });
+    noteCheck(region.id, { ...result.validators, timetableId: timetable.id, checkedAt, awaitedDay, awaitedDelay });
     return { timetable, fault };
 }

@@ -1,5 +1,7 @@
-import { isCheckDue, retryDelay, supersedes } from '../../../lib/freshness/timetableChecks.js';
-import { DAY, parseDay } from '../../../lib/time.js';
+import { handoverDelay, isCheckDue, retryDelay, supersedes } from '../../../lib/freshness/timetableChecks.js';
+import { DAY, HOUR, MINUTE, parseDay } from '../../../lib/time.js';
+import { timetableOf, tripTables } from '../../support/feeds.js';
+import { DAILY_CALENDAR } from '../../support/zipOfTables.js';
 
 // Still 10 March in Halifax.
 const now = Date.parse('2026-03-11T01:00:00Z');
@@ -23,6 +25,7 @@ test.each([
     ['when the last was of another timetable', { timetableId: 2 }, true],
     ['on the eve of an awaited timetable', { awaitedDay: parseDay('2026-03-11') }, false],
     ['on its first day', { awaitedDay: parseDay('2026-03-10') }, true],
+    ['on that day, before its handover', { awaitedDay: parseDay('2026-03-10'), awaitedDelay: 23 * HOUR }, false],
 ])('whether a check is due %s', (_, { age = 0, last = 31, mismatched = false, ...facts }, expected) => {
     const check = { timetableId: 1, checkedAt: now - age, awaitedDay: null, ...facts };
     expect(isCheckDue({ timetable: march(1, last), check, mismatched, now })).toBe(expected);
@@ -43,6 +46,17 @@ test.each([
     ['an expired one displaces one that ended sooner', march(1, 9), march(1, 5), true],
 ])('%s', (_, next, current, expected) => {
     expect(supersedes(next, current, now)).toBe(expected);
+});
+
+test.each([
+    ['at midnight when the evening’s buses end before it', '23:00', '05:00', 0],
+    ['once the evening’s last bus has finished', '24:30', '05:00', 50 * MINUTE],
+    ['in time for its own first bus', '24:30', '00:15', 15 * MINUTE],
+])('a timetable takes over %s', (_, lastStart, firstStart, delay) => {
+    const during = (dates, start) =>
+        timetableOf({ calendar: [DAILY_CALENDAR[0], `daily,1,1,1,1,1,1,1,${dates}`], ...tripTables(['t1', start]) });
+
+    expect(handoverDelay(during('20260611,20261231', firstStart), during('20260101,20260610', lastStart))).toBe(delay);
 });
 
 test.each([
