@@ -4,6 +4,7 @@ import globals from 'globals';
 const PURE_MODULES = ['lib/**/*.js'];
 const IMPURE_MODULES = ['lib/state/**', 'lib/device/**'];
 const PLATFORM_PACKAGES = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*', 'zustand', 'axios', 'node:*'];
+const IMPORT_ORDER = { groups: ['builtin', 'external', 'parent', 'sibling'], 'newlines-between': 'ignore' };
 const READS_CLOCK = 'Pure modules take `now` as an argument.';
 
 export default [
@@ -16,6 +17,7 @@ export default [
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'prefer-const': 'error',
             'react-hooks/exhaustive-deps': 'error',
+            'import/order': ['error', IMPORT_ORDER],
             // These parse every imported package, and misread CommonJS ones.
             'import/namespace': 'off',
             'import/no-named-as-default': 'off',

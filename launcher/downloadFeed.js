@@ -2,11 +2,9 @@ import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
 import { Fault } from '../lib/Fault.js';
+import { REPLY_TIMEOUT } from '../lib/freshness/retry.js';
 import { checkLimit } from '../lib/limits.js';
-import { SECOND } from '../lib/time.js';
 import { requestFeed } from './upstream.js';
-
-const LONGEST_SILENCE = 10 * SECOND;
 
 async function* upTo(limitKind, body) {
     let size = 0;
@@ -18,7 +16,7 @@ async function* upTo(limitKind, body) {
 
 /** Saves a feed to a file, within one of the app's size limits. Throws a Fault that says why it could not. */
 export async function downloadFeed(url, file, limitKind) {
-    const reply = await requestFeed(url, { timeout: LONGEST_SILENCE }).catch(error => {
+    const reply = await requestFeed(url, { timeout: REPLY_TIMEOUT }).catch(error => {
         throw new Fault('check.noReply', { cause: error.message || error.code });
     });
 

@@ -4,6 +4,7 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const DAY_SECONDS = DAY / SECOND;
 
 // Every zone changes its offset on a quarter hour, so one look-up serves a whole quarter.
 const QUARTER = 15 * MINUTE;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { t } from '../../lib/text';
-import { emWidth, LINE_HEIGHT } from '../../lib/wall/fitText';
+import { emWidth, LINE_HEIGHT } from '../../lib/text/fitText';
 import MutedText from '../ui/MutedText';
 import Tag from '../ui/Tag';
 import { FONT, SPACE } from '../ui/theme';

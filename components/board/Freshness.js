@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { describeSpan } from '../../lib/freshness/banner';
 import { boardNow } from '../../lib/state/clock';
-import { t } from '../../lib/text';
+import { codeLabel } from '../../lib/stops/describeStop';
+import { detailLine, t } from '../../lib/text';
 import { MINUTE, SECOND } from '../../lib/time';
 import useScreenSize from '../ui/useScreenSize';
 
@@ -31,8 +32,7 @@ export default function Freshness({ board, active }) {
         return () => clearInterval(timer);
     }, [active]);
 
-    const code = board.stopCode && t('board.stopCode', { code: board.stopCode });
-    const about = [board.demo && t('common.demo'), code].filter(Boolean).join(' · ');
+    const about = detailLine(board.demo && t('common.demo'), codeLabel({ code: board.stopCode }));
     const oneLine = width / textScale >= ONE_LINE_FROM[board.demo ? 'demo' : 'real'];
     return [about, describeAge(board, now)].filter(Boolean).join(oneLine ? ' · ' : '\n');
 }

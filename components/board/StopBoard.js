@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { recheckLocation } from '../../lib/state/location';
 import { useBoard } from '../../lib/state/useBoard';
-import { stopTitle } from '../../lib/stops/savedStop';
+import { editParams, stopTitle } from '../../lib/stops/savedStop';
 import { selectionToParams } from '../../lib/stops/selection';
 import { t } from '../../lib/text';
 import PillButton from '../ui/PillButton';
@@ -39,12 +39,12 @@ export default function StopBoard({ stop }) {
         setRefreshing(false);
     }
 
-    const editLines = () => navigate('ChooseLines', { region: stop.regionId, stop: stop.stopKey, saved: stop.id });
+    const editLines = () => navigate('ChooseLines', editParams(stop));
     const openLine = ({ line }) => navigate('LineMap', selectionToParams({ ...selection, lineIds: [line.id] }));
     const openRoute = () => navigate('FullRoute', selectionToParams(selection));
     const actions = [
         { icon: 'refresh', title: t('board.refresh'), run: refresh },
-        { icon: 'pencil-outline', title: t('board.editLines'), run: editLines },
+        { icon: 'pencil-outline', title: t('saved.editLines'), run: editLines },
     ];
 
     return (
@@ -93,7 +93,7 @@ export default function StopBoard({ stop }) {
                 ))}
             </PullToRefresh>
             <View style={[styles.inset, styles.footer]}>
-                <PillButton label={t('board.wallMode')} style={styles.wall} onPress={() => navigate('WallSettings')} />
+                <PillButton label={t('wall.title')} style={styles.wall} onPress={() => navigate('WallSettings')} />
                 {Platform.OS === 'web' && <RoundButton icon="refresh" label={t('board.refresh')} onPress={refresh} />}
             </View>
         </View>

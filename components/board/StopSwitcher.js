@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { selectStop, useSavedStops } from '../../lib/state/savedStops';
-import { stopTitle } from '../../lib/stops/savedStop';
+import { savedLineName, stopTitle } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';
 import Glyph from '../ui/Glyph';
 import ListRow from '../ui/ListRow';
@@ -45,7 +45,7 @@ export function StopChips({ selected }) {
                 );
             })}
             <Tappable
-                aria-label={t('board.addStop')}
+                aria-label={t('saved.add')}
                 style={[styles.chip, { backgroundColor: colors.mutedSurface }]}
                 onPress={() => navigate('FindStop')}
             >
@@ -69,13 +69,13 @@ export function StopPane({ selected }) {
                 <ListRow
                     key={stop.id}
                     title={stopTitle(stop)}
-                    detail={stop.lineIds.map(id => stop.lineNames?.[id] ?? id).join(' · ')}
+                    detail={stop.lineIds.map(id => savedLineName(stop, id)).join(' · ')}
                     selected={stop.id === selected.id}
                     aria-current={stop.id === selected.id}
                     onPress={() => selectStop(stop.id)}
                 />
             ))}
-            <PillButton tone="outline" icon="plus" label={t('board.addStop')} onPress={() => navigate('FindStop')} />
+            <PillButton tone="outline" icon="plus" label={t('saved.add')} onPress={() => navigate('FindStop')} />
         </ScrollView>
     );
 }

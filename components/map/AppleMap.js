@@ -138,7 +138,7 @@ export default function AppleMap({
                 tileSize={TILE_SIZE}
             />
             {/* MapKit stacks overlays in the order they arrive, so new ground needs the lines added again. */}
-            <Fragment key={`${ground.colors.land} ${ground.basemap.shores.length}`}>
+            <Fragment key={`${ground.colors.land} ${ground.basemap.shores.length} ${ground.streets.length}`}>
                 <Ground ground={ground} extent={extent} />
                 <Lines lines={lines} extent={extent} scale={view.scale} />
             </Fragment>

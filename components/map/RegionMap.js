@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { useBasemap } from '../../lib/device/basemap';
 import { boxAround, widened } from '../../lib/map/plane';
 import { project } from '../../lib/map/projection';
-import { streetsOf } from '../../lib/map/streets';
 import { memoByObject } from '../../lib/memo';
+import { useBasemap, useStreets } from '../../lib/state/mapGround';
 import useScreenSize from '../ui/useScreenSize';
 import MapCanvas from './MapCanvas';
 import MapFrame from './MapFrame';
@@ -16,10 +15,9 @@ const NONE = [];
 const ROAMING = 20000;
 const MOST_TEXT_SCALE = 1.5;
 
-const networkOf = memoByObject(timetable => ({
-    streets: streetsOf(timetable),
-    extent: widened(boxAround(timetable.stops.map(({ lat, lon }) => project(lat, lon))), ROAMING),
-}));
+const extentOf = memoByObject(timetable =>
+    widened(boxAround(timetable.stopPoints.map(({ lat, lon }) => project(lat, lon))), ROAMING),
+);
 
 /**
  * A region's water, place names and streets, under `lines` (see lineLayers), `stops` and `pins`. A pin is
@@ -42,7 +40,8 @@ export default function RegionMap({
     const { colors } = useTheme();
     const textScale = Math.min(useScreenSize().textScale, MOST_TEXT_SCALE);
     const basemap = useBasemap(timetable);
-    const { streets, extent } = networkOf(timetable);
+    const streets = useStreets(timetable);
+    const extent = extentOf(timetable);
 
     const ground = useMemo(() => ({ basemap, streets, colors }), [basemap, streets, colors]);
     const sights = useMemo(() => {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { t } from '../../lib/text';
+import Segments from '../ui/Segments';
 import RouteMap from './RouteMap';
 import RouteScreen from './RouteScreen';
 import Schematic from './Schematic';
-import Segments from '../ui/Segments';
 
 const PICTURES = { schematic: Schematic, map: RouteMap };
 

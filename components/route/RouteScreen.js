@@ -45,7 +45,7 @@ export default function RouteScreen({ titleOf, ...props }) {
                         >
                             <PillButton
                                 tone="strong"
-                                label={t('route.findStop')}
+                                label={t('find.title')}
                                 onPress={() => navigation.navigate('FindStop', { region: asked.regionId })}
                             />
                         </Notice>

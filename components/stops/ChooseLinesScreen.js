@@ -1,13 +1,12 @@
 import { regionById } from '../../lib/state/regions';
 import { useSavedStops } from '../../lib/state/savedStops';
-import { detailLine } from '../../lib/stops/describeStop';
 import { refindSelection } from '../../lib/stops/refind';
 import { MAX_LINES } from '../../lib/stops/selection';
-import { t } from '../../lib/text';
+import { detailLine, t } from '../../lib/text';
 import PillButton from '../ui/PillButton';
 import ScreenFrame from '../ui/ScreenFrame';
-import LineOption from './LineOption';
 import MutedText from '../ui/MutedText';
+import LineOption from './LineOption';
 import StopGate from './StopGate';
 import useLineChoice from './useLineChoice';
 

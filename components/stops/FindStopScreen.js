@@ -7,11 +7,11 @@ import PillButton from '../ui/PillButton';
 import ScreenFrame from '../ui/ScreenFrame';
 import { SPACE } from '../ui/theme';
 import useScreenSize from '../ui/useScreenSize';
-import ButtonRow from './ButtonRow';
+import ButtonRow from '../ui/ButtonRow';
+import TextField from '../ui/TextField';
 import LocationNote from './LocationNote';
 import RegionPicker from './RegionPicker';
 import StopFinder from './StopFinder';
-import TextField from './TextField';
 import useFinder from './useFinder';
 
 const OTHER_VIEW = {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { recheckLocation, useLocation } from '../../lib/state/location';
+import { recheckLocation, useLocation, useLocationTrouble } from '../../lib/state/location';
 import { useRegions } from '../../lib/state/regions';
 import { regionAt } from '../../lib/stops/nearby';
 import { t } from '../../lib/text';
@@ -11,11 +11,10 @@ import MutedText from '../ui/MutedText';
 
 /** Why no stops nearby are listed, when the location is the reason. */
 export default function LocationNote() {
-    const { status, position, locating } = useLocation();
+    const position = useLocation(location => location.position);
+    const state = useLocationTrouble();
     const regions = useRegions(state => state.regions);
     if (position && regionAt(regions, position)) return null;
-
-    const state = locating || status === 'unknown' ? 'locating' : position ? 'outside' : status;
 
     return (
         <View style={styles.note}>

@@ -2,7 +2,7 @@ import { useRegions } from '../../lib/state/regions';
 import { matchingRegions } from '../../lib/stops/regionList';
 import { t } from '../../lib/text';
 import ListRow from '../ui/ListRow';
-import ListHeading from './ListHeading';
+import ListHeading from '../ui/ListHeading';
 import ResultList from './ResultList';
 
 /**

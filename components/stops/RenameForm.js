@@ -4,9 +4,9 @@ import { updateStop } from '../../lib/state/savedStops';
 import { customNameFrom, MAX_NAME_LENGTH } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';
 import PillButton from '../ui/PillButton';
-import ButtonRow from './ButtonRow';
+import ButtonRow from '../ui/ButtonRow';
 import MutedText from '../ui/MutedText';
-import TextField from './TextField';
+import TextField from '../ui/TextField';
 
 export default function RenameForm({ stop, onDone }) {
     const [text, setText] = useState(stop.customName ?? '');

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { regionById } from '../../lib/state/regions';
 import { deleteStop, moveStop } from '../../lib/state/savedStops';
-import { codeLabel, detailLine } from '../../lib/stops/describeStop';
-import { stopTitle } from '../../lib/stops/savedStop';
-import { t } from '../../lib/text';
+import { codeLabel } from '../../lib/stops/describeStop';
+import { editParams, savedLineName, stopTitle } from '../../lib/stops/savedStop';
+import { detailLine, t } from '../../lib/text';
 import Panel from '../ui/Panel';
 import PillButton from '../ui/PillButton';
 import RoundButton from '../ui/RoundButton';
 import Sheet from '../ui/Sheet';
 import { SPACE } from '../ui/theme';
-import ButtonRow from './ButtonRow';
-import ListHeading from './ListHeading';
+import ButtonRow from '../ui/ButtonRow';
+import ListHeading from '../ui/ListHeading';
 import MutedText from '../ui/MutedText';
 import RenameForm from './RenameForm';
 
@@ -22,10 +22,9 @@ export default function SavedStopPanel({ stop, first, last }) {
     const [doing, setDoing] = useState(null);
     const name = stopTitle(stop);
     const region = regionById(stop.regionId);
-    const lines = stop.lineIds.map(lineId => stop.lineNames?.[lineId] ?? lineId);
+    const lines = stop.lineIds.map(lineId => savedLineName(stop, lineId));
     const done = () => setDoing(null);
-    const editLines = () =>
-        navigation.navigate('ChooseLines', { region: stop.regionId, stop: stop.stopKey, saved: stop.id });
+    const editLines = () => navigation.navigate('ChooseLines', editParams(stop));
 
     return (
         <Panel testID="saved-stop" role="group" aria-label={name}>

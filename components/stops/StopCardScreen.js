@@ -3,19 +3,19 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { useBasemap } from '../../lib/device/basemap';
 import { nearestPlaceName } from '../../lib/map/places';
+import { useBasemap } from '../../lib/state/mapGround';
 import { regionById } from '../../lib/state/regions';
-import { codeLabel, detailLine, stopAddress, towardsFrom } from '../../lib/stops/describeStop';
-import { t } from '../../lib/text';
+import { codeLabel, stopAddress, towardsFrom } from '../../lib/stops/describeStop';
+import { detailLine, t } from '../../lib/text';
 import RegionMap from '../map/RegionMap';
 import Glyph from '../ui/Glyph';
 import Panel from '../ui/Panel';
 import PillButton from '../ui/PillButton';
 import ScreenFrame from '../ui/ScreenFrame';
 import { SPACE } from '../ui/theme';
-import LineSummary from './LineSummary';
 import MutedText from '../ui/MutedText';
+import LineSummary from './LineSummary';
 import StopGate from './StopGate';
 
 const MAP_METRES = 250;

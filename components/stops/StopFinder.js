@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { inSlices } from '../../lib/device/inSlices';
 import { useLocation } from '../../lib/state/location';
 import { findResults } from '../../lib/stops/findResults';
 import { regionAt } from '../../lib/stops/nearby';
-import { prepareSearch } from '../../lib/stops/search';
+import { searchIndexSteps } from '../../lib/stops/search';
 import { SPACE } from '../ui/theme';
 import useScreenSize from '../ui/useScreenSize';
+import ListHeading from '../ui/ListHeading';
+import MutedText from '../ui/MutedText';
 import FinderMap from './FinderMap';
 import LineSummary from './LineSummary';
-import ListHeading from './ListHeading';
-import MutedText from '../ui/MutedText';
 import OptionRow from './OptionRow';
 import ResultList from './ResultList';
 import StopRow from './StopRow';
@@ -28,7 +29,7 @@ export default function StopFinder({ timetable, region, query, focus, note, show
     );
 
     useEffect(() => {
-        prepareSearch(timetable);
+        inSlices(searchIndexSteps(timetable));
     }, [timetable]);
 
     const openStop = stop => navigation.navigate('StopCard', { region: region.id, stop: stop.stopKey });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { badgeLines, codeLabel, detailLine, towardsFrom } from '../../lib/stops/describeStop';
-import { t } from '../../lib/text';
+import { badgeLines, codeLabel, towardsFrom } from '../../lib/stops/describeStop';
+import { detailLine, t } from '../../lib/text';
 import LineBadge from '../ui/LineBadge';
 import ListRow from '../ui/ListRow';
 import { SPACE } from '../ui/theme';

@@ -5,7 +5,7 @@ import { chooseSyncFolder, forgetSyncFolder, syncNow, useSync } from '../../lib/
 import { t } from '../../lib/text';
 import Panel from '../ui/Panel';
 import PillButton from '../ui/PillButton';
-import ButtonRow from './ButtonRow';
+import ButtonRow from '../ui/ButtonRow';
 import MutedText from '../ui/MutedText';
 
 export default function SyncPanel() {

@@ -4,9 +4,8 @@ import { useTheme } from 'react-native-paper';
 
 import { useRemoteFocus, useRemoteKeys } from '../../lib/device/remote';
 import { useBoard } from '../../lib/state/useBoard';
-import { detailLine } from '../../lib/stops/describeStop';
 import { stopTitle } from '../../lib/stops/savedStop';
-import { t } from '../../lib/text';
+import { detailLine, t } from '../../lib/text';
 import Glyph from '../ui/Glyph';
 import WallRows from '../wall/WallRows';
 import TvText from './TvText';

@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { figureText } from '../../lib/arrivals/wording';
 import { syncNow, useSync } from '../../lib/state/sync';
 import { useBoard } from '../../lib/state/useBoard';
-import { detailLine } from '../../lib/stops/describeStop';
 import { stopTitle } from '../../lib/stops/savedStop';
-import { t } from '../../lib/text';
+import { detailLine, t } from '../../lib/text';
 import LineBadge from '../ui/LineBadge';
 import Tag from '../ui/Tag';
 import TvButton from './TvButton';
@@ -18,7 +18,7 @@ function NextBus({ row: { line, arrivals, empty }, scale }) {
             <LineBadge line={line} size={(line.shortName.length > 4 ? 18 : 34) * scale} style={styles.badge} />
             <View style={styles.figure}>
                 <TvText heavy={!empty} size={(empty ? 26 : 44) * scale} numberOfLines={2}>
-                    {empty ? empty.title : [next.figure, next.unit].join(' ').trim()}
+                    {empty ? empty.title : figureText(next)}
                 </TvText>
                 {next && <Tag label={next.tag} tone={next.tone} size={20 * scale} />}
             </View>

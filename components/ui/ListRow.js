@@ -14,7 +14,7 @@ export default function ListRow({ icon, title, detail, selected = false, trailin
         <Tappable style={[styles.row, { backgroundColor }, style]} {...props}>
             {icon && <Glyph name={icon} color={colors.text} />}
             <View style={styles.body}>
-                <Text variant="titleMedium">{title}</Text>
+                {title ? <Text variant="titleMedium">{title}</Text> : null}
                 {detail ? (
                     <Text variant="bodyMedium" style={{ color: selected ? colors.text : colors.mutedText }}>
                         {detail}

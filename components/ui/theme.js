@@ -122,3 +122,5 @@ export const THEMES = {
     /** For the wall, the watch and the TV. */
     black: themeOf({ ...DARK, background: '#000000' }, true),
 };
+
+export const WALL_COLORS = THEMES.black.colors;

@@ -3,8 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { t } from '../../lib/text';
 import Glyph from '../ui/Glyph';
-import { RADIUS, SPACE } from '../ui/theme';
-import { WALL_COLORS } from './FittedText';
+import { RADIUS, SPACE, WALL_COLORS } from '../ui/theme';
 
 function Sample({ label, opacity, testID }) {
     return (

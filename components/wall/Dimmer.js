@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { isInFront, onFrontChange } from '../../lib/device/backlight';
 import { borrowBrightness, dimBacklight, giveBrightnessBack } from '../../lib/state/wallBrightness';
-import { WALL_COLORS } from './FittedText';
+import { WALL_COLORS } from '../ui/theme';
 
 const FADE_DOWN_MS = 1500;
 const FADE_UP_MS = 250;

@@ -1,9 +1,7 @@
 import { Text } from 'react-native';
 
-import { LINE_HEIGHT } from '../../lib/wall/fitText';
-import { FONT, THEMES } from '../ui/theme';
-
-export const WALL_COLORS = THEMES.black.colors;
+import { LINE_HEIGHT } from '../../lib/text/fitText';
+import { FONT, WALL_COLORS } from '../ui/theme';
 
 /**
  * Draws the result of `fitText`, or nothing for null. The wall's text already fills the screen, so the user's text

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { noticePlace } from '../../lib/wall/shift';
-import { SPACE } from '../ui/theme';
-import { WALL_COLORS } from './FittedText';
+import { SPACE, WALL_COLORS } from '../ui/theme';
 
 /** A small notice on black, somewhere new at each `step`. */
 export default function PausedNotice({ text, warning, step }) {

@@ -4,6 +4,7 @@ import { Switch, Text, useTheme } from 'react-native-paper';
 import { t } from '../../lib/text';
 import { dayName, shortDayName, WEEK_FROM_MONDAY } from '../../lib/wall/wording';
 import Glyph from '../ui/Glyph';
+import MutedText from '../ui/MutedText';
 import Tappable from '../ui/Tappable';
 import { FONT, RADIUS, SPACE, TOUCH_TARGET } from '../ui/theme';
 import TimeField from './TimeField';
@@ -12,15 +13,7 @@ import TimeField from './TimeField';
 export function Help({ problem = false, children }) {
     const { colors } = useTheme();
 
-    return (
-        <Text
-            variant="bodyMedium"
-            role={problem ? 'alert' : undefined}
-            style={{ color: problem ? colors.error : colors.mutedText }}
-        >
-            {children}
-        </Text>
-    );
+    return <MutedText {...(problem && { role: 'alert', style: { color: colors.error } })}>{children}</MutedText>;
 }
 
 export function SwitchRow({ label, help, value, onChange }) {

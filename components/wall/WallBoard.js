@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { checkForNewBuild } from '../../lib/device/offlineShell';
-import { useSavedStops, useSelectedStop } from '../../lib/state/savedStops';
+import { useStopOrSelected } from '../../lib/state/savedStops';
 import { syncNow } from '../../lib/state/sync';
 import { useTimetable } from '../../lib/state/timetables';
 import { useBoard } from '../../lib/state/useBoard';
@@ -49,8 +49,7 @@ function AddressedBoard({ selection, notes, clock }) {
 
 /** Follows edits from other devices. If its stop is deleted there, it goes on with the one that the app has selected. */
 function SavedBoard({ savedId, ...frame }) {
-    const selected = useSelectedStop();
-    const stop = useSavedStops().find(({ id }) => id === savedId) ?? selected;
+    const stop = useStopOrSelected(savedId);
     useEvery(SYNC_EVERY_MS, syncNow);
 
     if (!stop)

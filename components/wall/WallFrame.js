@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../lib/text';
 import { layoutFrame } from '../../lib/wall/frameLayout';
 import Tag from '../ui/Tag';
-import { FONT } from '../ui/theme';
-import FittedText, { WALL_COLORS } from './FittedText';
+import { FONT, WALL_COLORS } from '../ui/theme';
+import FittedText from './FittedText';
 import WallMessage from './WallMessage';
 import WallRows from './WallRows';
 

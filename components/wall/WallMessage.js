@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { fitText } from '../../lib/wall/fitText';
-import { FONT } from '../ui/theme';
-import FittedText, { WALL_COLORS } from './FittedText';
+import { fitText } from '../../lib/text/fitText';
+import { FONT, WALL_COLORS } from '../ui/theme';
+import FittedText from './FittedText';
 
 /** What the wall says in place of its rows, with a still bar when there is `progress` from 0 to 1. */
 export default function WallMessage({ title, message, progress, width, height }) {

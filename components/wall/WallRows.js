@@ -5,8 +5,8 @@ import { ThemeProvider } from 'react-native-paper';
 import { readableOn } from '../../lib/lineColors';
 import { layoutRows } from '../../lib/wall/rowLayout';
 import Tag from '../ui/Tag';
-import { FONT, THEMES } from '../ui/theme';
-import FittedText, { WALL_COLORS } from './FittedText';
+import { FONT, THEMES, WALL_COLORS } from '../ui/theme';
+import FittedText from './FittedText';
 
 // Well over WCAG's, since the badge is read from across a room and at night through the dimming.
 const BADGE_CONTRAST = 10;

@@ -99,7 +99,7 @@ export default function WallSettingsScreen({ navigation }) {
                 <PillButton
                     tone="strong"
                     icon="plus"
-                    label={t('wall.noStop.add')}
+                    label={t('board.addFirst')}
                     onPress={() => navigation.navigate('FindStop')}
                 />
             )}

@@ -2,11 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
+import { figureText } from '../../lib/arrivals/wording';
+import { DEMO_REGION } from '../../lib/demo/region';
 import { useSelectedStop } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';
-import { detailLine } from '../../lib/stops/describeStop';
 import { stopTitle } from '../../lib/stops/savedStop';
-import { t } from '../../lib/text';
+import { detailLine, t } from '../../lib/text';
 import LineBadge from '../ui/LineBadge';
 import Tag from '../ui/Tag';
 import { SPACE } from '../ui/theme';
@@ -52,7 +53,7 @@ function LineRow({ row: { line, headsign, arrivals, empty, notes, spoken } }) {
             )}
             {second && (
                 <View style={[styles.across, styles.wraps]}>
-                    <WatchNote>{t('watch.then', { time: [second.figure, second.unit].join(' ').trim() })}</WatchNote>
+                    <WatchNote>{t('watch.then', { time: figureText(second) })}</WatchNote>
                     <Tag label={second.tag} tone={second.tone} size={TAG_SIZE} />
                 </View>
             )}
@@ -91,7 +92,7 @@ export default function WatchBoardScreen({ navigation }) {
             <WatchButton strong label={t('watch.addNearby')} onPress={() => navigation.navigate('FindStop')} />
             <WatchButton
                 label={t('watch.tryDemo')}
-                onPress={() => navigation.navigate('FindStop', { region: 'demo' })}
+                onPress={() => navigation.navigate('FindStop', { region: DEMO_REGION.id })}
             />
         </WatchFrame>
     );

@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
 
 import { leastBy } from '../../lib/leastBy';
-import { recheckLocation, useLocation } from '../../lib/state/location';
+import { recheckLocation, useLocation, useLocationTrouble } from '../../lib/state/location';
 import { regionById, useRegions } from '../../lib/state/regions';
-import { detailLine, towardsFrom } from '../../lib/stops/describeStop';
+import { towardsFrom } from '../../lib/stops/describeStop';
 import { NEARBY_METRES, nearbyStops, regionAt } from '../../lib/stops/nearby';
-import { t } from '../../lib/text';
+import { detailLine, t } from '../../lib/text';
 import WatchButton from './WatchButton';
 import WatchFrame from './WatchFrame';
 import WatchNote from './WatchNote';
@@ -33,8 +33,7 @@ function StopButtons({ timetable, position, onPress }) {
 }
 
 function NoRegion() {
-    const { status, position, locating } = useLocation();
-    const state = locating || status === 'unknown' ? 'locating' : position ? 'outside' : status;
+    const state = useLocationTrouble();
 
     return (
         <>

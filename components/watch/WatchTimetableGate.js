@@ -1,8 +1,7 @@
 import { describePending } from '../../lib/arrivals/board';
 import { regionById } from '../../lib/state/regions';
 import { cancelTimetable, downloadTimetable, useTimetable } from '../../lib/state/timetables';
-import { detailLine } from '../../lib/stops/describeStop';
-import { t } from '../../lib/text';
+import { detailLine, t } from '../../lib/text';
 import WatchButton from './WatchButton';
 import WatchNote from './WatchNote';
 

@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { useSavedStops, useSelectedStop } from '../../lib/state/savedStops';
+import { useStopOrSelected } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';
-import { detailLine } from '../../lib/stops/describeStop';
 import { stopTitle } from '../../lib/stops/savedStop';
-import { t } from '../../lib/text';
+import { detailLine, t } from '../../lib/text';
 import LineBadge from '../ui/LineBadge';
 import PillButton from '../ui/PillButton';
 import Tag from '../ui/Tag';
@@ -60,8 +59,7 @@ function StopSummary({ stop, onOpen }) {
 
 /** One stop's next buses, for a small window on a desktop: the stop named by `saved`, else the selected one. */
 export default function WidgetScreen({ navigation, route }) {
-    const selected = useSelectedStop();
-    const stop = useSavedStops().find(({ id }) => id === route.params?.saved) ?? selected;
+    const stop = useStopOrSelected(route.params?.saved);
 
     return (
         <ScrollView role="main" contentContainerStyle={styles.page}>

@@ -1,12 +1,11 @@
 import { describeBanner } from '../freshness/banner.js';
-import { isOld, STALE_AFTER, statusOf } from '../freshness/status.js';
+import { isOld, mainFeedUrl, STALE_AFTER, statusOf } from '../freshness/status.js';
 import { refindSelection } from '../stops/refind.js';
+import { savedLineName } from '../stops/savedStop.js';
 import { t } from '../text/index.js';
 import { MINUTE } from '../time.js';
 import { lineArrivals } from './arrivals.js';
 import { describeLostLine, describeRows } from './wording.js';
-
-export const hasRealtime = region => Boolean(region?.tripUpdatesUrl ?? region?.vehiclePositionsUrl);
 
 /** What to show for a timetable `{ phase, progress, fault }` that is not there yet. */
 export function describePending({ phase, progress, fault }, region) {
@@ -56,11 +55,11 @@ export function describeBoard({ selection: saved, region, stored, feed, offline,
     const { realtime } = feed;
     const lines = stopLost ? [] : lineArrivals({ timetable, realtime, selection, now });
     const calls = lines.flatMap(line => line.calls);
-    const status = hasRealtime(region) ? statusOf({ feed, offline, now }) : 'fresh';
+    const status = mainFeedUrl(region) ? statusOf({ feed, offline, now }) : 'fresh';
     const stale = status === 'offline' || isOld(feed, now);
     const rows = [
         ...describeRows({ timetable, selection, lines, now, stale }),
-        ...lostLineIds.map(id => describeLostLine(id, saved.lineNames?.[id] ?? id)),
+        ...lostLineIds.map(id => describeLostLine(id, savedLineName(saved, id))),
     ];
     const banner = describeBanner({
         status,

@@ -48,6 +48,9 @@ function describeTime(at, now, zone) {
     return { figure: time, unit: null, spoken: t('arrival.spoken.at', { time }) };
 }
 
+/** "4 min", "Now" or "09:20". */
+export const figureText = ({ figure, unit }) => (unit ? `${figure} ${unit}` : figure);
+
 /** A call in words. `tone` is its tag's: a LIVE tag is muted when the data is `stale` or the prediction has aged out. */
 export function describeCall(call, now, zone, stale = false) {
     const live = call.estimatedAt !== null;

@@ -1,27 +1,13 @@
 import { Fault } from '../Fault';
 import { importSteps, PIECE_SIZE } from '../timetable/import';
 import { fileNamed, writing } from './files';
+import { inSlices } from './inSlices';
 
-// With one step's overrun, a slice stays under 50 ms.
-const SLICE_MS = 12;
-
-/** Runs the import on the UI's thread, a short slice at a time. */
-export async function importInSlices(source, { signal, onProgress }) {
-    const steps = importSteps(source, PIECE_SIZE.short);
-    let progress = 0;
-
-    for (;;) {
+function importInSlices(source, { signal, onProgress }) {
+    return inSlices(importSteps(source, PIECE_SIZE.short), progress => {
         if (signal.aborted) throw new Fault('cancelled');
-        const until = performance.now() + SLICE_MS;
-        do {
-            const { done, value } = steps.next();
-            if (done) return value;
-            progress = value ?? progress;
-        } while (performance.now() < until);
-
-        onProgress(progress);
-        await new Promise(resolve => setTimeout(resolve, 0));
-    }
+        onProgress(progress ?? 1);
+    });
 }
 
 /** A zip on its way in: `append` its bytes, `import` it, then `discard` it. It lies in a file, never whole in memory. */

@@ -9,6 +9,9 @@ export const STALE_AFTER = 90 * SECOND;
  */
 export const NO_FEED = { realtime: null, lastSuccessAt: null, dataAt: null, settled: false, fault: null, failures: 0 };
 
+/** The feed that the board's freshness rests on. */
+export const mainFeedUrl = region => region?.tripUpdatesUrl ?? region?.vehiclePositionsUrl;
+
 export const isFrozen = ({ lastSuccessAt, dataAt }) => dataAt !== null && lastSuccessAt - dataAt > STALE_AFTER;
 
 /** Whether the feed's data is too old to call current. A success in the future means that the clock was set back. */

@@ -21,27 +21,28 @@ function pairMemory() {
     };
 }
 
-/** The course of every pattern that joins two stops which no earlier one did. Most patterns add no street. */
-function coursesOf(timetable) {
+/** Each pattern's course, or none where earlier ones join all its stops. Most patterns add no street. */
+function* coursesOf(timetable) {
     const isNewLeg = pairMemory();
     const addsLeg = ({ stopKeys }) => stopKeys.filter((key, i) => i > 0 && isNewLeg(stopKeys[i - 1], key)).length > 0;
     const stopToStop = ({ stopKeys }) =>
         stopKeys.map(key => timetable.stop(key)).flatMap(({ lat, lon }) => (lat === null ? [] : [[lat, lon]]));
+    const patterns = timetable.lines.flatMap(line => timetable.patternsOf(line.id));
 
-    return timetable.lines
-        .flatMap(line => timetable.patternsOf(line.id))
-        .sort((a, b) => (a.shape < 0) - (b.shape < 0))
-        .filter(addsLeg)
-        .map(pattern => (pattern.shape < 0 ? stopToStop(pattern) : timetable.shapePoints(pattern.shape)));
+    for (const pattern of patterns.sort((a, b) => (a.shape < 0) - (b.shape < 0))) {
+        if (!addsLeg(pattern)) yield [];
+        else yield pattern.shape < 0 ? stopToStop(pattern) : timetable.shapePoints(pattern.shape);
+    }
 }
 
-/** The streets that a region's lines run along, as paths. A stretch that several lines share comes once. */
-export function streetsOf(timetable) {
+/** Returns the streets that a region's lines run along, as paths. A stretch that several lines share comes once. */
+export function* streetSteps(timetable) {
     const isNewStretch = pairMemory();
-    const streets = [];
+    const paths = [];
 
     for (const course of coursesOf(timetable)) {
         const cells = course.map(cellOf);
+        const streets = [];
         let street = null;
         for (let i = 1; i < course.length; i++) {
             if (cells[i] === cells[i - 1]) continue;
@@ -52,6 +53,8 @@ export function streetsOf(timetable) {
             if (!street) streets.push((street = [project(course[i - 1][0], course[i - 1][1])]));
             street.push(project(course[i][0], course[i][1]));
         }
+        for (const points of streets) paths.push(pathOf(points));
+        yield;
     }
-    return streets.map(pathOf);
+    return paths;
 }

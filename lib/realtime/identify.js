@@ -1,6 +1,6 @@
 import { keyOf, Run } from '../arrivals/Run.js';
 import { leastBy } from '../leastBy.js';
-import { dayAt, parseDay, SECOND, serviceDayStart } from '../time.js';
+import { dayAt, HOUR, parseDay, SECOND, serviceDayStart } from '../time.js';
 import { instantOf, sent, STOP, TRIP } from './decode.js';
 import { matchRun, parseStartTime } from './matchRun.js';
 import { placesOfUpdate } from './matchStops.js';
@@ -48,7 +48,7 @@ function duplicate(timetable, trip, { tripId, startDate, startTime }, sentAt) {
 
     const start = departure - timetable.runningTimesOf(trip)[1];
     const today = dayAt(sentAt, timetable.timezone);
-    const passedMidnight = serviceDayStart(today, timetable.timezone) + start * SECOND - sentAt > 12 * 3600 * SECOND;
+    const passedMidnight = serviceDayStart(today, timetable.timezone) + start * SECOND - sentAt > 12 * HOUR;
     return { trip, day: parseDay(startDate) ?? today - (passedMidnight ? 1 : 0), start, extraId: tripId };
 }
 

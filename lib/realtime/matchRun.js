@@ -1,10 +1,9 @@
 import { memoByObject } from '../memo.js';
 import { leastBy } from '../leastBy.js';
-import { dayAt, HOUR, parseDay, SECOND, serviceDayStart } from '../time.js';
+import { DAY_SECONDS, dayAt, HOUR, parseDay, SECOND, serviceDayStart } from '../time.js';
 import { instantOf, TRIP } from './decode.js';
 import { placesOfUpdate } from './matchStops.js';
 
-const DAY_SECONDS = 24 * 3600;
 const SAME_RUN_WITHIN = 12 * HOUR;
 
 export function parseStartTime(text) {

@@ -1,6 +1,7 @@
-import { isAppVisible, onAppVisibility } from '../device/appVisibility';
+import { onAppVisibility } from '../device/appVisibility';
 import { deviceKind } from '../device/display';
 import { shareSnapshot, SNAPSHOT_SCOPE } from '../device/glanceShare';
+import { inSlices } from '../device/inSlices';
 import { buildSnapshot } from '../glance/snapshot';
 import { t } from '../text';
 import { MINUTE, SECOND } from '../time';
@@ -14,26 +15,12 @@ import { showToast } from './toast';
 const SOON = 2 * SECOND;
 // Well within the ten minutes for which a prediction counts.
 const REALTIME_EVERY = 2 * MINUTE;
-const SLICE_MS = 8;
 
 let timer = null;
 let dueAt = Infinity;
 let realtimeSharedAt = 0;
 let latest = Promise.resolve();
-let resume = () => {};
 let failed = false;
-
-/** Runs a generator in slices between frames. Behind other apps there are no frames, and timers may not run. */
-async function inSlices(steps) {
-    for (let sliceEnd = Date.now() + SLICE_MS; ;) {
-        const { done, value } = steps.next();
-        if (done) return value;
-        if (Date.now() < sliceEnd || !isAppVisible()) continue;
-
-        await new Promise(resolve => setTimeout((resume = resolve)));
-        sliceEnd = Date.now() + SLICE_MS;
-    }
-}
 
 async function feedsOf(regionId) {
     // A region that is not on the board may still have cancellations from when it was.
@@ -81,7 +68,6 @@ function onRealtime(regions) {
 /** The widgets come into view as the app leaves it, so whatever was waiting goes out at once. */
 function onVisibility(visible) {
     if (visible) return shareSoon();
-    resume();
     if (dueAt !== Infinity) shareNow();
 }
 

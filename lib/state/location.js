@@ -37,3 +37,9 @@ export function recheckLocation({ ask = false } = {}) {
         locate({ ask }).then(finish, () => finish(UNAVAILABLE));
     });
 }
+
+/** Why the location gives no region, as a key under `location` in the language files. */
+export const useLocationTrouble = () =>
+    useLocation(({ status, position, locating }) =>
+        locating || status === 'unknown' ? 'locating' : position ? 'outside' : status,
+    );

@@ -1,12 +1,10 @@
 import { Fault } from '../Fault';
+import { mainFeedUrl } from '../freshness/status';
 import { receiveRealtime } from '../realtime/receive';
 import { boardNow, checkClock } from './clock';
 import { cacheFeed, feedOf, updateFeed, useConnection } from './live';
 import { requestRealtime } from './requests';
 import { timetableState } from './timetables';
-
-/** The feed that the board's freshness rests on. */
-export const mainFeedUrl = region => region?.tripUpdatesUrl ?? region?.vehiclePositionsUrl;
 
 const vehiclesInFlight = new Set();
 

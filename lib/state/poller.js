@@ -1,10 +1,11 @@
 import { isAppVisible, onAppVisibility } from '../device/appVisibility';
 import { onConnection } from '../device/connection';
 import { nextPollAt, POLL_EVERY, REPLY_TIMEOUT } from '../freshness/retry';
+import { mainFeedUrl } from '../freshness/status';
 import { refindSelection } from '../stops/refind';
 import { SECOND } from '../time';
 import { feedOf, restoreFeed, updateFeed, useConnection } from './live';
-import { mainFeedUrl, pollFeeds } from './pollFeeds';
+import { pollFeeds } from './pollFeeds';
 import { regionById } from './regions';
 import { heldUntil } from './requests';
 import { savedStops } from './savedStops';

@@ -3,18 +3,16 @@ import { Fault } from '../Fault';
 import { REPLY_TIMEOUT, retryAfter } from '../freshness/retry';
 import { checkLimit, limitOf, overLimit } from '../limits';
 import { SECOND } from '../time';
+import { createPauses } from './pauses';
 
 const NOT_MODIFIED = 304;
 const TOO_MANY_REQUESTS = 429;
 const BAD_GATEWAY = 502;
 
-const holds = new Map();
+const holds = createPauses();
 
 /** When a server that sent Retry-After may be asked again, by the device's clock. 0 when it may be now. */
-export function heldUntil(url) {
-    const { from, until } = holds.get(url) ?? {};
-    return from <= Date.now() && Date.now() < until ? until : 0;
-}
+export const heldUntil = holds.endOf;
 
 /** The server's time by a reply's Date, and Age if a cache held it. */
 const serverTimeOf = ({ header }) => Date.parse(header('date')) + (Number(header('age')) || 0) * SECOND || null;
@@ -22,7 +20,7 @@ const serverTimeOf = ({ header }) => Date.parse(header('date')) + (Number(header
 function refusal(url, reply) {
     const { status } = reply;
     const wait = retryAfter(reply.header('retry-after'), serverTimeOf(reply) ?? Date.now());
-    if (wait > 0) holds.set(url, { from: Date.now(), until: Date.now() + wait });
+    if (wait > 0) holds.begin(url, wait);
 
     if (wait > 0 || status === TOO_MANY_REQUESTS) return new Fault('busy');
     return status === BAD_GATEWAY ? new Fault('unreachable') : new Fault('refused', { status });

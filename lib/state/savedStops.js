@@ -50,6 +50,12 @@ export function onSelectedStopChanged(listener) {
 
 export const useSelectedStop = () => useSyncExternalStore(onSelectedStopChanged, selectedStop);
 
+/** The saved stop with this id, else the selected one. */
+export function useStopOrSelected(id) {
+    const selected = useSelectedStop();
+    return useSavedStops().find(stop => stop.id === id) ?? selected;
+}
+
 /** Returns a function that stops listening. */
 export const onSavedStopsChanged = listener => useList.subscribe(list => listener(list.stops));
 

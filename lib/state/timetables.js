@@ -6,6 +6,7 @@ import { Fault } from '../Fault';
 import { isCheckDue, retryDelay } from '../freshness/timetableChecks';
 import { openTimetable } from '../timetable/Timetable';
 import { boardNow } from './clock';
+import { createPauses } from './pauses';
 import { refreshRegions, regionById } from './regions';
 import { fetchTimetable, lastCheck, timetableFile } from './timetableUpdates';
 
@@ -18,15 +19,24 @@ export const useTimetables = create(() => ({}));
 
 const openings = new Map();
 const downloads = new Map();
-const retries = new Map();
+const failureCounts = new Map();
+const pauses = createPauses();
 
 export const timetableState = regionId => useTimetables.getState()[regionId] ?? UNOPENED;
 
 const update = (regionId, changes) =>
     useTimetables.setState({ [regionId]: { ...timetableState(regionId), ...changes } });
 
-const holdOff = (regionId, failures, delay) =>
-    retries.set(regionId, { failures, from: Date.now(), until: Date.now() + delay });
+function holdOff(regionId, facts) {
+    const failures = (failureCounts.get(regionId) ?? 0) + 1;
+    failureCounts.set(regionId, failures);
+    pauses.begin(regionId, facts.cancelled ? Infinity : retryDelay({ failures, ...facts }));
+}
+
+function forgetFailures(regionId) {
+    failureCounts.delete(regionId);
+    pauses.lift(regionId);
+}
 
 async function open(regionId) {
     try {
@@ -38,8 +48,7 @@ async function open(regionId) {
     if (!lastCheck(regionId)?.importing) return;
 
     update(regionId, { fault: new Fault('interrupted') });
-    if (timetableState(regionId).timetable)
-        holdOff(regionId, 1, retryDelay({ failures: 1, bytes: 0, hasTimetable: true }));
+    if (timetableState(regionId).timetable) holdOff(regionId, { bytes: 0, hasTimetable: true });
 }
 
 /** A region's timetable if the device has it, else null. Never downloads. */
@@ -69,14 +78,11 @@ async function runDownload(regionId, cancel) {
 
     try {
         const result = await fetchTimetable(await listedRegion(regionId), current, { cancel, report });
-        retries.delete(regionId);
+        forgetFailures(regionId);
         update(regionId, { ...result, phase: 'idle', progress: null });
     } catch (error) {
         const fault = Fault.from(error);
-        const failures = (retries.get(regionId)?.failures ?? 0) + 1;
-        const delay =
-            fault.code === 'cancelled' ? Infinity : retryDelay({ failures, bytes, hasTimetable: Boolean(current) });
-        holdOff(regionId, failures, delay);
+        holdOff(regionId, { cancelled: fault.code === 'cancelled', bytes, hasTimetable: Boolean(current) });
         update(regionId, {
             phase: 'idle',
             progress: null,
@@ -98,14 +104,11 @@ export function downloadTimetable(regionId) {
 export const cancelTimetable = regionId => downloads.get(regionId)?.controller.abort();
 
 /** When a failed download is next tried, by the device's clock. 0 when it may be now, Infinity after a cancel. */
-export function timetableRetryAt(regionId) {
-    const { from, until } = retries.get(regionId) ?? {};
-    return from <= Date.now() && Date.now() < until ? until : 0;
-}
+export const timetableRetryAt = pauses.endOf;
 
 /** Lets downloads that failed be tried again at once. */
 export function forgetTimetableFailures() {
-    for (const [regionId, { until }] of retries) if (until !== Infinity) retries.delete(regionId);
+    for (const regionId of failureCounts.keys()) if (pauses.endOf(regionId) !== Infinity) forgetFailures(regionId);
 }
 
 /** A region's timetable, downloaded if the device lacks it. Null when that failed. */

@@ -58,6 +58,3 @@ export function stopAddress(stop, placeName) {
     if (adds) return stop.description;
     return placeName ? t('stop.near', { place: placeName }) : null;
 }
-
-/** The parts that exist, on one line. */
-export const detailLine = (...parts) => parts.filter(Boolean).join(' · ');

@@ -1,5 +1,4 @@
-import { getBounds } from 'geolib';
-
+import { boundsOf } from '../map/projection.js';
 import { t } from '../text/index.js';
 import { NEARBY_METRES, nearbyStops } from './nearby.js';
 import { isSearchable, searchStops, stopsOfLine } from './search.js';
@@ -14,9 +13,7 @@ const section = (title, items) => (items.length > 0 ? [heading(title), ...items]
 function cameraOver(stops) {
     if (stops.length === 0) return null;
     if (stops.length === 1) return { lat: stops[0].lat, lon: stops[0].lon, metres: NEARBY_METRES };
-
-    const { minLng, minLat, maxLng, maxLat } = getBounds(stops);
-    return { bounds: [minLng, minLat, maxLng, maxLat] };
+    return { bounds: boundsOf(stops) };
 }
 
 function inArea(timetable, area) {

@@ -5,12 +5,21 @@ export const NEARBY_METRES = 500;
 /** The stops within `metres` of a point, nearest first, each with its own `metres` from it. */
 export function nearbyStops(timetable, { lat, lon, metres = NEARBY_METRES }) {
     const centre = { lat, lon };
-    // Comparing latitudes first spares nearly every stop the trigonometry. Distances are rounded to a metre.
-    const [south, north] = getBoundsOfDistance(centre, metres + 1);
+    // A box spares nearly every stop the trigonometry. Distances are rounded to a metre.
+    const [{ latitude: south, longitude: west }, { latitude: north, longitude: east }] = getBoundsOfDistance(
+        centre,
+        metres + 1,
+    );
+    const crossesDateLine = west > east;
 
-    return timetable.stops
-        .filter(stop => stop.lat >= south.latitude && stop.lat <= north.latitude)
-        .map(stop => ({ ...stop, metres: getDistance(centre, stop) }))
+    return timetable.stopPoints
+        .filter(
+            point =>
+                point.lat >= south &&
+                point.lat <= north &&
+                (crossesDateLine || (point.lon >= west && point.lon <= east)),
+        )
+        .map(point => ({ ...timetable.stopNumbered(point.number), metres: getDistance(centre, point) }))
         .filter(stop => stop.metres <= metres)
         .sort((a, b) => a.metres - b.metres);
 }

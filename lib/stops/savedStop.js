@@ -37,6 +37,12 @@ export const savedStopSchema = v.object({
 
 export const stopTitle = savedStop => savedStop.customName ?? savedStop.name;
 
+/** A saved stop's line by the name that it had when saved. */
+export const savedLineName = (savedStop, lineId) => savedStop.lineNames?.[lineId] ?? lineId;
+
+/** The address of Choose Lines for a saved stop. */
+export const editParams = ({ regionId, stopKey, id }) => ({ region: regionId, stop: stopKey, saved: id });
+
 /** The `customName` for what the user typed. Nothing, or the stop's own name, means no custom name. */
 export function customNameFrom(text, savedStop) {
     const name = text.replace(/\s+/g, ' ').trim();

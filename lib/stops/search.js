@@ -1,4 +1,4 @@
-import { memoByObject } from '../memo.js';
+import { finish, inBlocks, sharedSteps } from '../steps.js';
 import { foldText } from './foldText.js';
 
 export const MIN_QUERY_LENGTH = 2;
@@ -7,6 +7,7 @@ export const MAX_QUERY_LENGTH = 80;
 // "Line 7" is how a one-character line is typed.
 const LINE_WORD = /^(line|route|bus|linea|ruta) /;
 const RANKS = 7;
+const STOPS_PER_STEP = 128;
 
 // Padded with spaces, so that the start and end of any word can be matched.
 const padded = text => ` ${foldText(text)} `;
@@ -21,15 +22,24 @@ function stopEntry(stop) {
     return { stop, name, code, text: name + description + (stop.code ? `${code} ` : '') };
 }
 
-/** Folds a timetable's text once. Calling it ahead of the first search keeps that work off the first keystroke. */
-export const prepareSearch = memoByObject(timetable => ({
-    stops: timetable.stops.map(stopEntry).sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0)),
-    lines: timetable.lines.map(line => ({
-        line,
-        name: foldText(line.shortName),
-        text: padded(`${line.shortName} ${line.longName ?? ''}`),
-    })),
-}));
+/** Folds a timetable's text once. Taking these steps ahead of the first search keeps them off the first keystroke. */
+export const searchIndexSteps = sharedSteps(function* (timetable) {
+    const { stopPoints } = timetable;
+    const stops = [];
+    function addStops(from, to) {
+        for (const { number } of stopPoints.slice(from, to)) stops.push(stopEntry(timetable.stopNumbered(number)));
+    }
+
+    yield* inBlocks(stopPoints.length, addStops, STOPS_PER_STEP);
+    return {
+        stops: stops.sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0)),
+        lines: timetable.lines.map(line => ({
+            line,
+            name: foldText(line.shortName),
+            text: padded(`${line.shortName} ${line.longName ?? ''}`),
+        })),
+    };
+});
 
 /** The stops where a line can be boarded, in the order its buses reach them, busiest route first. */
 export function stopsOfLine(timetable, lineId) {
@@ -81,7 +91,7 @@ export function searchStops(timetable, query) {
     const phrase = foldText(query.slice(0, MAX_QUERY_LENGTH));
     if (!isSearchable(query) || phrase === '') return { lines: [], similarLines: [], stops: [] };
 
-    const index = prepareSearch(timetable);
+    const index = finish(searchIndexSteps(timetable));
     const lineName = phrase.replace(LINE_WORD, '');
     const named = index.lines.filter(({ name }) => name === phrase || name === lineName).map(({ line }) => line);
     const similar = index.lines.filter(({ text }) => text.includes(` ${lineName}`)).map(({ line }) => line);

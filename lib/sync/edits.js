@@ -3,12 +3,11 @@ import * as v from 'valibot';
 
 import { Fault } from '../Fault.js';
 import { MAX_SAVED_STOPS, savedStopSchema } from '../stops/savedStop.js';
+import { isoInstant } from '../time.js';
 import { EMPTY_LIST, mergeLists } from './stopList.js';
 
-const stampAt = ms => new Date(ms).toISOString();
-
 // Later than the version it replaces, which is the latest seen, so a slow clock cannot lose an edit.
-const stampAfter = (stop, now) => stampAt(Math.max(now, Date.parse(stop.updatedAt) + 1));
+const stampAfter = (stop, now) => isoInstant(Math.max(now, Date.parse(stop.updatedAt) + 1));
 
 const changed = (stop, changes, now) => ({ ...stop, ...changes, updatedAt: stampAfter(stop, now) });
 
@@ -20,7 +19,7 @@ export function withStopAdded(list, fields, now) {
     if (list.stops.length >= MAX_SAVED_STOPS) throw new Fault('tooManyStops', { limit: MAX_SAVED_STOPS });
 
     const order = (list.stops.at(-1)?.order ?? -1) + 1;
-    const stamp = stampAt(now);
+    const stamp = isoInstant(now);
     return withVersions(list, [{ ...fields, customName: null, order, createdAt: stamp, updatedAt: stamp }]);
 }
 

@@ -7,8 +7,9 @@
 import * as v from 'valibot';
 
 import { idSchema, savedStopSchema, stampSchema } from '../stops/savedStop.js';
+import { DAY } from '../time.js';
 
-export const TOMBSTONE_MS = 30 * 24 * 60 * 60 * 1000;
+export const TOMBSTONE_MS = 30 * DAY;
 
 export const EMPTY_LIST = { stops: [], tombstones: [], retiredIds: [] };
 

@@ -14,3 +14,6 @@ export const language = () => i18n.locale;
 export function chooseLanguage(codes) {
     i18n.locale = codes.find(code => Object.hasOwn(i18n.translations, code)) ?? 'en';
 }
+
+/** The parts that exist, on one line. */
+export const detailLine = (...parts) => parts.filter(Boolean).join(' · ');

@@ -59,11 +59,24 @@ class Timetable {
         return { ...line, headsigns: rankByTrips(this.patternsOf(line.id), pattern => [pattern.headsign]) };
     }
 
-    /** Every stop and station that has a position and a bus to board. */
+    /** `{ number, lat, lon }` for every stop and station that has a position and a bus to board. Far cheaper than `stops`. */
+    get stopPoints() {
+        return (this.madeStopPoints ??= this.makeStopPoints());
+    }
+
+    makeStopPoints() {
+        const { starts } = this.data.patternsByStop;
+        const points = [];
+        for (let number = 1; number < starts.length - 1; number++) {
+            const position = starts[number + 1] > starts[number] && this.stopPosition(number);
+            if (position) points.push({ number, lat: position[0], lon: position[1] });
+        }
+        return points;
+    }
+
+    /** Those stops in full. */
     get stops() {
-        return (this.boardableStops ??= Array.from(this.data.stops.lat, (_, number) =>
-            this.stopNumbered(number),
-        ).filter(stop => stop.lat !== null && stop.lineIds.length > 0));
+        return (this.madeStops ??= this.stopPoints.map(({ number }) => this.stopNumbered(number)));
     }
 
     stopNumber(stopKey) {
@@ -95,10 +108,11 @@ class Timetable {
     }
 
     makeStop(number) {
-        const { stops, patternsByStop } = this.data;
+        const { stops, lines, patterns, patternsByStop } = this.data;
         const [lat, lon] = this.stopPosition(number) ?? [null, null];
-        const lineIds = [...new Set(Array.from(groupOf(patternsByStop, number), index => this.pattern(index).lineId))];
-        const rankOf = lineId => this.data.lines[this.lineNumbers.get(lineId)].rank;
+        const served = new Set();
+        for (const pattern of groupOf(patternsByStop, number))
+            served.add(lines[patterns.members[patterns.starts[pattern]]]);
 
         return {
             stopKey: this.stopKeyOf(number),
@@ -107,7 +121,7 @@ class Timetable {
             description: this.text(stops.description[number]) || null,
             lat,
             lon,
-            lineIds: lineIds.sort((a, b) => rankOf(a) - rankOf(b)),
+            lineIds: [...served].sort((a, b) => a.rank - b.rank).map(({ id }) => id),
         };
     }
 

@@ -1,17 +1,7 @@
 /** Growable typed arrays, so that no table is ever held as one object per row. */
+import { inBlocks } from '../steps.js';
 
 const { imul } = Math;
-
-// Long loops yield after this many steps, which keeps a slice of the import short on a phone.
-const BLOCK = 1 << 15;
-
-/** Calls `work(from, to)` over 0..length in blocks, and yields between them. */
-export function* inBlocks(length, work, block = BLOCK) {
-    for (let from = 0; from < length; from += block) {
-        work(from, Math.min(from + block, length));
-        yield;
-    }
-}
 
 export function hashOf(values, from, to, seed = 0x811c9dc5 | 0) {
     let hash = seed;

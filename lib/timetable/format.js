@@ -1,7 +1,8 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { Fault } from '../Fault.js';
-import { hashOf, inBlocks } from './columns.js';
+import { inBlocks } from '../steps.js';
+import { hashOf } from './columns.js';
 
 /**
  * The stored timetable: four 32-bit words (magic, version, checksum of all that follows, header size), a JSON header,

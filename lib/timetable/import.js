@@ -1,4 +1,5 @@
 import { Fault } from '../Fault.js';
+import { finish } from '../steps.js';
 import { buildCalendar } from './build/calendar.js';
 import { buildLines, buildStops, indexPatterns } from './build/network.js';
 import { buildShapes } from './build/shapes.js';
@@ -46,11 +47,5 @@ export function* importSteps(source, pieceSize = PIECE_SIZE.fast) {
     });
 }
 
-export function importTimetable(source, onProgress) {
-    const steps = importSteps(source);
-    for (;;) {
-        const { done, value } = steps.next();
-        if (done) return value;
-        if (value !== undefined) onProgress?.(value);
-    }
-}
+export const importTimetable = (source, onProgress) =>
+    finish(importSteps(source), share => share !== undefined && onProgress?.(share));

@@ -1,4 +1,4 @@
-import { emWidth, fitText, LINE_HEIGHT } from './fitText.js';
+import { emWidth, fitText, LINE_HEIGHT } from '../text/fitText.js';
 
 const SMALLEST_MARGIN = 12;
 const CLOCK_EMS = emWidth('00:00');

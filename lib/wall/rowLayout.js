@@ -1,6 +1,6 @@
 /** Sizes everything in a wall row to fill its box. Lengths are shares of a `unit` that grows with the box. */
 
-import { emWidth, fitText, LINE_HEIGHT } from './fitText.js';
+import { emWidth, fitText, LINE_HEIGHT } from '../text/fitText.js';
 
 const WIDE_ASPECT = 2.9;
 const TALL_ASPECT = 1.1;

@@ -5,8 +5,8 @@ export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const DAY_GROUPS = { 1234560: 'everyDay', 12345: 'weekdays', 60: 'weekends' };
 
-export const dayName = day => t(`wall.days.long.${day}`);
-export const shortDayName = day => t(`wall.days.short.${day}`);
+export const dayName = day => t('date.longWeekdays')[day];
+export const shortDayName = day => t('date.weekdays')[day];
 
 function describeDays(days) {
     const chosen = WEEK_FROM_MONDAY.filter(day => days.includes(day));

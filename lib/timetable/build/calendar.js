@@ -1,4 +1,5 @@
-import { groupValuesBy, inBlocks } from '../columns.js';
+import { inBlocks } from '../../steps.js';
+import { groupValuesBy } from '../columns.js';
 
 const toArrays = columns =>
     Object.fromEntries(Object.entries(columns).map(([name, column]) => [name, column.toArray()]));

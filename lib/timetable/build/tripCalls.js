@@ -1,7 +1,6 @@
+import { DAY_SECONDS } from '../../time.js';
 import { BLANK } from '../gtfs/CsvRow.js';
 import { CALL, UNTIMED } from '../gtfs/stopTimes.js';
-
-const DAY_SECONDS = 24 * 3600;
 
 /** The calls in a trip's stretches, as `{ stop, sequence, boarding, distance, arrival, departure }` in order. */
 function gatherCalls({ calls, stretches, stretchCalls, stretchTimes }, numbers, origin) {

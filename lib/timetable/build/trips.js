@@ -1,4 +1,5 @@
-import { groupBy, groupOf, inBlocks } from '../columns.js';
+import { inBlocks } from '../../steps.js';
+import { groupBy, groupOf } from '../columns.js';
 import { SliceSet } from '../SliceSet.js';
 import { tripCalls } from './tripCalls.js';
 

@@ -1,8 +1,8 @@
-import { homeScreen } from './homeScreen';
 import { THEMES } from '../../../components/ui/theme';
 import { faceAt } from '../../../lib/glance/face';
 import { DAY, MINUTE } from '../../../lib/time';
 import { demoSnapshot, HOME, MORNING } from '../../support/snapshots';
+import { homeScreen } from './homeScreen';
 import { describeSharing } from './sharing';
 
 const FAMILIES = ['systemSmall', 'systemMedium', 'accessoryRectangular', 'accessoryCircular', 'accessoryInline'];

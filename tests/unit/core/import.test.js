@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
+import { finish } from '../../../lib/steps.js';
 import { bytesSource, importSteps, importTimetable } from '../../../lib/timetable/import.js';
 import { openTimetable } from '../../../lib/timetable/Timetable.js';
 import { boardAt, openZip, STOP_TIMES, timetableOf, TOWN, zipOf } from '../../support/feeds.js';
@@ -79,11 +80,9 @@ describe('untidy files change nothing', () => {
         const write = rows => `\ufeff${rows.map(row => `"a ""é""\r\nb",${row}`).join('\r\n')}`;
         const property = (pieceSize, level) => {
             const source = bytesSource(zipSync(filesOf(write), { level }));
-            const steps = importSteps(source, pieceSize);
-            let step = steps.next();
-            while (!step.done) step = steps.next();
-            expect(step.value.join()).toBe(importTimetable(source).join());
-            expect(contentOf(openTimetable(step.value))).toEqual(CONTENT);
+            const stored = finish(importSteps(source, pieceSize));
+            expect(stored.join()).toBe(importTimetable(source).join());
+            expect(contentOf(openTimetable(stored))).toEqual(CONTENT);
         };
         fc.assert(fc.property(fc.integer({ min: 1, max: 99 }), fc.constantFrom(0, 6), property), {
             ...SEEDED,

@@ -1,7 +1,8 @@
 import { demoFeed } from '../../../lib/demo/feeds.js';
 import { nearest } from '../../../lib/map/plane.js';
 import { project } from '../../../lib/map/projection.js';
-import { streetsOf } from '../../../lib/map/streets.js';
+import { streetSteps } from '../../../lib/map/streets.js';
+import { finish } from '../../../lib/steps.js';
 import { bytesSource, importTimetable } from '../../../lib/timetable/import.js';
 import { openTimetable } from '../../../lib/timetable/Timetable.js';
 
@@ -12,6 +13,7 @@ const withoutShapes = (...patterns) => ({
     patternsOf: () => patterns.map(letters => ({ shape: -1, stopKeys: [...letters] })),
     stop: key => ({ lat: POSITIONS[key][0], lon: POSITIONS[key][1] }),
 });
+const streetsOf = timetable => finish(streetSteps(timetable));
 const through = letters => [...letters].map(key => project(...POSITIONS[key]));
 
 test('without shapes, streets run from stop to stop, and a shared one comes once', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { emWidth, fitText } from '../../../lib/wall/fitText';
+import { emWidth, fitText } from '../../../lib/text/fitText';
 import { layoutFrame } from '../../../lib/wall/frameLayout';
 import { layoutRows } from '../../../lib/wall/rowLayout';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { t } from '../../lib/text';
-import RoundButton from '../ui/RoundButton';
-import { FONT } from '../ui/theme';
+import RoundButton from './RoundButton';
+import { FONT } from './theme';
 
 /** The heading over a list. With `onClose` it has a button that leaves the list. */
 export default function ListHeading({ title, onClose }) {

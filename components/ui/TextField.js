@@ -2,9 +2,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { t } from '../../lib/text';
-import Glyph from '../ui/Glyph';
-import RoundButton from '../ui/RoundButton';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../ui/theme';
+import Glyph from './Glyph';
+import RoundButton from './RoundButton';
+import { RADIUS, SPACE, TOUCH_TARGET } from './theme';
 
 /** A pill-shaped field, with a button that clears it. */
 export default function TextField({ label, icon, value, onChangeText, style, ...props }) {

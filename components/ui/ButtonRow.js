@@ -1,7 +1,7 @@
 import { Children, cloneElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../ui/theme';
+import { SPACE } from './theme';
 
 /** Pill buttons that share a line, and wrap when their labels need more. */
 export default function ButtonRow({ style, children }) {

@@ -1,0 +1,32 @@
+/** Long work is written as a generator that yields between short steps, so that a caller can pause it. */
+import { memoByObject } from './memo.js';
+
+const BLOCK = 1 << 15;
+
+/** Calls `work(from, to)` over 0..length in blocks, and yields between them. */
+export function* inBlocks(length, work, block = BLOCK) {
+    for (let from = 0; from < length; from += block) {
+        work(from, Math.min(from + block, length));
+        yield;
+    }
+}
+
+/** Takes every step at once, and returns the result. `onStep` gets what each one yields. */
+export function finish(steps, onStep) {
+    for (;;) {
+        const { done, value } = steps.next();
+        if (done) return value;
+        onStep?.(value);
+    }
+}
+
+/** Makes `stepsFor(owner)` run once for each object, however many callers take its steps, in turn or together. */
+export function sharedSteps(stepsFor) {
+    const workOn = memoByObject(owner => ({ steps: stepsFor(owner), done: false }));
+
+    return function* (owner) {
+        const work = workOn(owner);
+        while (!work.done) yield Object.assign(work, work.steps.next()).value;
+        return work.value;
+    };
+}
