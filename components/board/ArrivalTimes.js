@@ -10,10 +10,12 @@ import useScreenSize from '../ui/useScreenSize';
 
 // Below this width, at the default text size, the second bus goes under the first.
 const SIDE_BY_SIDE_FROM = 220;
+// From this width, a bus's tag and whereabouts share a line in every language.
+const INLINE_FROM = 500;
 
-function Figure({ arrival: { figure, unit }, size, height, testID }) {
+function Figure({ arrival: { figure, unit }, size, style, testID }) {
     return (
-        <View style={[styles.figure, { height }]}>
+        <View style={[styles.figure, style]}>
             <View style={styles.baseline}>
                 <Text
                     testID={testID}
@@ -32,37 +34,46 @@ function Figure({ arrival: { figure, unit }, size, height, testID }) {
     );
 }
 
+function Status({ arrival: { tag, tone }, where, inline, trailing }) {
+    const side = trailing ? styles.trailing : styles.leading;
+
+    return (
+        <View style={inline ? [styles.inline, trailing && styles.reversed] : [styles.status, side]}>
+            <Tag label={tag} tone={tone} />
+            <MutedText style={trailing && styles.flushRight}>{where ?? ' '}</MutedText>
+        </View>
+    );
+}
+
 /** A row's next bus in huge type and the one after. Sizes follow `width` alone, so nothing jumps as figures change. */
 export default function ArrivalTimes({ arrivals: [first, second], width }) {
     const { textScale, form } = useScreenSize();
-    const stacked = width / textScale < SIDE_BY_SIDE_FROM;
+    const beside = width / textScale >= SIDE_BY_SIDE_FROM;
+    const inline = width / textScale >= INLINE_FROM;
     const widest = Math.max(emWidth(t('arrival.now')), emWidth('00:00'));
-    const size = Math.min((form === 'tablet' ? 88 : 60) * textScale, (width * (stacked ? 1 : 0.62)) / widest);
+    const size = Math.min((form === 'tablet' ? 88 : 60) * textScale, (width * (beside ? 0.62 : 1)) / widest);
     const height = size * LINE_HEIGHT;
-    const side = stacked ? null : styles.right;
 
     return (
-        <View style={stacked ? styles.stack : styles.pair}>
-            <View style={!stacked && styles.first}>
-                <Figure testID="next-time" arrival={first} size={size} height={height} />
-                <Tag label={first.tag} tone={first.tone} style={styles.tag} />
-                <MutedText style={styles.where}>{first.where ?? ' '}</MutedText>
-            </View>
-            {second && (
-                <View style={[side, !stacked && styles.second]}>
-                    <Figure arrival={second} size={size * 0.5} height={stacked ? undefined : height - size * 0.1} />
-                    <Tag
-                        label={second.tag}
-                        tone={second.tone}
-                        style={stacked ? styles.tag : { marginTop: size * 0.1 }}
-                    />
-                    <MutedText style={[styles.where, !stacked && styles.rightText]}>{second.whereShort}</MutedText>
-                    <MutedText style={!stacked && styles.rightText}>
-                        {second.headsign && t('board.to', second)}
-                    </MutedText>
+        <>
+            <View style={beside ? styles.pair : styles.stack}>
+                <View style={beside && styles.first}>
+                    <Figure testID="next-time" arrival={first} size={size} style={{ height }} />
+                    <Status arrival={first} where={first.where} inline={inline} />
                 </View>
-            )}
-        </View>
+                {second && (
+                    <View style={beside && [styles.second, styles.trailing]}>
+                        <Figure
+                            arrival={second}
+                            size={size * 0.5}
+                            style={beside && { height, paddingBottom: size * 0.1 }}
+                        />
+                        <Status arrival={second} where={second.whereShort} inline={inline} trailing={beside} />
+                    </View>
+                )}
+            </View>
+            <MutedText style={beside && styles.flushRight}>{second?.headsign && t('board.thenTo', second)}</MutedText>
+        </>
     );
 }
 
@@ -71,12 +82,14 @@ const styles = StyleSheet.create({
     stack: { gap: SPACE.sm },
     first: { flex: 1 },
     second: { maxWidth: '44%' },
-    right: { alignItems: 'flex-end' },
-    rightText: { textAlign: 'right' },
+    leading: { alignItems: 'flex-start' },
+    trailing: { alignItems: 'flex-end' },
+    flushRight: { textAlign: 'right' },
     figure: { justifyContent: 'flex-end' },
     baseline: { flexDirection: 'row', alignItems: 'baseline' },
     digits: { fontFamily: FONT.heavy, fontVariant: ['tabular-nums'], flexShrink: 0 },
     unit: { fontFamily: FONT.heavy },
-    tag: { alignSelf: 'flex-start' },
-    where: { marginTop: SPACE.xs / 2 },
+    status: { gap: SPACE.xs / 2 },
+    inline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    reversed: { flexDirection: 'row-reverse' },
 });

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { selectStop, useSelectedStop } from '../../lib/state/savedStops';
 import useScreenSize from '../ui/useScreenSize';
 import StopBoard from './StopBoard';
-import { StopPane } from './StopSwitcher';
+import StopPane from './StopPane';
 import Welcome from './Welcome';
 
 export default function BoardScreen({ navigation, route }) {

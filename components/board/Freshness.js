@@ -4,12 +4,13 @@ import { describeSpan } from '../../lib/freshness/banner';
 import { boardNow } from '../../lib/state/clock';
 import { codeLabel } from '../../lib/stops/describeStop';
 import { detailLine, t } from '../../lib/text';
+import { emWidth } from '../../lib/text/fitText';
 import { MINUTE, SECOND } from '../../lib/time';
-import useScreenSize from '../ui/useScreenSize';
+import { useTitleWidth } from '../ui/ScreenHeader';
 
 const TICK = 5 * SECOND;
-// On a narrower screen the age has a line of its own, so that the rows do not jump as its wording wraps.
-const ONE_LINE_FROM = { real: 390, demo: 450 };
+// The subtitle's size, less what its weight saves on `emWidth`.
+const PIXELS_PER_EM = 13;
 
 function describeAge({ status, lastSuccessAt, banner }, now) {
     if (status === 'loading') return t('board.updating');
@@ -25,7 +26,7 @@ function describeAge({ status, lastSuccessAt, banner }, now) {
 /** "Stop 4021 · updated 5 s ago". It ticks on its own, so that the rows do not render for it. */
 export default function Freshness({ board, active }) {
     const [now, setNow] = useState(boardNow);
-    const { width, textScale } = useScreenSize();
+    const width = useTitleWidth();
 
     useEffect(() => {
         const timer = active && setInterval(() => setNow(boardNow()), TICK);
@@ -33,6 +34,7 @@ export default function Freshness({ board, active }) {
     }, [active]);
 
     const about = detailLine(board.demo && t('common.demo'), codeLabel({ code: board.stopCode }));
-    const oneLine = width / textScale >= ONE_LINE_FROM[board.demo ? 'demo' : 'real'];
+    // Decided by a long wording, so that the rows do not jump as the age changes.
+    const oneLine = emWidth(detailLine(about, t('board.updatedSeconds', { count: 55 }))) * PIXELS_PER_EM <= width;
     return [about, describeAge(board, now)].filter(Boolean).join(oneLine ? ' · ' : '\n');
 }

@@ -17,7 +17,7 @@ import DataBanner from './DataBanner';
 import Freshness from './Freshness';
 import LineCard from './LineCard';
 import PullToRefresh from './PullToRefresh';
-import { StopChips } from './StopSwitcher';
+import StopChips from './StopChips';
 import TimetableGate from './TimetableGate';
 
 const MAX_WIDTH = 760;
@@ -31,6 +31,7 @@ export default function StopBoard({ stop }) {
     const [width, setWidth] = useState(Math.min(screenWidth, MAX_WIDTH));
     const [refreshing, setRefreshing] = useState(false);
     const { selection } = board;
+    const innerWidth = width - 2 * SPACE.lg;
 
     async function refresh() {
         setRefreshing(true);
@@ -67,8 +68,8 @@ export default function StopBoard({ stop }) {
                     }
                     right={<BoardMenu actions={actions} />}
                 />
+                {!twoPanes && <StopChips selected={stop} width={innerWidth} />}
             </View>
-            {!twoPanes && <StopChips selected={stop} />}
             <PullToRefresh
                 refreshing={refreshing}
                 onRefresh={refresh}
@@ -87,7 +88,7 @@ export default function StopBoard({ stop }) {
                     <LineCard
                         key={`${row.line.id} ${row.lost}`}
                         row={row}
-                        width={width - 2 * SPACE.lg}
+                        width={innerWidth}
                         onPress={() => (row.lost ? editLines() : openLine(row))}
                     />
                 ))}

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     segments: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: RADIUS.card },
     segment: {
         flexGrow: 1,
-        minWidth: '35%',
+        minWidth: '25%',
         minHeight: TOUCH_TARGET,
         paddingHorizontal: SPACE.sm,
         borderRadius: RADIUS.card,

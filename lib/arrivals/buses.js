@@ -1,5 +1,6 @@
 import { memoByObject } from '../memo.js';
 import { dayAt } from '../time.js';
+import { destinationOf } from './destination.js';
 import { metresAtPlace, nearestPasses, placeAlong, pointAlong, routePath } from './routePath.js';
 import { keyOf, Run } from './Run.js';
 import { earliestDay, indexTrips, liveRunsOf, runsOfDay } from './scheduledRuns.js';
@@ -17,8 +18,8 @@ function busAt(pattern, place, position, identity) {
 
     return {
         lineId: pattern.lineId,
-        headsign: pattern.headsign,
         ...identity,
+        headsign: destinationOf(pattern.timetable.line(pattern.lineId), identity.headsign ?? pattern.headsign),
         pattern,
         nextStop: atEnd ? pattern.length - 1 : place.nextStop,
         progress: atEnd ? 1 : place.progress,

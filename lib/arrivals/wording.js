@@ -1,5 +1,6 @@
 import { t } from '../text/index.js';
 import { clockTime, dayAt, isoDate, MINUTE, weekdayOf } from '../time.js';
+import { destinationOf } from './destination.js';
 
 /** The one formatter: every board, on every device, takes its words from here. */
 
@@ -63,7 +64,6 @@ export function describeCall(call, now, zone, stale = false) {
         tag: t(live ? 'arrival.live' : 'arrival.scheduled'),
         tone,
         ...where,
-        headsign: call.headsign,
         spoken: [spoken, t(`arrival.spoken.${tone}`), where.where?.toLowerCase()].filter(Boolean).join(', '),
     };
 }
@@ -115,13 +115,18 @@ export function describeRows({ timetable, selection, lines, now, stale = false }
 
     return lines.map(entry => {
         const { lineId, calls, notes, later } = entry;
-        const headsign = (calls[0] ?? later)?.headsign ?? usualHeadsign(timetable, selection, lineId);
-        const arrivals = calls
-            .map(call => describeCall(call, now, zone, stale))
-            .map((arrival, i) => (i > 0 && arrival.headsign === headsign ? { ...arrival, headsign: null } : arrival));
+        const line = timetable.line(lineId);
+        const headsign = destinationOf(
+            line,
+            (calls[0] ?? later)?.headsign ?? usualHeadsign(timetable, selection, lineId),
+        );
+        const arrivals = calls.map((call, i) => {
+            const own = destinationOf(line, call.headsign);
+            return { ...describeCall(call, now, zone, stale), headsign: i > 0 && own === headsign ? null : own };
+        });
 
         return withSentence({
-            line: timetable.line(lineId),
+            line,
             headsign,
             arrivals,
             empty: calls.length === 0 ? describeEmpty(timetable, entry, now) : null,

@@ -3,6 +3,7 @@
  * in `buses`, soonest first. Times are clock times, which stay true however late a surface is redrawn.
  */
 import { lineArrivals, LOOK_AHEAD } from '../arrivals/arrivals.js';
+import { destinationOf } from '../arrivals/destination.js';
 import { Run } from '../arrivals/Run.js';
 import { describeCall } from '../arrivals/wording.js';
 import { textColorOn } from '../lineColors.js';
@@ -61,7 +62,7 @@ function describeBus(call, time, timetable, now) {
         line: line.shortName,
         color: line.color,
         textColor: textColorOf(line),
-        headsign: call.headsign,
+        headsign: destinationOf(line, call.headsign),
         time,
         // A lock screen has no colours with which to mute a LIVE tag.
         tag: tone === 'idle' ? t('glance.lastEstimate') : tag,

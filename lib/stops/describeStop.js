@@ -1,3 +1,4 @@
+import { destinationOf } from '../arrivals/destination.js';
 import { t } from '../text/index.js';
 import { foldText } from './foldText.js';
 
@@ -15,12 +16,9 @@ export function towards(headsigns) {
     return t('stop.towards', { places: places.slice(0, MAX_HEADSIGNS).join(', ') + more });
 }
 
-/** A line's directions at a stop. Some feeds start each headsign with the line's name, which would read as an address. */
 function directionsOf(timetable, stopKey, lineId) {
-    const prefix = `${timetable.line(lineId).shortName} `;
-    const plain = headsign => (headsign.startsWith(prefix) ? headsign.slice(prefix.length) : headsign);
-
-    return timetable.directionsAt(stopKey, lineId).map(way => ({ ...way, headsigns: way.headsigns.map(plain) }));
+    const shown = headsign => destinationOf(timetable.line(lineId), headsign);
+    return timetable.directionsAt(stopKey, lineId).map(way => ({ ...way, headsigns: way.headsigns.map(shown) }));
 }
 
 /** Where the buses from a stop go, by one line or by all: each direction's usual headsign, busiest first. */

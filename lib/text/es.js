@@ -149,7 +149,7 @@ export default {
         savedStops: 'Paradas guardadas',
         findAgain: 'Buscar la parada de nuevo',
         lineInfo: 'Mapa de la línea %{line}',
-        to: 'a %{headsign}',
+        thenTo: 'Después, a %{headsign}',
         updating: 'actualizando…',
         updatedSeconds: 'actualizado hace %{count} s',
         updated: 'actualizado hace %{span}',

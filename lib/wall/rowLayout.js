@@ -97,7 +97,11 @@ function wideRow(row, names, width, height) {
         shape: 'wide',
         gap,
         badge,
-        headsign: fitOptional(row.headsign, { width: wordsWidth, height: inner - status.height, size: unit * 0.22 }),
+        headsign: fitOptional(row.headsign, {
+            width: wordsWidth,
+            height: Math.min(inner - status.height, unit * 0.55),
+            size: unit * 0.22,
+        }),
         wordsWidth,
         status,
         next,

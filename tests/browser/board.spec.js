@@ -112,6 +112,25 @@ test('a chip or an address switches stops, and the choice survives a restart', a
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(MARKET_SQUARE.name);
 });
 
+test('three long-named stops are all in view, and among many the selected one is', async ({ page, newProfile }) => {
+    const stops = count =>
+        Array.from({ length: count }, (_, i) => ({
+            ...MARKET_SQUARE,
+            customName: `Spring Garden Rd Before Robie St ${i}`,
+        }));
+    const chips = view => view.locator('[aria-current]');
+    const inView = { ratio: 0.99 };
+
+    await openBoard(page, stops(3));
+    for (const place of [0, 1, 2]) await expect(chips(page).nth(place)).toBeInViewport(inView);
+
+    const crowded = await newProfile({ viewport: page.viewportSize() });
+    await seedStops(crowded, stops(8));
+    await crowded.goto('/?saved=stop-7');
+    await expect(chips(crowded).nth(6)).toBeInViewport(inView);
+    await expect(crowded.getByRole('button', { name: 'Add a stop' })).toBeInViewport(inView);
+});
+
 test('a row and the header open the route screens', async ({ page }) => {
     await openBoard(page);
     await page.getByRole('button', { name: /^Line 22 to University: .*live.*\.$/ }).click();

@@ -12,7 +12,7 @@ test.describe('with a saved stop', () => {
 
     test('settings made by keyboard are summed up, kept, and followed by the board', async ({ page }) => {
         const stayOn = page.getByRole('switch', { name: 'Stay on, black, while paused' });
-        await expect(page.getByText('On every day, all day, dimmed from 22:00')).toBeVisible();
+        await expect(page.getByText('Every day, all day, dimmed from 22:00')).toBeVisible();
         await expect(stayOn).toBeHidden();
 
         await day(page, 'Saturday').press('Space');

@@ -149,6 +149,15 @@ describe('wording', () => {
         expect(rowAt(running(days), '09:00', [], stopKey).empty).toEqual({ title, detail });
     });
 
+    test.each([
+        ['starts every headsign is left to the badge', ['7 Elm', '7 Dock'], ['Elm', 'Dock']],
+        ['starts only one is a street', ['7 Av', 'Dock'], ['7 Av', 'Dock']],
+    ])('a line’s name that %s', (_, signs, expected) => {
+        const timetable = timetableOf({ trips: [TRIPS, ...signs.map((sign, i) => `R,daily,t${i + 1},${sign},0,`)] });
+        const { headsign, arrivals } = rowAt(timetable, '08:00');
+        expect([headsign, arrivals[1].headsign]).toEqual(expected);
+    });
+
     test('a row is spoken as one sentence, which names a second bus’s other headsign', () => {
         const timetable = timetableOf(tripTables(['t1', '08:00'], ['t2', '08:20', 'ABCD']));
         expect(rowAt(timetable, '08:02', [update('t1', [late('A', 60)])]).spoken).toBe(

@@ -25,7 +25,7 @@ const timetable = streetTimetable(
             name: '7',
             longName: 'Harbour Link',
             direction: 0,
-            headsign: 'Harbour',
+            headsign: '7 Harbour',
             stops: ['old', 'market', 'super'],
         },
         { line: 'r7', name: '7', longName: 'Harbour Link', direction: 1, headsign: '7 Mill', stops: ['market'] },

@@ -139,7 +139,7 @@ test('a start that the clocks skip becomes the first minute after the change', (
 
 test.each([
     [{ days: WEEKDAYS, start: '06:30', end: '09:00' }, 'On weekdays 06:30 to 09:00, dimmed from 22:00'],
-    [{}, 'On every day, all day, dimmed from 22:00'],
+    [{}, 'Every day, all day, dimmed from 22:00'],
     [{ days: [0, 6], dimEnd: '22:00' }, 'On weekends, all day, never dimmed'],
     [{ days: [0, 1, 3], end: '12:00' }, 'On Mon, Wed, Sun 00:00 to 12:00, dimmed from 22:00'],
 ])('%j is summed up as "%s"', (changes, sentence) => {
