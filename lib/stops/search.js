@@ -43,18 +43,16 @@ export const searchIndexSteps = sharedSteps(function* (timetable) {
 
 /** The stops where a line can be boarded, in the order its buses reach them, busiest route first. */
 export function stopsOfLine(timetable, lineId) {
-    const stops = timetable.stops.filter(stop => stop.lineIds.includes(lineId));
-    const patterns = timetable.patternsOf(lineId);
-    const longest = Math.max(...patterns.map(pattern => pattern.stopKeys.length));
-
-    const placeOf = stop => {
-        const [pattern] = timetable.patternsAt(stop.stopKey).filter(each => each.lineId === lineId);
-        return patterns.indexOf(pattern) * longest + timetable.callsAt(pattern, stop.stopKey)[0];
-    };
-    return stops
-        .map(stop => ({ stop, place: placeOf(stop) }))
-        .sort((a, b) => a.place - b.place)
-        .map(({ stop }) => stop);
+    const numbers = new Set();
+    for (const pattern of timetable.patternsOf(lineId)) {
+        for (let place = 0; place < pattern.length; place++) {
+            if (pattern.canBoardAt(place))
+                numbers.add(pattern.stopAt(place)).add(timetable.stationOf(pattern.stopAt(place)));
+        }
+    }
+    return [...numbers]
+        .filter(number => number !== 0 && timetable.stopPosition(number))
+        .map(number => timetable.stopNumbered(number));
 }
 
 function hasAll(text, parts) {

@@ -157,9 +157,14 @@ class Timetable {
         return this.patternsIn(this.data.patternsByStop, this.stopNumber(stopKey));
     }
 
+    /** The station that a platform belongs to, or 0. */
+    stationOf(number) {
+        return this.data.stops.parent[number];
+    }
+
     /** Whether the stop `number` is the stop or station `wanted`. */
     isAt(number, wanted) {
-        return wanted !== 0 && (number === wanted || this.data.stops.parent[number] === wanted);
+        return wanted !== 0 && (number === wanted || this.stationOf(number) === wanted);
     }
 
     /** The places in a pattern at which one can board at a stop or station. */
