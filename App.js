@@ -8,11 +8,11 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { screens } from './components/screens';
+import GestureRoot from './components/ui/GestureRoot';
 import Glyph from './components/ui/Glyph';
 import { FONT, THEMES } from './components/ui/theme';
 import ToastHost from './components/ui/ToastHost';
@@ -63,7 +63,7 @@ export default function App() {
     if (!started || !(fontsLoaded || fontError)) return null;
 
     return (
-        <GestureHandlerRootView style={styles.root}>
+        <GestureRoot style={styles.root}>
             <SafeAreaProvider>
                 <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
                     <StatusBar style={theme.dark ? 'light' : 'dark'} />
@@ -75,15 +75,15 @@ export default function App() {
                         onReady={() => resumeWall(navigation)}
                     >
                         <Stack.Navigator screenOptions={{ headerShown: false }}>
-                            {screens.map(({ name, component, options }) => (
-                                <Stack.Screen key={name} name={name} component={component} options={options} />
+                            {screens.map(({ path, ...screen }) => (
+                                <Stack.Screen key={screen.name} {...screen} />
                             ))}
                         </Stack.Navigator>
                     </NavigationContainer>
                     <ToastHost />
                 </PaperProvider>
             </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
     );
 }
 

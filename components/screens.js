@@ -1,38 +1,30 @@
 import { deviceKind } from '../lib/device/display';
-import BoardScreen from './board/BoardScreen';
-import FullRouteScreen from './route/FullRouteScreen';
-import LineMapScreen from './route/LineMapScreen';
-import AboutScreen from './settings/AboutScreen';
-import SettingsScreen from './settings/SettingsScreen';
-import ChooseLinesScreen from './stops/ChooseLinesScreen';
-import FindStopScreen from './stops/FindStopScreen';
-import SavedStopsScreen from './stops/SavedStopsScreen';
-import StopCardScreen from './stops/StopCardScreen';
-import tvScreens from './tv/tvScreens';
-import WallScreen from './wall/WallScreen';
-import WallSettingsScreen from './wall/WallSettingsScreen';
-import watchScreens from './watch/watchScreens';
-import WidgetScreen from './widgets/WidgetScreen';
 
+// A screen's code and libraries are run when it is first opened, so the board waits for none of them.
 const handheldScreens = [
-    { name: 'Board', path: '', component: BoardScreen },
-    { name: 'FindStop', path: 'find', component: FindStopScreen },
-    { name: 'StopCard', path: 'stop', component: StopCardScreen },
-    { name: 'ChooseLines', path: 'lines', component: ChooseLinesScreen },
-    { name: 'SavedStops', path: 'stops', component: SavedStopsScreen },
-    { name: 'LineMap', path: 'line', component: LineMapScreen },
-    { name: 'FullRoute', path: 'route', component: FullRouteScreen },
-    { name: 'WallSettings', path: 'wall-settings', component: WallSettingsScreen },
+    { name: 'Board', path: '', getComponent: () => require('./board/BoardScreen').default },
+    { name: 'FindStop', path: 'find', getComponent: () => require('./stops/FindStopScreen').default },
+    { name: 'StopCard', path: 'stop', getComponent: () => require('./stops/StopCardScreen').default },
+    { name: 'ChooseLines', path: 'lines', getComponent: () => require('./stops/ChooseLinesScreen').default },
+    { name: 'SavedStops', path: 'stops', getComponent: () => require('./stops/SavedStopsScreen').default },
+    { name: 'LineMap', path: 'line', getComponent: () => require('./route/LineMapScreen').default },
+    { name: 'FullRoute', path: 'route', getComponent: () => require('./route/FullRouteScreen').default },
+    { name: 'WallSettings', path: 'wall-settings', getComponent: () => require('./wall/WallSettingsScreen').default },
     {
         name: 'Wall',
         path: 'wall',
-        component: WallScreen,
+        getComponent: () => require('./wall/WallScreen').default,
         options: { gestureEnabled: false, autoHideHomeIndicator: true, animation: 'none' },
     },
-    { name: 'Widget', path: 'widget', component: WidgetScreen },
-    { name: 'Settings', path: 'settings', component: SettingsScreen },
-    { name: 'About', path: 'about', component: AboutScreen },
+    { name: 'Widget', path: 'widget', getComponent: () => require('./widgets/WidgetScreen').default },
+    { name: 'Settings', path: 'settings', getComponent: () => require('./settings/SettingsScreen').default },
+    { name: 'About', path: 'about', getComponent: () => require('./settings/AboutScreen').default },
 ];
 
 /** This device's screens, home first. */
-export const screens = deviceKind === 'tv' ? tvScreens : deviceKind ? watchScreens : handheldScreens;
+export const screens =
+    deviceKind === 'tv'
+        ? require('./tv/tvScreens').default
+        : deviceKind
+          ? require('./watch/watchScreens').default
+          : handheldScreens;

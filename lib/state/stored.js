@@ -6,15 +6,22 @@ import { t } from '../text';
 import { showToast } from './toast';
 
 const loads = [];
+let loading = false;
 
 /** Resolves once every stored store holds what the device had. */
-export const loadStoredState = () => Promise.all(loads.map(load => load()));
+export function loadStoredState() {
+    loading = true;
+    return Promise.all(loads.map(load => load()));
+}
 
 /**
  * A zustand store whose whole state is kept on the device as `{ version, state }`.
  * A value that is damaged or of another version is copied to `<name>.unreadable` before anything can replace it.
  */
 export function createStoredStore({ name, version, schema, initial }) {
+    // Screens load late, and a store that only they import would start empty and overwrite what the device has.
+    if (loading) throw new Error(`The store ${name} must be imported before the app starts.`);
+
     const useStore = create(() => initial);
     const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), state: schema }));
     let onDevice = initial;
