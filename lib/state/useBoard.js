@@ -10,6 +10,8 @@ import { timetableState } from './timetables';
 // A bus placed by time passes stops between the changes that `describeBoard` foresees, and a clock can be reset.
 const LOOK_AT_LEAST_EVERY = 10 * SECOND;
 
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
 /** A selection's board as a live source. Its value changes only when something in it does. */
 export function boardSource(selection) {
     const { regionId } = selection;
@@ -25,8 +27,13 @@ export function boardSource(selection) {
             clockOffset: useClock.getState().offset,
             now,
         });
+        const { rows, ...header } = board;
+        const { rows: lastRows, ...lastHeader } = last ?? {};
+        // Most polls change only the data's age, which is no reason to draw the rows again.
+        const keptRows = isSame(rows, lastRows) ? lastRows : rows;
+
         return {
-            value: JSON.stringify(board) === JSON.stringify(last) ? last : { ...board, refresh },
+            value: keptRows === lastRows && isSame(header, lastHeader) ? last : { ...header, rows: keptRows, refresh },
             changesAt: Math.min(changesAt, now + LOOK_AT_LEAST_EVERY),
         };
     });

@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import { Column, groupOf, hashOf } from './columns.js';
 
@@ -94,9 +94,16 @@ export class SliceSet {
 
 export const textOf = (groups, number) => strFromU8(groupOf(groups, number));
 
+// Every trip in a realtime feed is looked up, and a new array for each would keep the garbage collector busy.
+const encoder = new TextEncoder();
+let encoded = new Uint8Array(256);
+
 /** The number of `text` in a stored index, or 0. */
 export function findText({ slots, starts, members }, text) {
-    const bytes = strToU8(text);
-    const slot = probe(slots, starts, members, hashOf(bytes, 0, bytes.length), bytes, 0, bytes.length);
+    const room = String(text).length * 3;
+    if (room > encoded.length) encoded = new Uint8Array(room);
+
+    const { written } = encoder.encodeInto(text, encoded);
+    const slot = probe(slots, starts, members, hashOf(encoded, 0, written), encoded, 0, written);
     return Math.max(0, slots[slot] - 1);
 }
