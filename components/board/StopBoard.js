@@ -21,13 +21,16 @@ import StopChips from './StopChips';
 import TimetableGate from './TimetableGate';
 
 const MAX_WIDTH = 760;
+// On a shorter screen, at the default text size, the header and footer would leave little room, so they scroll too.
+const FIXED_BARS_FROM = 500;
 
 /** A saved stop's board. */
 export default function StopBoard({ stop }) {
     const { navigate } = useNavigation();
     const active = useIsFocused();
     const board = useBoard(stop, { active });
-    const { twoPanes, width: screenWidth } = useScreenSize();
+    const { twoPanes, width: screenWidth, height, textScale } = useScreenSize();
+    const cramped = height / textScale < FIXED_BARS_FROM;
     const [width, setWidth] = useState(Math.min(screenWidth, MAX_WIDTH));
     const [refreshing, setRefreshing] = useState(false);
     const { selection } = board;
@@ -48,33 +51,38 @@ export default function StopBoard({ stop }) {
         { icon: 'pencil-outline', title: t('saved.editLines'), run: editLines },
     ];
 
+    const header = (
+        <View style={!cramped && styles.inset}>
+            <ScreenHeader
+                title={stopTitle(stop)}
+                subtitle={<Freshness board={refreshing ? { ...board, status: 'loading' } : board} active={active} />}
+                left={
+                    <RoundButton icon="transit-connection-variant" label={t('route.fullRoute')} onPress={openRoute} />
+                }
+                right={<BoardMenu actions={actions} />}
+            />
+            {!twoPanes && <StopChips selected={stop} width={innerWidth} />}
+        </View>
+    );
+    const footer = (
+        <View style={[!cramped && styles.inset, styles.footer]}>
+            <PillButton label={t('wall.title')} style={styles.wall} onPress={() => navigate('WallSettings')} />
+            {Platform.OS === 'web' && <RoundButton icon="refresh" label={t('board.refresh')} onPress={refresh} />}
+        </View>
+    );
+
     return (
         <View
             style={styles.board}
             onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         >
-            <View style={styles.inset}>
-                <ScreenHeader
-                    title={stopTitle(stop)}
-                    subtitle={
-                        <Freshness board={refreshing ? { ...board, status: 'loading' } : board} active={active} />
-                    }
-                    left={
-                        <RoundButton
-                            icon="transit-connection-variant"
-                            label={t('route.fullRoute')}
-                            onPress={openRoute}
-                        />
-                    }
-                    right={<BoardMenu actions={actions} />}
-                />
-                {!twoPanes && <StopChips selected={stop} width={innerWidth} />}
-            </View>
+            {!cramped && header}
             <PullToRefresh
                 refreshing={refreshing}
                 onRefresh={refresh}
                 contentContainerStyle={[styles.inset, styles.rows]}
             >
+                {cramped && header}
                 <DataBanner banner={board.banner} />
                 {board.banner?.kind === 'stopLost' && (
                     <PillButton
@@ -92,11 +100,9 @@ export default function StopBoard({ stop }) {
                         onPress={() => (row.lost ? editLines() : openLine(row))}
                     />
                 ))}
+                {cramped && footer}
             </PullToRefresh>
-            <View style={[styles.inset, styles.footer]}>
-                <PillButton label={t('wall.title')} style={styles.wall} onPress={() => navigate('WallSettings')} />
-                {Platform.OS === 'web' && <RoundButton icon="refresh" label={t('board.refresh')} onPress={refresh} />}
-            </View>
+            {!cramped && footer}
         </View>
     );
 }

@@ -17,11 +17,24 @@ const LABEL_SIZE = 14;
 // Chips share the strip until they would be narrower than this. Then it scrolls.
 const NARROWEST = 84;
 
+const widthWanted = (stop, textScale) => emWidth(stopTitle(stop)) * LABEL_SIZE * textScale + 2 * SPACE.md;
+
+/** The most that one chip may take of `room`. Those that want less leave the rest to the others. */
+function fairShare(wanted, room) {
+    const narrow = wanted.filter(width => width <= room / wanted.length);
+    if (narrow.length === 0 || narrow.length === wanted.length) return room / wanted.length;
+
+    const left = narrow.reduce((rest, width) => rest - width, room);
+    return fairShare(
+        wanted.filter(width => !narrow.includes(width)),
+        left,
+    );
+}
+
 function Chip({ stop, current, maxWidth, onLayout }) {
     const { colors } = useTheme();
     const { textScale } = useScreenSize();
-    const title = stopTitle(stop);
-    const roomy = emWidth(title) * LABEL_SIZE * textScale + 2 * SPACE.md <= maxWidth;
+    const roomy = widthWanted(stop, textScale) <= maxWidth;
     const look = {
         maxWidth,
         paddingHorizontal: roomy ? SPACE.md : SPACE.sm,
@@ -41,7 +54,7 @@ function Chip({ stop, current, maxWidth, onLayout }) {
                 numberOfLines={2}
                 style={{ color: current ? colors.onAccent : colors.text }}
             >
-                {title}
+                {stopTitle(stop)}
             </Text>
         </Tappable>
     );
@@ -57,7 +70,8 @@ export default function StopChips({ selected, width }) {
     const [widths, setWidths] = useState({});
 
     const room = width - CHIP_HEIGHT;
-    const maxWidth = Math.max(NARROWEST * textScale, room / stops.length - SPACE.sm);
+    const wanted = stops.map(stop => widthWanted(stop, textScale));
+    const maxWidth = Math.max(NARROWEST * textScale, fairShare(wanted, room - stops.length * SPACE.sm));
     const before = stops
         .slice(0, stops.indexOf(selected))
         .reduce((sum, { id }) => sum + (widths[id] ?? 0) + SPACE.sm, 0);

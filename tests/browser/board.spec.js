@@ -131,6 +131,14 @@ test('three long-named stops are all in view, and among many the selected one is
     await expect(crowded.getByRole('button', { name: 'Add a stop' })).toBeInViewport(inView);
 });
 
+test('on a short screen the header and footer scroll, so a whole row can be seen', async ({ page }) => {
+    await page.setViewportSize({ width: 640, height: 240 });
+    await openBoard(page);
+
+    await rows(page).nth(1).scrollIntoViewIfNeeded();
+    await expect(rows(page).nth(1)).toBeInViewport({ ratio: 0.99 });
+});
+
 test('a row and the header open the route screens', async ({ page }) => {
     await openBoard(page);
     await page.getByRole('button', { name: /^Line 22 to University: .*live.*\.$/ }).click();
