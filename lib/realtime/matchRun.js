@@ -26,7 +26,7 @@ const tripsByStart = memoByObject((timetable, lineId) => {
 });
 
 /** The trips that a descriptor can mean: by its id, else by line, direction and start time. */
-export function tripsNamed(timetable, descriptor) {
+function tripsNamed(timetable, descriptor) {
     const trip = timetable.tripNumber(descriptor.tripId);
     if (trip !== 0) return [trip];
 

@@ -1,7 +1,7 @@
 import { finish, inBlocks, sharedSteps } from '../steps.js';
 import { foldText } from './foldText.js';
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 80;
 
 // "Line 7" is how a one-character line is typed.

@@ -221,10 +221,6 @@ class Timetable {
         return this.calendar.servicesOn(day)[this.serviceOf(trip)] === 1;
     }
 
-    get shapeCount() {
-        return this.data.shapes.starts.length - 2;
-    }
-
     shapePoints(shape) {
         const pairs = groupOf(this.data.shapes, shape + 1);
         return Array.from({ length: pairs.length / 2 }, (_, i) => [pairs[i * 2] / DEGREE, pairs[i * 2 + 1] / DEGREE]);

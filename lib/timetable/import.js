@@ -10,15 +10,9 @@ import { readFeed } from './gtfs/readFeed.js';
 /** Packed bytes read in one step: the first for speed, the second for steps short enough for a phone's UI thread. */
 export const PIECE_SIZE = { fast: 1 << 15, short: 1 << 12 };
 
-/** A source is `{ size, read(offset, length) }`, so that a zip in a file is never in memory whole. */
-export const bytesSource = bytes => ({
-    size: bytes.length,
-    read: (offset, length) => bytes.subarray(offset, offset + length),
-});
-
 /**
  * Turns a GTFS zip into the stored timetable's bytes, in short steps. A step yields the share of the zip read so far,
- * or nothing once it is all read.
+ * or nothing once it is all read. `source` is `{ size, read(offset, length) }`, so the zip is never in memory whole.
  */
 export function* importSteps(source, pieceSize = PIECE_SIZE.fast) {
     const draft = yield* readFeed(source, pieceSize);

@@ -8,8 +8,7 @@ import { Path } from 'react-native-svg';
 import RegionMap from '../../components/map/RegionMap';
 import { THEMES } from '../../components/ui/theme';
 import { demoFeed } from '../../lib/demo/feeds';
-import { bytesSource, importTimetable } from '../../lib/timetable/import';
-import { openTimetable } from '../../lib/timetable/Timetable';
+import { openZip } from '../support/openZip.js';
 
 const mockAnimateToRegion = jest.fn();
 
@@ -40,7 +39,7 @@ jest.mock('../../lib/device/basemapFile', () => ({
 }));
 
 const { colors } = THEMES.light;
-const timetable = openTimetable(importTimetable(bytesSource(demoFeed('static', Date.UTC(2026, 2, 10)))));
+const timetable = openZip(demoFeed('static', Date.UTC(2026, 2, 10)));
 const market = timetable.stop('market-square-east');
 const around = ({ lat, lon }) => ({ lat, lon, metres: 600 });
 

@@ -2,8 +2,7 @@ import bindings from 'gtfs-realtime-bindings';
 
 import { lineArrivals } from '../../lib/arrivals/arrivals.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
-import { bytesSource, importTimetable } from '../../lib/timetable/import.js';
-import { openTimetable } from '../../lib/timetable/Timetable.js';
+import { openZip } from './openZip.js';
 import { DAILY_CALENDAR, gtfsTime, zipOfTables } from './zipOfTables.js';
 
 const { FeedMessage } = bindings.transit_realtime;
@@ -50,7 +49,6 @@ export const along = stops => ({ latitude: 40, longitude: -73.04 + stops / 100 }
 /** The town's zip with some tables replaced, or left out where null. */
 export const zipOf = changes =>
     zipOfTables(Object.fromEntries(Object.entries({ ...TOWN, ...changes }).filter(([, rows]) => rows)));
-export const openZip = zip => openTimetable(importTimetable(bytesSource(zip)));
 export const timetableOf = changes => openZip(zipOf(changes));
 
 /** A GTFS-Realtime feed of `{ tripUpdate }` and `{ vehicle }` entities. */

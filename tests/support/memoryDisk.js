@@ -1,5 +1,6 @@
 /** Stands in for lib/device/files and lib/device/zipFile. */
-import { bytesSource, importTimetable } from '../../lib/timetable/import';
+import { importTimetable } from '../../lib/timetable/import';
+import { bytesSource } from './openZip';
 
 const files = new Map();
 

@@ -2,8 +2,7 @@
 import { demoFeed } from '../../lib/demo/feeds.js';
 import { buildSnapshot } from '../../lib/glance/snapshot.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
-import { bytesSource, importTimetable } from '../../lib/timetable/import.js';
-import { openTimetable } from '../../lib/timetable/Timetable.js';
+import { openZip } from './openZip.js';
 import { FISH_MARKET, MARKET_SQUARE } from './demoTown.js';
 
 /** A Tuesday morning. */
@@ -12,7 +11,7 @@ export const MORNING = Date.parse('2026-03-10T08:00:00Z');
 export const HOME = { ...MARKET_SQUARE, id: 'home', customName: 'Home' };
 export const WORK = { ...FISH_MARKET, id: 'work', customName: null };
 
-export const demoTimetable = openTimetable(importTimetable(bytesSource(demoFeed('static', MORNING))));
+export const demoTimetable = openZip(demoFeed('static', MORNING));
 
 export const demoRealtime = now =>
     receiveRealtime({

@@ -1,7 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 
-import { bytesSource, importTimetable } from '../../lib/timetable/import.js';
-import { openTimetable } from '../../lib/timetable/Timetable.js';
+import { openZip } from './openZip.js';
 
 const METRES_PER_DEGREE = 111_195;
 
@@ -55,4 +54,4 @@ export function streetZip(stops, runs = [{ line: 'L', name: '1', stops: stops.ma
     });
 }
 
-export const streetTimetable = (stops, runs) => openTimetable(importTimetable(bytesSource(streetZip(stops, runs))));
+export const streetTimetable = (stops, runs) => openZip(streetZip(stops, runs));

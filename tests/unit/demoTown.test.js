@@ -10,8 +10,7 @@ import { PATTERNS, STOPS } from '../../lib/demo/network.js';
 import { DEMO_REGION } from '../../lib/demo/region.js';
 import { LINES } from '../../lib/demo/town.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
-import { bytesSource, importTimetable } from '../../lib/timetable/import.js';
-import { openTimetable } from '../../lib/timetable/Timetable.js';
+import { openZip } from '../support/openZip.js';
 import { demoCalls, MARKET_SQUARE, NEAR_MARKET_SQUARE } from '../support/demoTown.js';
 
 const { FeedMessage } = bindings.transit_realtime;
@@ -79,7 +78,7 @@ test('predictions are stamped now, run forward, and say what then happens', () =
 });
 
 test('the app reads the town as it really is: live on 7 and 22, by timetable on 104', () => {
-    const timetable = openTimetable(importTimetable(bytesSource(demoFeed('static', MORNING))));
+    const timetable = openZip(demoFeed('static', MORNING));
     const { stopKey, lineIds } = MARKET_SQUARE;
 
     always(now => {

@@ -14,7 +14,6 @@ import {
     feedOf,
     late,
     lineAt,
-    openZip,
     posix,
     receive,
     timetableOf,
@@ -25,6 +24,7 @@ import {
     vehicle,
     zipOf,
 } from '../../support/feeds.js';
+import { openZip } from '../../support/openZip.js';
 
 const SEEDED = { seed: 11, numRuns: 200 };
 const NOW = at('08:04');

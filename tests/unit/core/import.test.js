@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
 import { finish } from '../../../lib/steps.js';
-import { bytesSource, importSteps, importTimetable } from '../../../lib/timetable/import.js';
+import { importSteps, importTimetable } from '../../../lib/timetable/import.js';
 import { openTimetable } from '../../../lib/timetable/Timetable.js';
-import { boardAt, openZip, STOP_TIMES, timetableOf, TOWN, zipOf } from '../../support/feeds.js';
+import { boardAt, STOP_TIMES, timetableOf, TOWN, zipOf } from '../../support/feeds.js';
+import { bytesSource, openZip } from '../../support/openZip.js';
 
 const SEEDED = { seed: 7, numRuns: 40 };
 const FULL = {

@@ -7,8 +7,7 @@ import bindings from 'gtfs-realtime-bindings';
 import { realtimeFindings, timetableFindings } from '../../../launcher/feedFindings.js';
 import { demoFeed } from '../../../lib/demo/feeds.js';
 import { DEMO_REGION } from '../../../lib/demo/region.js';
-import { bytesSource, importTimetable } from '../../../lib/timetable/import.js';
-import { openTimetable } from '../../../lib/timetable/Timetable.js';
+import { openZip } from '../../support/openZip.js';
 import { startAgency } from '../../support/agency.js';
 import { runCommand } from '../../support/command.js';
 
@@ -18,7 +17,7 @@ const NOW = Date.parse('2026-03-10T08:00:00Z');
 const ZIP = demoFeed('static', NOW);
 
 describe('findings', () => {
-    const timetable = openTimetable(importTimetable(bytesSource(ZIP)));
+    const timetable = openZip(ZIP);
 
     function updatesFor(tripIds, timestamp) {
         const entity = tripIds.map(id => ({ id, tripUpdate: { trip: { tripId: id, startDate: '20260310' } } }));

@@ -3,8 +3,7 @@ import { nearest } from '../../../lib/map/plane.js';
 import { project } from '../../../lib/map/projection.js';
 import { streetSteps } from '../../../lib/map/streets.js';
 import { finish } from '../../../lib/steps.js';
-import { bytesSource, importTimetable } from '../../../lib/timetable/import.js';
-import { openTimetable } from '../../../lib/timetable/Timetable.js';
+import { openZip } from '../../support/openZip.js';
 
 const POSITIONS = { a: [50, 10], b: [50, 10.01], c: [50.01, 10.01], d: [49.99, 10.01], x: [null, null] };
 
@@ -27,9 +26,11 @@ test('a stop with no position is passed over', () => {
 });
 
 test('every point of every shape is on a street', () => {
-    const timetable = openTimetable(importTimetable(bytesSource(demoFeed('static', Date.UTC(2026, 2, 10)))));
+    const timetable = openZip(demoFeed('static', Date.UTC(2026, 2, 10)));
     const corners = streetsOf(timetable).flatMap(street => street.points);
-    const points = Array.from({ length: timetable.shapeCount }, (_, shape) => timetable.shapePoints(shape)).flat();
+    const points = timetable.lines
+        .flatMap(({ id }) => timetable.patternsOf(id))
+        .flatMap(({ shape }) => timetable.shapePoints(shape));
 
     expect(points.filter(point => !nearest(corners, project(...point), 5))).toEqual([]);
     expect(corners.length).toBeLessThan(points.length / 2);

@@ -5,11 +5,10 @@ import { unproject } from '../../../lib/map/projection.js';
 import { routeOf } from '../../../lib/route/branches.js';
 import { describeBus } from '../../../lib/route/busWording.js';
 import { mapLines } from '../../../lib/route/mapLines.js';
-import { bytesSource, importTimetable } from '../../../lib/timetable/import.js';
-import { openTimetable } from '../../../lib/timetable/Timetable.js';
+import { openZip } from '../../support/openZip.js';
 import { CENTRAL_STATION, MARKET_SQUARE } from '../../support/demoTown.js';
 
-const timetable = openTimetable(importTimetable(bytesSource(demoFeed('static', Date.UTC(2026, 2, 10)))));
+const timetable = openZip(demoFeed('static', Date.UTC(2026, 2, 10)));
 const route = (stopKey, lineIds, directions, saved = []) =>
     routeOf(timetable, { regionId: 'demo', stopKey, lineIds, directions }, saved);
 const headsigns = ({ branches }) => branches.map(branch => branch.pattern.headsign);
