@@ -4,10 +4,11 @@ import { fileNamed, writing } from './files';
 import { inSlices } from './inSlices';
 
 function importInSlices(source, { signal, onProgress }) {
-    return inSlices(importSteps(source, PIECE_SIZE.short), progress => {
+    function onPause(progress) {
         if (signal.aborted) throw new Fault('cancelled');
         onProgress(progress ?? 1);
-    });
+    }
+    return inSlices(importSteps(source, PIECE_SIZE.short), { onPause });
 }
 
 /** A zip on its way in: `append` its bytes, `import` it, then `discard` it. It lies in a file, never whole in memory. */

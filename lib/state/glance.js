@@ -36,7 +36,8 @@ async function share() {
     const clock = { now: boardNow(), clockError: -useClock.getState().offset };
     realtimeSharedAt = Math.max(0, ...Object.values(useLive.getState()).map(feed => feed.lastSuccessAt ?? 0));
 
-    await shareSnapshot(await inSlices(buildSnapshot({ savedStops: stops, selected, feeds, perLine, ...clock })));
+    const steps = buildSnapshot({ savedStops: stops, selected, feeds, perLine, ...clock });
+    await shareSnapshot(await inSlices(steps, { finishWhenHidden: true }));
 }
 
 function report() {

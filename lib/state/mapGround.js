@@ -18,11 +18,8 @@ function loadedHook(load, meanwhile) {
 
         useEffect(() => {
             if (result) return;
-            if (!loads.has(timetable))
-                loads.set(
-                    timetable,
-                    load(timetable).then(value => results.set(timetable, value)),
-                );
+            const keep = value => results.set(timetable, value);
+            if (!loads.has(timetable)) loads.set(timetable, load(timetable).then(keep));
             // The other parts make a map on their own. The next map to open tries again.
             loads.get(timetable).then(redraw, () => loads.delete(timetable));
         }, [timetable, result]);

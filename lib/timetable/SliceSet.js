@@ -27,11 +27,12 @@ function probe(slots, starts, members, hash, values, from, to) {
  * all repeat, so this is what makes a timetable small. Slice 0 is the empty one.
  */
 export class SliceSet {
-    constructor(Type) {
+    /** `room`, a power of two, is how many slices fit before the first `grow`, which cannot be paused. */
+    constructor(Type, room = 128) {
         this.members = new Column(Type);
         this.starts = new Column();
         this.hashes = new Column();
-        this.slots = new Int32Array(256);
+        this.slots = new Int32Array(room * 2);
         this.starts.push(0);
         this.add(new Type(0));
     }

@@ -44,9 +44,12 @@ class Timetable {
 
     /** The lines that have trips, in that order. */
     get lines() {
+        const { starts } = this.data.patternsByLine;
+        const hasTrips = number => starts[number + 1] > starts[number];
+
         return (this.linesWithTrips ??= this.lineIds
-            .map(id => this.line(id))
-            .filter(line => line.headsigns.length > 0));
+            .filter(id => hasTrips(this.lineNumbers.get(id)))
+            .map(id => this.line(id)));
     }
 
     line(lineId) {

@@ -8,7 +8,7 @@ import { pack } from './format.js';
 import { readFeed } from './gtfs/readFeed.js';
 
 /** Packed bytes read in one step: the first for speed, the second for steps short enough for a phone's UI thread. */
-export const PIECE_SIZE = { fast: 1 << 15, short: 1 << 12 };
+export const PIECE_SIZE = { fast: 1 << 15, short: 1 << 11 };
 
 /**
  * Turns a GTFS zip into the stored timetable's bytes, in short steps. A step yields the share of the zip read so far,

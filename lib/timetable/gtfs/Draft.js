@@ -31,7 +31,7 @@ export class Draft {
 
         // A stretch is a run of stop_times rows of one trip. A tidy feed has one stretch per trip.
         this.stretches = columns('trip', 'calls', 'times', 'start');
-        this.calls = new SliceSet(Int32Array);
+        this.calls = new SliceSet(Int32Array, 1 << 18);
         this.stretchCalls = new SliceSet(Int32Array);
         this.stretchTimes = new SliceSet(Int32Array);
     }

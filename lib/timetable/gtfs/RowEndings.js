@@ -13,7 +13,7 @@ const LONGEST_ENDING = 256;
 export class RowEndings {
     constructor(column) {
         this.column = column;
-        this.endings = new SliceSet(Uint8Array);
+        this.endings = new SliceSet(Uint8Array, MOST_ENDINGS);
         this.view = viewOf(this.endings.members.values);
         this.followers = new Column();
         /** The number of the latest row's ending, or 0 for one that is not remembered. */
