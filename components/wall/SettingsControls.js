@@ -9,6 +9,9 @@ import Tappable from '../ui/Tappable';
 import { FONT, RADIUS, SPACE, TOUCH_TARGET } from '../ui/theme';
 import TimeField from './TimeField';
 
+// The weekend wraps as one, so that Sunday is never alone on a line.
+const WEEK_PARTS = [WEEK_FROM_MONDAY.slice(0, 5), WEEK_FROM_MONDAY.slice(5)];
+
 /** A line of help, or with `problem`, what is wrong with the control above it. */
 export function Help({ problem = false, children }) {
     const { colors } = useTheme();
@@ -31,27 +34,33 @@ export function SwitchRow({ label, help, value, onChange }) {
 export function DayPicker({ days, onChange }) {
     const { colors } = useTheme();
 
+    function drawDay(day) {
+        const chosen = days.includes(day);
+        const color = chosen ? colors.onAccent : colors.text;
+        return (
+            <Tappable
+                key={day}
+                role="checkbox"
+                aria-label={dayName(day)}
+                aria-checked={chosen}
+                onPress={() => onChange(chosen ? days.filter(other => other !== day) : [...days, day].sort())}
+                style={[styles.day, { backgroundColor: chosen ? colors.accent : colors.mutedSurface }]}
+            >
+                <Text variant="labelLarge" style={{ color, fontFamily: FONT.heavy }}>
+                    {shortDayName(day)}
+                </Text>
+                <Glyph name={chosen ? 'check' : 'minus'} color={color} size={14} />
+            </Tappable>
+        );
+    }
+
     return (
         <View role="group" aria-label={t('wall.settings.days')} style={styles.days}>
-            {WEEK_FROM_MONDAY.map(day => {
-                const chosen = days.includes(day);
-                const color = chosen ? colors.onAccent : colors.text;
-                return (
-                    <Tappable
-                        key={day}
-                        role="checkbox"
-                        aria-label={dayName(day)}
-                        aria-checked={chosen}
-                        onPress={() => onChange(chosen ? days.filter(other => other !== day) : [...days, day].sort())}
-                        style={[styles.day, { backgroundColor: chosen ? colors.accent : colors.mutedSurface }]}
-                    >
-                        <Text variant="labelLarge" style={{ color, fontFamily: FONT.heavy }}>
-                            {shortDayName(day)}
-                        </Text>
-                        <Glyph name={chosen ? 'check' : 'minus'} color={color} size={14} />
-                    </Tappable>
-                );
-            })}
+            {WEEK_PARTS.map(part => (
+                <View key={part[0]} style={[styles.days, styles.part, { flexGrow: part.length }]}>
+                    {part.map(drawDay)}
+                </View>
+            ))}
         </View>
     );
 }
@@ -79,7 +88,9 @@ export function TimePair({ names, form: { values, isValid, change } }) {
 const styles = StyleSheet.create({
     switchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
     words: { flex: 1, minHeight: TOUCH_TARGET, gap: SPACE.xs },
-    days: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+    // With this gap, five days fit a line on a 320-point screen.
+    days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+    part: { maxWidth: '100%' },
     day: {
         flexGrow: 1,
         flexBasis: TOUCH_TARGET,
