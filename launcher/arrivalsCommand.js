@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { lineArrivals, toArrival } from '../lib/arrivals/arrivals.js';
 import { lineOf } from '../lib/arrivals/Run.js';
-import { describeDayAndTime, describeRows } from '../lib/arrivals/wording.js';
+import { describeDayAndTime, describeRows, figureText } from '../lib/arrivals/wording.js';
 import { Fault } from '../lib/Fault.js';
 import { checkLimit } from '../lib/limits.js';
 import { receiveRealtime } from '../lib/realtime/receive.js';
@@ -58,8 +58,8 @@ function readRealtime(timetable, flags, now) {
     return previous;
 }
 
-const arrivalText = ({ figure, unit, tag, where, headsign }, i) =>
-    [figure, unit, tag, where && `(${where})`, i > 0 && headsign && `→ ${headsign}`].filter(Boolean).join(' ');
+const arrivalText = ({ tag, where, headsign, ...time }, i) =>
+    [figureText(time), tag, where && `(${where})`, i > 0 && headsign && `→ ${headsign}`].filter(Boolean).join(' ');
 
 function boardText(timetable, selection, lines, now) {
     const rows = describeRows({ timetable, selection, lines, now }).map(

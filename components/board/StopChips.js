@@ -31,10 +31,8 @@ function fairShare(wanted, room) {
     );
 }
 
-function Chip({ stop, current, maxWidth, onLayout }) {
+function Chip({ stop, current, maxWidth, roomy, onLayout }) {
     const { colors } = useTheme();
-    const { textScale } = useScreenSize();
-    const roomy = widthWanted(stop, textScale) <= maxWidth;
     const look = {
         maxWidth,
         paddingHorizontal: roomy ? SPACE.md : SPACE.sm,
@@ -94,12 +92,13 @@ export default function StopChips({ selected, width }) {
                 style={styles.strip}
                 contentContainerStyle={styles.chips}
             >
-                {stops.map(stop => (
+                {stops.map((stop, place) => (
                     <Chip
                         key={stop.id}
                         stop={stop}
                         current={stop === selected}
                         maxWidth={maxWidth}
+                        roomy={wanted[place] <= maxWidth}
                         onLayout={measure(stop.id)}
                     />
                 ))}

@@ -1,6 +1,6 @@
 import { memoByObject } from '../memo.js';
 
-/** Whether a line's name starts most of its headsigns. Where it starts just one, it is a street: "86 St" on line 86. */
+/** Whether a line's name starts most of its headsigns. Where it starts fewer, it is a street: "86 St" on line 86. */
 const namesItself = memoByObject(
     ({ shortName, headsigns }) =>
         headsigns.filter(sign => sign.startsWith(`${shortName} `)).length * 2 > headsigns.length,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { isSameJson } from '../compare';
 import { listRegions } from '../device/regionList';
 import { createStoredStore } from './stored';
 
@@ -29,7 +30,7 @@ export function setCurrentRegion(currentRegionId) {
 /** Resolves to whether the list could be had. If not, the stored one stays. */
 export async function refreshRegions() {
     const listed = v.safeParse(Regions, await listRegions().catch(() => null));
-    if (listed.success && JSON.stringify(listed.output) !== JSON.stringify(useRegions.getState().regions)) {
+    if (listed.success && !isSameJson(listed.output, useRegions.getState().regions)) {
         useRegions.setState({ regions: listed.output });
     }
     return listed.success;

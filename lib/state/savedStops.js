@@ -1,11 +1,12 @@
 import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
 
+import { isSameJson } from '../compare';
 import { newId } from '../device/ids';
 import { watchedFields } from '../stops/savedStop';
 import { selectionToParams } from '../stops/selection';
 import { withStopAdded, withStopChanged, withStopDeleted, withStopMoved } from '../sync/edits';
-import { EMPTY_LIST, isSameList, mergeLists, retireOldTombstones, stopListSchema } from '../sync/stopList';
+import { EMPTY_LIST, mergeLists, retireOldTombstones, stopListSchema } from '../sync/stopList';
 import { createStoredStore } from './stored';
 
 const useList = createStoredStore({ name: 'saved-stops', version: 1, schema: stopListSchema, initial: EMPTY_LIST });
@@ -23,14 +24,14 @@ const addressOf = selection => JSON.stringify(selectionToParams(selection));
 function edit(change) {
     const before = useList.getState();
     const after = change(before, Date.now());
-    if (isSameList(before, after)) return;
+    if (isSameJson(before, after)) return;
 
     // A stop shown only for being first must stay on the board when the order changes.
     const shown = selectedStop();
     if (shown && shown.id !== useSelection.getState().id) selectStop(shown.id);
 
     // A stop that did not change stays the same object, so that its board does not start over.
-    const kept = stop => before.stops.find(each => JSON.stringify(each) === JSON.stringify(stop)) ?? stop;
+    const kept = stop => before.stops.find(each => isSameJson(each, stop)) ?? stop;
     useList.setState({ ...after, stops: after.stops.map(kept) }, true);
 }
 

@@ -82,15 +82,14 @@ export async function fetchTimetable(region, current, options) {
     const next = openTimetable(result.bytes);
     const changed = next.id !== current?.id;
     const awaitedDelay = changed && current ? handoverDelay(next, current) : 0;
-    const replaces = changed && supersedes(next, current, checkedAt - awaitedDelay);
+    // Until the handover, it is still the day before for both timetables.
+    const asOf = checkedAt - awaitedDelay;
+    const replaces = changed && supersedes(next, current, asOf);
     const timetable = replaces ? next : current;
     const fault = replaces
         ? await writeFile(timetableFile(region.id), result.bytes).then(() => null, Fault.from)
         : null;
-    const awaitedDay =
-        next.id !== timetable.id && next.firstDay > dayAt(checkedAt - awaitedDelay, next.timezone)
-            ? next.firstDay
-            : null;
+    const awaitedDay = next.id !== timetable.id && next.firstDay > dayAt(asOf, next.timezone) ? next.firstDay : null;
 
     noteCheck(region.id, { ...result.validators, timetableId: timetable.id, checkedAt, awaitedDay, awaitedDelay });
     return { timetable, fault };

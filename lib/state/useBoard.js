@@ -1,4 +1,5 @@
 import { describeBoard } from '../arrivals/board';
+import { isSameJson } from '../compare';
 import { SECOND } from '../time';
 import { useClock } from './clock';
 import { feedOf, useConnection } from './live';
@@ -9,8 +10,6 @@ import { timetableState } from './timetables';
 
 // A bus placed by time passes stops between the changes that `describeBoard` foresees, and a clock can be reset.
 const LOOK_AT_LEAST_EVERY = 10 * SECOND;
-
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** A selection's board as a live source. Its value changes only when something in it does. */
 export function boardSource(selection) {
@@ -30,10 +29,11 @@ export function boardSource(selection) {
         const { rows, ...header } = board;
         const { rows: lastRows, ...lastHeader } = last ?? {};
         // Most polls change only the data's age, which is no reason to draw the rows again.
-        const keptRows = isSame(rows, lastRows) ? lastRows : rows;
+        const keptRows = isSameJson(rows, lastRows) ? lastRows : rows;
 
         return {
-            value: keptRows === lastRows && isSame(header, lastHeader) ? last : { ...header, rows: keptRows, refresh },
+            value:
+                keptRows === lastRows && isSameJson(header, lastHeader) ? last : { ...header, rows: keptRows, refresh },
             changesAt: Math.min(changesAt, now + LOOK_AT_LEAST_EVERY),
         };
     });

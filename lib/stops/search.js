@@ -1,3 +1,4 @@
+import { compareText } from '../compare.js';
 import { finish, inBlocks, sharedSteps } from '../steps.js';
 import { foldText } from './foldText.js';
 
@@ -32,7 +33,7 @@ export const searchIndexSteps = sharedSteps(function* (timetable) {
 
     yield* inBlocks(stopPoints.length, addStops, STOPS_PER_STEP);
     return {
-        stops: stops.sort((a, b) => (a.name < b.name ? -1 : a.name > b.name ? 1 : 0)),
+        stops: stops.sort((a, b) => compareText(a.name, b.name)),
         lines: timetable.lines.map(line => ({
             line,
             name: foldText(line.shortName),

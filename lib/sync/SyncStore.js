@@ -1,4 +1,5 @@
-import { EMPTY_LIST, isSameList, mergeLists } from './stopList.js';
+import { isSameJson } from '../compare.js';
+import { EMPTY_LIST, mergeLists } from './stopList.js';
 import { decodeSyncFile, encodeSyncFile, syncFileName } from './syncFile.js';
 
 /**
@@ -38,7 +39,7 @@ export class SyncStore {
 
     /** Replaces this device's file, unless it already says the same. */
     async write(list) {
-        if (isSameList(list, this.written)) return;
+        if (isSameJson(list, this.written)) return;
 
         await this.cloud.writeFile(this.fileName, encodeSyncFile(list));
         this.written = list;

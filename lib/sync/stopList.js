@@ -6,6 +6,7 @@
  */
 import * as v from 'valibot';
 
+import { compareText } from '../compare.js';
 import { idSchema, savedStopSchema, stampSchema } from '../stops/savedStop.js';
 import { DAY } from '../time.js';
 
@@ -19,7 +20,6 @@ export const stopListSchema = v.object({
     retiredIds: v.array(idSchema),
 });
 
-const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 const isStop = entry => 'stopKey' in entry;
 const byUserOrder = (a, b) => a.order - b.order || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
 
@@ -46,5 +46,3 @@ export function retireOldTombstones(list, now) {
     const old = list.tombstones.filter(({ updatedAt }) => now - Date.parse(updatedAt) > TOMBSTONE_MS);
     return mergeLists(list, { ...EMPTY_LIST, retiredIds: old.map(({ id }) => id) });
 }
-
-export const isSameList = (a, b) => JSON.stringify(a) === JSON.stringify(b);

@@ -1,5 +1,5 @@
 import { Calendar } from './Calendar.js';
-import { groupOf } from './columns.js';
+import { groupOf, groupSize } from './columns.js';
 import { unpack } from './format.js';
 import { DEGREE, NO_POSITION } from './gtfs/Draft.js';
 import { Pattern } from './Pattern.js';
@@ -44,11 +44,8 @@ class Timetable {
 
     /** The lines that have trips, in that order. */
     get lines() {
-        const { starts } = this.data.patternsByLine;
-        const hasTrips = number => starts[number + 1] > starts[number];
-
         return (this.linesWithTrips ??= this.lineIds
-            .filter(id => hasTrips(this.lineNumbers.get(id)))
+            .filter(id => groupSize(this.data.patternsByLine, this.lineNumbers.get(id)) > 0)
             .map(id => this.line(id)));
     }
 
@@ -68,10 +65,10 @@ class Timetable {
     }
 
     makeStopPoints() {
-        const { starts } = this.data.patternsByStop;
+        const { stops, patternsByStop } = this.data;
         const points = [];
-        for (let number = 1; number < starts.length - 1; number++) {
-            const position = starts[number + 1] > starts[number] && this.stopPosition(number);
+        for (let number = 1; number < stops.lat.length; number++) {
+            const position = groupSize(patternsByStop, number) > 0 && this.stopPosition(number);
             if (position) points.push({ number, lat: position[0], lon: position[1] });
         }
         return points;
@@ -96,8 +93,8 @@ class Timetable {
     }
 
     stopName(number) {
-        const { name, parent } = this.data.stops;
-        return this.text(name[number] || name[parent[number]]) || this.stopKeyOf(number);
+        const { name } = this.data.stops;
+        return this.text(name[number] || name[this.stationOf(number)]) || this.stopKeyOf(number);
     }
 
     /** `[lat, lon]`, or null where the feed gives none. */

@@ -75,3 +75,7 @@ export function* groupValuesBy(keys, values, groupCount) {
 }
 
 export const groupOf = ({ starts, members }, key) => members.subarray(starts[key], starts[key + 1]);
+
+export const groupSize = ({ starts }, key) => starts[key + 1] - starts[key];
+
+export const viewOf = bytes => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

@@ -2,6 +2,7 @@ import CRC32 from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
 
 import { Fault } from '../Fault.js';
+import { viewOf } from './columns.js';
 
 // fflate's own Unzip neither reads the central directory nor checks CRCs, so it would miss a cut-off or damaged file.
 
@@ -17,8 +18,7 @@ const DEFLATED = 8;
 
 function viewAt(source, offset, length) {
     if (offset < 0 || offset + length > source.size) throw new Fault('zipDamaged');
-    const bytes = source.read(offset, length);
-    return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+    return viewOf(source.read(offset, length));
 }
 
 const u16 = (view, at) => view.getUint16(at, true);

@@ -1,3 +1,4 @@
+import { compareText } from '../../compare.js';
 import { Column, groupOf, groupValuesBy } from '../columns.js';
 import { NO_POSITION } from '../gtfs/Draft.js';
 import { textOf } from '../SliceSet.js';
@@ -34,7 +35,7 @@ export function buildLines({ lines, lineIds }) {
     });
     built
         .map(line => [withPaddedNumbers(line.shortName), line])
-        .sort(([a], [b]) => (a > b) - (a < b))
+        .sort(([a], [b]) => compareText(a, b))
         .forEach(([, line], rank) => (line.rank = rank));
     return built;
 }

@@ -1,7 +1,7 @@
 import { Fault } from '../../Fault.js';
-import { Column } from '../columns.js';
+import { Column, viewOf } from '../columns.js';
 import { CsvRow, MAX_COLUMNS } from './CsvRow.js';
-import { sameBytes, viewOf } from './sameBytes.js';
+import { sameBytes } from './sameBytes.js';
 
 const LF = 10;
 const CR = 13;

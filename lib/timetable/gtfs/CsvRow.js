@@ -2,8 +2,9 @@ import { strFromU8 } from 'fflate';
 
 import { Fault } from '../../Fault.js';
 import { parseDay } from '../../time.js';
+import { viewOf } from '../columns.js';
 import { RowEndings } from './RowEndings.js';
-import { sameBytes, viewOf } from './sameBytes.js';
+import { sameBytes } from './sameBytes.js';
 
 export const MAX_COLUMNS = 512;
 export const BLANK = -1;

@@ -1,6 +1,6 @@
-import { Column } from '../columns.js';
+import { Column, viewOf } from '../columns.js';
 import { SliceSet } from '../SliceSet.js';
-import { sameBytes, viewOf } from './sameBytes.js';
+import { sameBytes } from './sameBytes.js';
 
 // In a file whose endings never repeat, remembering more would only cost memory.
 const MOST_ENDINGS = 1 << 18;

@@ -1,5 +1,3 @@
-export const viewOf = bytes => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
 /** Compares four bytes at a time, which matters most where there is no JIT. */
 export function sameBytes(view, from, otherView, otherFrom, length) {
     if (length < 4) {
