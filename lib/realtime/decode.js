@@ -15,8 +15,8 @@ const delimited = field => (field << 3) | 2;
 const FEED = { header: delimited(1), entity: delimited(2) };
 const ENTITY = { isDeleted: 2 << 3, tripUpdate: delimited(3), vehicle: delimited(4) };
 const TRIP_DESCRIPTOR = delimited(1);
+const DESCRIPTOR = { tripId: delimited(1), routeId: delimited(5) };
 const LAST_INSTANT = Date.UTC(3000, 0);
-const NO_TRIP = new TripDescriptor();
 
 /** A field that was sent, else undefined. The bindings read an absent number as 0. */
 export const sent = (message, field) => (message && Object.hasOwn(message, field) ? message[field] : undefined);
@@ -35,13 +35,46 @@ function endOfField(reader, limit) {
     return reader.pos + length;
 }
 
-function peekTrip(reader, end) {
+/** Where the two ids of a trip descriptor lie in `bytes`. A city's feed has thousands, so few are made into strings. */
+class TripIds {
+    constructor(bytes) {
+        this.bytes = bytes;
+        this.tripFrom = this.tripTo = this.routeFrom = this.routeTo = 0;
+    }
+
+    get tripId() {
+        return protobuf.util.utf8.read(this.bytes, this.tripFrom, this.tripTo);
+    }
+
+    get routeId() {
+        return protobuf.util.utf8.read(this.bytes, this.routeFrom, this.routeTo);
+    }
+}
+
+function peekTrip(reader, limit) {
+    const ids = new TripIds(reader.buf);
+    let end = 0;
+
+    while (end === 0 && reader.pos < limit) {
+        const tag = reader.uint32();
+        if (tag === TRIP_DESCRIPTOR) end = endOfField(reader, limit);
+        else reader.skipType(tag & 7);
+    }
     while (reader.pos < end) {
         const tag = reader.uint32();
-        if (tag === TRIP_DESCRIPTOR) return TripDescriptor.decode(reader, reader.uint32());
-        reader.skipType(tag & 7);
+        if (tag === DESCRIPTOR.tripId) {
+            ids.tripTo = endOfField(reader, end);
+            ids.tripFrom = reader.pos;
+            reader.pos = ids.tripTo;
+        } else if (tag === DESCRIPTOR.routeId) {
+            ids.routeTo = endOfField(reader, end);
+            ids.routeFrom = reader.pos;
+            reader.pos = ids.routeTo;
+        } else {
+            reader.skipType(tag & 7);
+        }
     }
-    return NO_TRIP;
+    return ids;
 }
 
 function readIfWanted(reader, limit, Message, wants) {
@@ -97,8 +130,8 @@ function readFeed(bytes, wanted) {
 const looksLikeText = bytes => /^(\xef\xbb\xbf)?\s*[<{[]/.test(String.fromCharCode(...bytes.subarray(0, 64)));
 
 /**
- * Decodes a GTFS-Realtime feed to `{ headerAt, updates, vehicles }`. Only each entity's trip descriptor is read, unless
- * `wantsUpdate(trip)` or `wantsVehicle(trip)` asks for the rest.
+ * Decodes a GTFS-Realtime feed to `{ headerAt, updates, vehicles }`. Only each entity's TripIds are read, unless
+ * `wantsUpdate(ids)` or `wantsVehicle(ids)` asks for the rest.
  */
 export function decodeFeed(bytes, wanted) {
     if (bytes.length === 0) throw new Fault('feedEmpty');

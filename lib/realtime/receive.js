@@ -1,4 +1,4 @@
-import { keyOf, lineOf, Run } from '../arrivals/Run.js';
+import { keyOf, Run } from '../arrivals/Run.js';
 import { MINUTE } from '../time.js';
 import { decodeFeed, instantOf, TRIP } from './decode.js';
 import { identifyRun, runOfVehicle } from './identify.js';
@@ -18,8 +18,10 @@ const VEHICLES_COUNT_FOR = 3 * MINUTE;
 const NOT_RUNNING = { [TRIP.CANCELED]: 'cancelled', [TRIP.DELETED]: 'deleted' };
 
 /** The timetable's word on a trip's line comes first: some feeds' route ids are not the timetable's. */
-const lineNamed = (timetable, { tripId, routeId }) =>
-    lineOf(timetable, { trip: timetable.tripNumber(tripId), lineId: routeId });
+const lineNamed = (timetable, trip, named) => (trip === 0 ? named.routeId : timetable.patternOfTrip(trip).lineId);
+
+const lineOfIds = (timetable, ids) =>
+    lineNamed(timetable, timetable.tripNumberIn(ids.bytes, ids.tripFrom, ids.tripTo), ids);
 
 /** A feed's messages with the instant of each, oldest first, so that the newer of two for one run wins. */
 function oldestFirst(messages, headerAt, now) {
@@ -33,8 +35,8 @@ function readTripUpdates(timetable, { lineIds, runs: before }, bytes, now) {
     const lines = new Set(lineIds);
     const heardLines = new Set();
     const { headerAt = null, updates } = decodeFeed(bytes, {
-        wantsUpdate(descriptor) {
-            const lineId = lineNamed(timetable, descriptor);
+        wantsUpdate(ids) {
+            const lineId = lineOfIds(timetable, ids);
             heardLines.add(lineId);
             return lines.has(lineId);
         },
@@ -68,11 +70,13 @@ function readTripUpdates(timetable, { lineIds, runs: before }, bytes, now) {
 
 function readVehicles(timetable, { lineIds, runs: before }, bytes, now) {
     const lines = new Set(lineIds);
-    const extraIds = new Set(Object.values(before).map(run => run.extraId));
+    const extraIds = new Set(Object.values(before).flatMap(run => run.extraId ?? []));
     const { headerAt = null, vehicles } = decodeFeed(bytes, {
-        // A vehicle that names no trip may be named by a trip update.
-        wantsVehicle: trip =>
-            !(trip.tripId || trip.routeId) || lines.has(lineNamed(timetable, trip)) || extraIds.has(trip.tripId),
+        wantsVehicle(ids) {
+            const lineId = lineOfIds(timetable, ids);
+            // A vehicle that names no trip may be named by a trip update.
+            return lines.has(lineId) || !(lineId || ids.tripId) || (extraIds.size > 0 && extraIds.has(ids.tripId));
+        },
     });
     const runs = Object.fromEntries(
         Object.entries(before).filter(([, run]) => run.update || !isOver(timetable, run, now)),
@@ -90,7 +94,8 @@ function readVehicles(timetable, { lineIds, runs: before }, bytes, now) {
             runs[run.key] = { ...live, vehicle };
         } else if (seen.position && message.trip) {
             const id = message.vehicle?.id || String(strays.length);
-            strays.push({ ...seen, id, lineId: lineNamed(timetable, message.trip) });
+            const lineId = lineNamed(timetable, timetable.tripNumber(message.trip.tripId), message.trip);
+            strays.push({ ...seen, id, lineId });
         }
     }
     return { vehiclesHeaderAt: headerAt, runs, strays };

@@ -87,7 +87,7 @@ export class SliceSet {
         return { starts: this.starts.toArray(), members: this.members.toArray() };
     }
 
-    /** The stored form that `findText` can search too. */
+    /** The stored form that `findSlice` can search too. */
     toIndex() {
         return { ...this.toGroups(), slots: this.slots };
     }
@@ -95,16 +95,8 @@ export class SliceSet {
 
 export const textOf = (groups, number) => strFromU8(groupOf(groups, number));
 
-// Every trip in a realtime feed is looked up, and a new array for each would keep the garbage collector busy.
-const encoder = new TextEncoder();
-let encoded = new Uint8Array(256);
-
-/** The number of `text` in a stored index, or 0. */
-export function findText({ slots, starts, members }, text) {
-    const room = String(text).length * 3;
-    if (room > encoded.length) encoded = new Uint8Array(room);
-
-    const { written } = encoder.encodeInto(text, encoded);
-    const slot = probe(slots, starts, members, hashOf(encoded, 0, written), encoded, 0, written);
+/** The number of `values[from..to]` in a stored index, or 0. */
+export function findSlice({ slots, starts, members }, values, from = 0, to = values.length) {
+    const slot = probe(slots, starts, members, hashOf(values, from, to), values, from, to);
     return Math.max(0, slots[slot] - 1);
 }

@@ -1,9 +1,11 @@
+import { strToU8 } from 'fflate';
+
 import { Calendar } from './Calendar.js';
 import { groupOf, groupSize } from './columns.js';
 import { unpack } from './format.js';
 import { DEGREE, NO_POSITION } from './gtfs/Draft.js';
 import { Pattern } from './Pattern.js';
-import { findText, textOf } from './SliceSet.js';
+import { findSlice, textOf } from './SliceSet.js';
 
 /** The distinct results of `keysOf(pattern)`, those with most trips first. */
 function rankByTrips(patterns, keysOf) {
@@ -80,7 +82,7 @@ class Timetable {
     }
 
     stopNumber(stopKey) {
-        return findText(this.data.stopIds, stopKey);
+        return findSlice(this.data.stopIds, strToU8(stopKey));
     }
 
     stopKeyOf(number) {
@@ -191,7 +193,12 @@ class Timetable {
 
     /** The number of a trip that can run, or 0. */
     tripNumber(tripId) {
-        const trip = findText(this.data.tripIds, tripId);
+        return this.tripNumberIn(strToU8(tripId));
+    }
+
+    /** As `tripNumber`, for an id that is still UTF-8. */
+    tripNumberIn(bytes, from, to) {
+        const trip = findSlice(this.data.tripIds, bytes, from, to);
         return this.data.trips.pattern[trip] === 0 ? 0 : trip;
     }
 

@@ -53,6 +53,11 @@ describe('matching a run', () => {
         ],
     ])('%s', (_, entities, expected) => expect(boardAfter(town, entities)).toBe(expected));
 
+    test.each(['平日_08時', 'línea 7 🚌'])('by the trip id %s, whatever route id comes with it', tripId => {
+        const entities = [update({ tripId, routeId: 'another' }, DELAY)];
+        expect(boardAfter(timetableOf(tripTables([tripId, '08:00'])), entities)).toBe(`${tripId} 08:12 live`);
+    });
+
     test('with no date, after midnight, is yesterday’s run', () => {
         expect(boardAfter(timetableOf(tripTables(['t1', '23:55'])), [update('t1', DELAY)], '00:01')).toBe(
             't1 00:07 live',
