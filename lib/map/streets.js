@@ -24,14 +24,15 @@ function pairMemory() {
 /** Each pattern's course, or none where earlier ones join all its stops. Most patterns add no street. */
 function* coursesOf(timetable) {
     const isNewLeg = pairMemory();
-    const addsLeg = ({ stopKeys }) => stopKeys.filter((key, i) => i > 0 && isNewLeg(stopKeys[i - 1], key)).length > 0;
-    const stopToStop = ({ stopKeys }) =>
-        stopKeys.map(key => timetable.stop(key)).flatMap(({ lat, lon }) => (lat === null ? [] : [[lat, lon]]));
     const patterns = timetable.lines.flatMap(line => timetable.patternsOf(line.id));
 
     for (const pattern of patterns.sort((a, b) => (a.shape < 0) - (b.shape < 0))) {
-        if (!addsLeg(pattern)) yield [];
-        else yield pattern.shape < 0 ? stopToStop(pattern) : timetable.shapePoints(pattern.shape);
+        const stops = Array.from({ length: pattern.length }, (_, place) => pattern.stopAt(place));
+        const newLegs = stops.filter((stop, i) => i > 0 && isNewLeg(stops[i - 1], stop));
+
+        if (newLegs.length === 0) yield [];
+        else if (pattern.shape >= 0) yield timetable.shapePoints(pattern.shape);
+        else yield stops.map(stop => timetable.stopPosition(stop)).filter(Boolean);
     }
 }
 

@@ -3,15 +3,16 @@ import { nearest } from '../../../lib/map/plane.js';
 import { project } from '../../../lib/map/projection.js';
 import { streetSteps } from '../../../lib/map/streets.js';
 import { finish } from '../../../lib/steps.js';
+import { timetableOf, tripTables } from '../../support/feeds.js';
 import { openZip } from '../../support/openZip.js';
 
 const POSITIONS = { a: [50, 10], b: [50, 10.01], c: [50.01, 10.01], d: [49.99, 10.01], x: [null, null] };
 
-const withoutShapes = (...patterns) => ({
-    lines: [{ id: '1' }],
-    patternsOf: () => patterns.map(letters => ({ shape: -1, stopKeys: [...letters] })),
-    stop: key => ({ lat: POSITIONS[key][0], lon: POSITIONS[key][1] }),
-});
+const withoutShapes = (...patterns) =>
+    timetableOf({
+        stops: ['stop_id,stop_lat,stop_lon', ...Object.entries(POSITIONS).map(stop => stop.flat().join())],
+        ...tripTables(...patterns.map(letters => [letters, '08:00', letters])),
+    });
 const streetsOf = timetable => finish(streetSteps(timetable));
 const through = letters => [...letters].map(key => project(...POSITIONS[key]));
 
