@@ -3,15 +3,16 @@ import { useTheme } from 'react-native-paper';
 
 import { describePending } from '../../lib/arrivals/board';
 import { useRegion } from '../../lib/state/regions';
+import { usePercentDone } from '../../lib/state/timetableProgress';
 import { cancelTimetable, downloadTimetable } from '../../lib/state/timetables';
 import { t } from '../../lib/text';
 import Notice from '../ui/Notice';
 import PillButton from '../ui/PillButton';
 import { RADIUS, SPACE } from '../ui/theme';
 
-function ProgressBar({ label, share }) {
+function ProgressBar({ label, regionId }) {
     const { colors } = useTheme();
-    const percent = Math.round(share * 100);
+    const percent = usePercentDone(regionId);
 
     return (
         <View
@@ -33,14 +34,14 @@ export default function TimetableProgress({ regionId, state }) {
     // A stored timetable opens in a blink, so anything shown meanwhile would only flash.
     if (state.phase === 'opening') return null;
 
-    const { title, message, progress } = describePending(state, region);
+    const { title, message } = describePending(state, region);
     return state.phase === 'idle' ? (
         <Notice icon="calendar-alert" title={title} message={message}>
             <PillButton tone="strong" label={t('common.retry')} onPress={() => downloadTimetable(regionId)} />
         </Notice>
     ) : (
         <Notice icon="calendar-import" title={title} message={message}>
-            <ProgressBar label={title} share={progress ?? 0} />
+            <ProgressBar label={title} regionId={regionId} />
             <PillButton tone="outline" label={t('common.cancel')} onPress={() => cancelTimetable(regionId)} />
         </Notice>
     );

@@ -28,7 +28,8 @@ function LiveBoard({ selection, title, message, ...frame }) {
     if (message) return <WallFrame {...frame} demo={demo} message={message} />;
     if (pending) {
         const words = status === 'loading' ? pending.message : `${pending.message} ${t('wall.retrying')}`;
-        return <WallFrame {...frame} title={title} demo={demo} message={{ ...pending, message: words }} />;
+        const waiting = { ...pending, message: words, regionId: selection.regionId };
+        return <WallFrame {...frame} title={title} demo={demo} message={waiting} />;
     }
     return <WallFrame {...frame} title={title ?? stopName} demo={demo} banner={banner} rows={rows} />;
 }

@@ -1,5 +1,6 @@
 import { describePending } from '../../lib/arrivals/board';
 import { regionById } from '../../lib/state/regions';
+import { usePercentDone } from '../../lib/state/timetableProgress';
 import { cancelTimetable, downloadTimetable, useTimetable } from '../../lib/state/timetables';
 import { detailLine, t } from '../../lib/text';
 import WatchButton from './WatchButton';
@@ -8,17 +9,16 @@ import WatchNote from './WatchNote';
 /** Calls `children` with a region's timetable. Until then it shows the download, in words that fit a watch. */
 export default function WatchTimetableGate({ regionId, children }) {
     const state = useTimetable(regionId);
+    const percent = usePercentDone(regionId);
     if (state.timetable) return children(state.timetable);
     if (state.phase === 'opening') return null;
 
-    const { title, message, progress } = describePending(state, regionById(regionId));
+    const { title, message } = describePending(state, regionById(regionId));
     const failed = state.phase === 'idle';
 
     return (
         <>
-            <WatchNote role="status">
-                {detailLine(title, failed ? message : progress > 0 && `${Math.round(progress * 100)}%`)}
-            </WatchNote>
+            <WatchNote role="status">{detailLine(title, failed ? message : percent > 0 && `${percent}%`)}</WatchNote>
             <WatchButton
                 label={t(failed ? 'common.retry' : 'common.cancel')}
                 onPress={() => (failed ? downloadTimetable : cancelTimetable)(regionId)}

@@ -7,8 +7,8 @@ import { MINUTE } from '../time.js';
 import { lineArrivals } from './arrivals.js';
 import { describeLostLine, describeRows } from './wording.js';
 
-/** What to show for a timetable `{ phase, progress, fault }` that is not there yet. */
-export function describePending({ phase, progress, fault }, region) {
+/** What to show for a timetable `{ phase, fault }` that is not there yet. */
+export function describePending({ phase, fault }, region) {
     const failed = phase === 'idle';
     const name = region?.name ?? '';
 
@@ -17,7 +17,6 @@ export function describePending({ phase, progress, fault }, region) {
             name,
         }),
         message: fault?.message ?? t('timetable.once'),
-        progress: failed ? null : progress,
     };
 }
 
@@ -30,8 +29,8 @@ function nextChange(lines, feed, now) {
 }
 
 /**
- * Everything that a board shows, as `{ board, changesAt }`. `stored` is the region's `{ timetable, phase, progress,
- * fault }`, and `feed` is shaped like NO_FEED.
+ * Everything that a board shows, as `{ board, changesAt }`. `stored` is the region's `{ timetable, phase, fault }`,
+ * and `feed` is shaped like NO_FEED.
  */
 export function describeBoard({ selection: saved, region, stored, feed, offline, clockOffset, now }) {
     const { timetable } = stored;

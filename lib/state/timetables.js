@@ -8,13 +8,14 @@ import { openTimetable } from '../timetable/Timetable';
 import { boardNow } from './clock';
 import { createPauses } from './pauses';
 import { refreshRegions, regionById } from './regions';
+import { reportProgress } from './timetableProgress';
 import { fetchTimetable, lastCheck, timetableFile } from './timetableUpdates';
 
-const UNOPENED = { timetable: null, phase: 'opening', progress: null, fault: null };
+const UNOPENED = { timetable: null, phase: 'opening', fault: null };
 // Faults of the connection pass by themselves, and the live feed's banner already tells of them.
 const PASSING_FAULTS = ['timeout', 'unreachable', 'busy'];
 
-/** For each region, `{ timetable, phase, progress, fault }`. `phase` is 'opening', 'downloading', 'importing' or 'idle'. */
+/** For each region, `{ timetable, phase, fault }`. `phase` is 'opening', 'downloading', 'importing' or 'idle'. */
 export const useTimetables = create(() => ({}));
 
 const openings = new Map();
@@ -69,26 +70,24 @@ async function runDownload(regionId, cancel) {
     let bytes = 0;
 
     function report({ phase, progress, received }) {
-        const shown = { phase, progress: progress && Math.floor(progress * 100) / 100 };
-        const state = timetableState(regionId);
         bytes = received;
         // An update happens behind the board.
-        if (!current && (shown.phase !== state.phase || shown.progress !== state.progress)) update(regionId, shown);
+        if (current) return;
+
+        reportProgress(regionId, progress);
+        if (phase !== timetableState(regionId).phase) update(regionId, { phase });
     }
 
     try {
         const result = await fetchTimetable(await listedRegion(regionId), current, { cancel, report });
         forgetFailures(regionId);
-        update(regionId, { ...result, phase: 'idle', progress: null });
+        update(regionId, { ...result, phase: 'idle' });
     } catch (error) {
         const fault = Fault.from(error);
         holdOff(regionId, { cancelled: fault.code === 'cancelled', bytes, hasTimetable: Boolean(current) });
-        update(regionId, {
-            phase: 'idle',
-            progress: null,
-            fault: current && PASSING_FAULTS.includes(fault.code) ? null : fault,
-        });
+        update(regionId, { phase: 'idle', fault: current && PASSING_FAULTS.includes(fault.code) ? null : fault });
     }
+    reportProgress(regionId, null);
 }
 
 /** Downloads now, or joins the download under way. Never rejects. */

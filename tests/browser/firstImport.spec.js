@@ -17,6 +17,26 @@ test('a download can be cancelled, and tried again', async ({ page }) => {
     await expect(firstRow(page)).toContainText('LIVE');
 });
 
+for (const address of ['/find?region=testville', '/wall?region=testville&stop=1&lines=1']) {
+    test(`${address} shows how far a download has come, until it fails`, async ({ page, launcher }) => {
+        let reply;
+        function sendPart(request, response) {
+            reply = response.writeHead(200, { 'Content-Length': 1000 });
+            reply.write(new Uint8Array(400));
+        }
+        await launcher.addRegion({ static: sendPart });
+        await page.goto(address);
+        const bar = page.getByRole('progressbar');
+        await expect(bar).toHaveAttribute('aria-valuenow', '40');
+
+        reply.write(new Uint8Array(350));
+        await expect(bar).toHaveAttribute('aria-valuenow', '75');
+
+        reply.destroy();
+        await expect(bar).toHaveCount(0);
+    });
+}
+
 test('a full disk is named, and the board still shows', async ({ page }) => {
     await page.addInitScript(() => {
         IDBObjectStore.prototype.put = () => {
