@@ -20,7 +20,6 @@ export function* importSteps(source, pieceSize = PIECE_SIZE.fast) {
     const { shapes, shapeNumbers } = yield* buildShapes(draft);
     const service = yield* buildTrips(draft, shapeNumbers);
     const calendar = yield* buildCalendar(draft, service.trips);
-    if (draft.stops.listed.length === 0) throw new Fault('emptyFile', { file: 'stops.txt' });
     if (calendar.firstDay > calendar.lastDay) throw new Fault('noService');
 
     const stops = buildStops(draft);

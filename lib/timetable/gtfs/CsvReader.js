@@ -28,9 +28,15 @@ export class CsvReader {
         // The last first cell that was split, with its comma. The rows of a trip or a shape all begin alike.
         this.leadStart = 0;
         this.leadLength = 0;
+        this.hasRows = false;
         this.onRow = header => {
             header.takeAsHeader();
-            this.onRow = begin(header);
+            const readRow = begin(header);
+            this.onRow = first => {
+                this.hasRows = true;
+                this.onRow = readRow;
+                readRow(first);
+            };
         };
     }
 

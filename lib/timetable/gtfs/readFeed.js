@@ -18,6 +18,8 @@ const READERS = {
     'shapes.txt': tables.readShapes,
 };
 const REQUIRED = ['stop_times.txt', 'agency.txt', 'stops.txt', 'routes.txt', 'trips.txt'];
+// A line that routes.txt lacks goes by its id.
+const NEED_ROWS = REQUIRED.filter(name => name !== 'routes.txt');
 
 /** The feed's files by name: those beside the stop_times.txt that lies nearest to the top of the zip. */
 function findFiles(entries) {
@@ -55,6 +57,7 @@ function* readFile(pieces, name, draft) {
     }
     if (rowFault) throw rowFault;
     csv.end();
+    if (!csv.hasRows && NEED_ROWS.includes(name)) throw new Fault('emptyFile', { file: name });
     readRow?.end?.();
 }
 
@@ -72,6 +75,5 @@ export function* readFeed(source, pieceSize) {
         for (const size of readFile(unzip(source, files.get(name), pieceSize), name, draft))
             yield (done += size) / total;
     }
-    if (draft.timezone === null) throw new Fault('emptyFile', { file: 'agency.txt' });
     return draft;
 }

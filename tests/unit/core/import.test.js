@@ -155,7 +155,9 @@ describe('a zip is refused', () => {
     test.each([
         ['agency', [TOWN.agency[0]], 'emptyFile', { file: 'agency.txt' }],
         ['stops', [], 'emptyFile', { file: 'stops.txt' }],
-        ['stop_times', [STOP_TIMES], 'noService', {}],
+        ['trips', [TOWN.trips[0], ',,'], 'emptyFile', { file: 'trips.txt' }],
+        ['stop_times', [STOP_TIMES], 'emptyFile', { file: 'stop_times.txt' }],
+        ['calendar', [TOWN.calendar[0]], 'noService', {}],
         ['trips', ['trip_id,route_id'], 'missingColumn', { file: 'trips.txt', column: 'service_id' }],
         ['stops', [TOWN.stops[0], 'A,"Ash,40,-73', 'B,Birch'], 'unclosedRow', { file: 'stops.txt', line: 2 }],
     ])('with %s as %j', (name, rows, code, details) => {
