@@ -100,3 +100,13 @@ export function findSlice({ slots, starts, members }, values, from = 0, to = val
     const slot = probe(slots, starts, members, hashOf(values, from, to), values, from, to);
     return Math.max(0, slots[slot] - 1);
 }
+
+// In a browser, a new array for each text costs more than the look-up.
+const encoder = new TextEncoder();
+let encoded = new Uint8Array(256);
+
+export function findText(index, text) {
+    const room = String(text).length * 3;
+    if (room > encoded.length) encoded = new Uint8Array(room);
+    return findSlice(index, encoded, 0, encoder.encodeInto(text, encoded).written);
+}

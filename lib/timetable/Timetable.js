@@ -1,11 +1,9 @@
-import { strToU8 } from 'fflate';
-
 import { Calendar } from './Calendar.js';
 import { groupOf, groupSize } from './columns.js';
 import { unpack } from './format.js';
 import { DEGREE, NO_POSITION } from './gtfs/Draft.js';
 import { Pattern } from './Pattern.js';
-import { findSlice, textOf } from './SliceSet.js';
+import { findSlice, findText, textOf } from './SliceSet.js';
 
 /** The distinct results of `keysOf(pattern)`, those with most trips first. */
 function rankByTrips(patterns, keysOf) {
@@ -82,7 +80,7 @@ class Timetable {
     }
 
     stopNumber(stopKey) {
-        return findSlice(this.data.stopIds, strToU8(stopKey));
+        return findText(this.data.stopIds, stopKey);
     }
 
     stopKeyOf(number) {
@@ -193,12 +191,15 @@ class Timetable {
 
     /** The number of a trip that can run, or 0. */
     tripNumber(tripId) {
-        return this.tripNumberIn(strToU8(tripId));
+        return this.ifRunnable(findText(this.data.tripIds, tripId));
     }
 
     /** As `tripNumber`, for an id that is still UTF-8. */
     tripNumberIn(bytes, from, to) {
-        const trip = findSlice(this.data.tripIds, bytes, from, to);
+        return this.ifRunnable(findSlice(this.data.tripIds, bytes, from, to));
+    }
+
+    ifRunnable(trip) {
         return this.data.trips.pattern[trip] === 0 ? 0 : trip;
     }
 
