@@ -76,7 +76,7 @@ function fitStops(path, positions) {
 /** A pattern's route: its `points`, the metres `along` it at each point, and `stopAlong` at each stop. */
 export const routePath = memoByObject(pattern => {
     const { timetable } = pattern;
-    const known = Array.from({ length: pattern.length }, (_, place) => timetable.stopPosition(pattern.stopAt(place)));
+    const known = pattern.stopNumbers().map(stop => timetable.stopPosition(stop));
     let last = known.find(Boolean) ?? [0, 0];
     const positions = known.map(position => (last = position ?? last));
 

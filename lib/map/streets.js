@@ -27,7 +27,7 @@ function* coursesOf(timetable) {
     const patterns = timetable.lines.flatMap(line => timetable.patternsOf(line.id));
 
     for (const pattern of patterns.sort((a, b) => (a.shape < 0) - (b.shape < 0))) {
-        const stops = Array.from({ length: pattern.length }, (_, place) => pattern.stopAt(place));
+        const stops = pattern.stopNumbers();
         const newLegs = stops.filter((stop, i) => i > 0 && isNewLeg(stops[i - 1], stop));
 
         if (newLegs.length === 0) yield [];

@@ -15,9 +15,11 @@ export class Pattern {
     }
 
     get stopKeys() {
-        return (this.madeStopKeys ??= Array.from({ length: this.length }, (_, place) =>
-            this.timetable.stopKeyOf(this.stopAt(place)),
-        ));
+        return (this.madeStopKeys ??= this.stopNumbers().map(stop => this.timetable.stopKeyOf(stop)));
+    }
+
+    stopNumbers() {
+        return Array.from({ length: this.length }, (_, place) => this.stopAt(place));
     }
 
     stopAt(place) {
