@@ -51,15 +51,20 @@ class TripIds {
     }
 }
 
+/** Moves into a message's trip descriptor, and returns where it ends. A missing one counts as empty. */
+function enterDescriptor(reader, limit) {
+    while (reader.pos < limit) {
+        const tag = reader.uint32();
+        if (tag === TRIP_DESCRIPTOR) return endOfField(reader, limit);
+        reader.skipType(tag & 7);
+    }
+    return reader.pos;
+}
+
 function peekTrip(reader, limit) {
     const ids = new TripIds(reader.buf);
-    let end = 0;
+    const end = enterDescriptor(reader, limit);
 
-    while (end === 0 && reader.pos < limit) {
-        const tag = reader.uint32();
-        if (tag === TRIP_DESCRIPTOR) end = endOfField(reader, limit);
-        else reader.skipType(tag & 7);
-    }
     while (reader.pos < end) {
         const tag = reader.uint32();
         if (tag === DESCRIPTOR.tripId) {
