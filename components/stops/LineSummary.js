@@ -10,7 +10,7 @@ export default function LineSummary({ line, detail }) {
 
     return (
         <View style={styles.row}>
-            <LineBadge line={line} size={16} style={styles.badge} />
+            <LineBadge line={line} size={16} wide />
             <View style={styles.words}>
                 {name ? <Text variant="titleSmall">{name}</Text> : null}
                 {detail ? <Text variant="bodyMedium">{detail}</Text> : null}
@@ -21,7 +21,5 @@ export default function LineSummary({ line, detail }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md, rowGap: SPACE.xs },
-    // Room for three characters, so that a list's names line up.
-    badge: { minWidth: 54 },
     words: { flexGrow: 1, flexBasis: '50%' },
 });

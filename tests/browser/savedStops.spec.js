@@ -17,6 +17,17 @@ test('acceptance 3: a fourth line stays unticked, and a toast explains the limit
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
 });
 
+for (const percent of [100, 150]) {
+    test(`the names in a list of lines start level with each other at ${percent}% text size`, async ({ page }) => {
+        const devTools = await page.context().newCDPSession(page);
+        await devTools.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
+        await page.goto('/lines?region=demo&stop=market-square-east');
+        const startOf = async line => (await lineBox(page, line).getByText('towards').boundingBox()).x;
+
+        expect(await startOf('104')).toBe(await startOf('7'));
+    });
+}
+
 test('where a line leaves both ways, its direction can be chosen', async ({ page }) => {
     await page.goto('/lines?region=demo&stop=central-station');
     await lineBox(page, '7').click();
