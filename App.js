@@ -6,11 +6,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import AwakeForDownload from './components/importer/AwakeForDownload';
+import ImportHost from './components/importer/ImportHost';
 import { screens } from './components/screens';
 import GestureRoot from './components/ui/GestureRoot';
 import Glyph from './components/ui/Glyph';
@@ -18,6 +20,7 @@ import { FONT, THEMES } from './components/ui/theme';
 import ToastHost from './components/ui/ToastHost';
 import { resumeWall } from './components/wall/resumeWall';
 import { deviceKind } from './lib/device/display';
+import { useLanguage } from './lib/state/language';
 import { useSettings } from './lib/state/settings';
 import { startApp } from './lib/state/start';
 import { t } from './lib/text';
@@ -55,6 +58,8 @@ export default function App() {
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     const navigation = useNavigationContainerRef();
     const theme = useChosenTheme();
+    const language = useLanguage(state => state.code);
+    const inLanguage = ({ children }) => <Fragment key={language}>{children}</Fragment>;
 
     useEffect(() => {
         startApp().then(() => setStarted(true));
@@ -74,13 +79,15 @@ export default function App() {
                         documentTitle={{ formatter: () => t('appName') }}
                         onReady={() => resumeWall(navigation)}
                     >
-                        <Stack.Navigator screenOptions={{ headerShown: false }}>
+                        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={inLanguage}>
                             {screens.map(({ path, ...screen }) => (
                                 <Stack.Screen key={screen.name} {...screen} />
                             ))}
                         </Stack.Navigator>
                     </NavigationContainer>
                     <ToastHost />
+                    <AwakeForDownload />
+                    {!deviceKind && <ImportHost />}
                 </PaperProvider>
             </SafeAreaProvider>
         </GestureRoot>

@@ -7,6 +7,11 @@ const LOCATION_REASON = {
     en: 'Your location finds your region and the stops near you. It stays on this device.',
     es: 'Tu ubicación sirve para encontrar tu región y las paradas cercanas. No sale de este dispositivo.',
 };
+// expo-location always links CoreMotion, and App Store Connect refuses an upload that gives no purpose for it.
+const MOTION_REASON = {
+    en: 'Bus Board does not use motion data.',
+    es: 'Bus Board no usa datos de movimiento.',
+};
 const WIDGET = { name: 'NextBus', title: 'Next bus', description: 'The next buses at the stop on your board.' };
 
 // Libraries and the project template ask for these. The app uses none.
@@ -27,7 +32,7 @@ const locationPlugin = reason => [
         locationWhenInUsePermission: reason,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: reason && MOTION_REASON.en,
     },
 ];
 
@@ -95,6 +100,8 @@ export default function appConfig({ projectRoot }) {
     const [tv, wear] = [process.env.EXPO_TV === '1', process.env.EXPO_WEAR === '1'];
     const plugins = [
         ['expo-localization', { supportedLocales: Object.keys(LOCATION_REASON) }],
+        // Built with Xcode 27, an app with no scene life cycle crashes at launch.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         ['./plugins/withAppGroup.js', appGroup],
         './plugins/withPlainLaunch.js',
         ...(tv ? tvPlugins : wear ? wearPlugins : phonePlugins(appId, appGroup)),
@@ -108,7 +115,16 @@ export default function appConfig({ projectRoot }) {
         icon: './assets/icon.png',
         primaryColor: ACCENT,
         userInterfaceStyle: tv || wear ? 'dark' : 'automatic',
-        locales: tv ? {} : { es: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASON.es } } },
+        locales: tv
+            ? {}
+            : {
+                  es: {
+                      ios: {
+                          NSLocationWhenInUseUsageDescription: LOCATION_REASON.es,
+                          NSMotionUsageDescription: MOTION_REASON.es,
+                      },
+                  },
+              },
         ios: {
             // The TV app has the phone app's id, and so reads the same iCloud store.
             bundleIdentifier: appId,

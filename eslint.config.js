@@ -5,10 +5,12 @@ const PURE_MODULES = ['lib/**/*.js'];
 const IMPURE_MODULES = ['lib/state/**', 'lib/device/**'];
 const PLATFORM_PACKAGES = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*', 'zustand', 'axios', 'node:*'];
 const IMPORT_ORDER = { groups: ['builtin', 'external', 'parent', 'sibling'], 'newlines-between': 'ignore' };
+const TYPED_ARRAY = '/^(Big)?(Int|Uint|Float)\\d+(Clamped)?Array$/';
+const EMPTY_IN_HERMES = 'In Hermes, a typed array made from an iterator is empty. Use `new Int32Array([...items])`.';
 const READS_CLOCK = 'Pure modules take `now` as an argument.';
 
 export default [
-    { ignores: ['dist/', 'android/', 'ios/', '.expo/', 'test-results/'] },
+    { ignores: ['dist/', 'android/', 'ios/', 'tv/', '.expo/', 'test-results/', 'data/zoneRules.js'] },
     ...expo,
     {
         rules: {
@@ -40,9 +42,17 @@ export default [
                 'error',
                 { patterns: [...PLATFORM_PACKAGES, '**/state/*', '**/device/*', '**/components/*'] },
             ],
-            'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'performance', 'fetch', 'window'],
+            'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'performance', 'fetch', 'window', 'Intl'],
             'no-restricted-syntax': [
                 'error',
+                {
+                    selector: `MemberExpression[object.name=${TYPED_ARRAY}][property.name='from']`,
+                    message: EMPTY_IN_HERMES,
+                },
+                {
+                    selector: `NewExpression[callee.name=${TYPED_ARRAY}] > CallExpression[callee.property.name=/^(keys|values|entries)$/]`,
+                    message: EMPTY_IN_HERMES,
+                },
                 { selector: "MemberExpression[object.name='Date'][property.name='now']", message: READS_CLOCK },
                 { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: READS_CLOCK },
                 { selector: "CallExpression[callee.name='dayjs'][arguments.length=0]", message: READS_CLOCK },

@@ -9,7 +9,10 @@ const ES_MODULE_PACKAGES = [
     'react-error-boundary',
 ];
 
-const shared = { transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`] };
+const shared = {
+    modulePathIgnorePatterns: ['<rootDir>/tv/'],
+    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+};
 
 const onPlatform = platform => ({
     ...shared,
@@ -22,9 +25,15 @@ const onPlatform = platform => ({
 
 export default {
     projects: [
-        { ...shared, displayName: 'unit', testMatch: ['<rootDir>/tests/unit/**/*.test.js'] },
+        { ...shared, displayName: 'unit', testMatch: ['<rootDir>/tests/{unit,node}/**/*.test.js'] },
         { ...shared, displayName: 'shared', testMatch: ['<rootDir>/tests/shared/**/*.test.js'] },
         onPlatform('ios'),
         onPlatform('android'),
+        {
+            ...onPlatform('ios'),
+            displayName: 'tv',
+            moduleNameMapper: { '^react-native($|/.*)': '<rootDir>/node_modules/react-native-tvos$1' },
+            testMatch: ['<rootDir>/tests/tv/*.test.js'],
+        },
     ],
 };

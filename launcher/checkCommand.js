@@ -8,11 +8,10 @@ import { DEMO_REGION } from '../lib/demo/region.js';
 import { Fault } from '../lib/Fault.js';
 import { MEGABYTE } from '../lib/limits.js';
 import { t } from '../lib/text/index.js';
-import { importTimetable } from '../lib/timetable/import.js';
 import { openTimetable } from '../lib/timetable/Timetable.js';
 import { downloadFeed } from './downloadFeed.js';
 import { realtimeFindings, timetableFindings } from './feedFindings.js';
-import { withFileSource } from './fileSource.js';
+import { importFile } from './fileSource.js';
 import { FEED_FIELDS, readRegions } from './regions.js';
 import { printable } from './terminal.js';
 
@@ -38,7 +37,7 @@ async function* examineFeeds(region, folder) {
         if (region.demo) fs.writeFileSync(file, demoFeed(name, Date.now()));
         else await downloadFeed(url, file, name === 'static' ? 'zip' : 'realtime');
 
-        if (name === 'static') timetable = openTimetable(withFileSource(file, importTimetable));
+        if (name === 'static') timetable = openTimetable(await importFile(file));
         const { facts, problems } =
             name === 'static'
                 ? timetableFindings(timetable, region, Date.now())

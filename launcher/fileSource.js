@@ -1,15 +1,17 @@
 import fs from 'node:fs';
 
 import { Fault } from '../lib/Fault.js';
+import { importTimetable } from '../lib/timetable/import.js';
+import { NODE_UNPACKING } from './gunzip.js';
 
 const CAUSES = { ENOENT: 'fileMissing', EACCES: 'fileForbidden', EISDIR: 'fileIsFolder' };
 
 /** Calls `work` with a file as the importer's source, which reads it piece by piece. */
-export function withFileSource(path, work) {
+export async function withFileSource(path, work) {
     let file;
     try {
         file = fs.openSync(path, 'r');
-        return work({
+        return await work({
             size: fs.fstatSync(file).size,
             read(offset, length) {
                 const bytes = new Uint8Array(length);
@@ -22,3 +24,5 @@ export function withFileSource(path, work) {
         if (file !== undefined) fs.closeSync(file);
     }
 }
+
+export const importFile = path => withFileSource(path, source => importTimetable(source, NODE_UNPACKING));

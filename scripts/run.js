@@ -30,6 +30,6 @@ const TOOLS = {
     prettier: 'prettier/bin/prettier.cjs',
 };
 
-export const toolPath = name => path.join(ROOT, 'node_modules', TOOLS[name]);
+export const toolPath = (name, project = ROOT) => path.join(project, 'node_modules', TOOLS[name]);
 
-export const runTool = (name, args, options) => run(process.execPath, [toolPath(name), ...args], options);
+export const runTool = (name, args, options) => run(process.execPath, [toolPath(name, options?.cwd), ...args], options);

@@ -7,5 +7,5 @@ installBrowser();
 
 runTool('eslint', ['--max-warnings', '0', '.']);
 runTool('prettier', ['--check', '.']);
-runTool('jest', ['--selectProjects', 'unit', 'ios', 'android']);
+runTool('jest', ['--selectProjects', 'unit', 'ios', 'android', 'tv']);
 runTool('playwright', ['test', '--project', 'default']);

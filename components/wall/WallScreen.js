@@ -8,7 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { enterFullScreen, leaveFullScreen } from '../../lib/device/fullScreen';
 import { forgetWall, rememberWall, useWall } from '../../lib/state/wall';
-import { useScreenAwake } from '../../lib/state/wallAwake';
+import { useScreenAwake } from '../../lib/state/screenAwake';
 import { useShiftStep, useWallClock } from '../../lib/state/wallClock';
 import { t } from '../../lib/text';
 import { clockTime } from '../../lib/time';

@@ -1,6 +1,8 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
 import { loadSharedSnapshot, onSnapshotShared } from '../../lib/device/glanceShare';
+import { followSystemLanguage } from '../../lib/device/language';
+import { deviceTimeZone } from '../../lib/device/timeZone';
 import { faceAt } from '../../lib/glance/face';
 import { t } from '../../lib/text';
 import { clockTime } from '../../lib/time';
@@ -10,7 +12,7 @@ import AndroidWidget from './AndroidWidget';
 function drawing(snapshot, height) {
     const now = Date.now();
     const face = faceAt(snapshot, now);
-    const stamp = t('glance.asOf', { time: clockTime(now, Intl.DateTimeFormat().resolvedOptions().timeZone) });
+    const stamp = t('glance.asOf', { time: clockTime(now, deviceTimeZone()) });
     const inTheme = ({ colors }) => <AndroidWidget face={face} stamp={stamp} height={height} colors={colors} />;
 
     return { light: inTheme(THEMES.light), dark: inTheme(THEMES.dark) };
@@ -18,9 +20,10 @@ function drawing(snapshot, height) {
 
 /** Redraws the widget when the app has a new snapshot, and when Android asks, which it does with the app closed. */
 export function registerWidget() {
-    registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) =>
-        renderWidget(drawing(await loadSharedSnapshot(), widgetInfo.height)),
-    );
+    registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+        followSystemLanguage();
+        renderWidget(drawing(await loadSharedSnapshot(), widgetInfo.height));
+    });
     onSnapshotShared(snapshot =>
         requestWidgetUpdate({ widgetName: 'NextBus', renderWidget: ({ height }) => drawing(snapshot, height) }),
     );

@@ -8,7 +8,14 @@ const folder = () => new Directory(Platform.isTV ? Paths.cache : Paths.document,
 
 export const fileNamed = name => new File(folder(), encodeURIComponent(name));
 
+/** Puts a whole new file in its place. iOS deletes the old one first, so a kill can leave this step for the next start. */
+function settle(name) {
+    const ready = fileNamed(`${name}.ready`);
+    if (ready.exists) ready.moveSync(fileNamed(name), { overwrite: true });
+}
+
 export async function readFile(name) {
+    settle(name);
     const file = fileNamed(name);
     return file.exists ? file.bytes() : null;
 }
@@ -28,8 +35,10 @@ export function writing(size, write) {
 export async function writeFile(name, bytes) {
     const draft = fileNamed(`${name}.draft`);
     writing(bytes.length, () => {
+        settle(name);
         draft.create({ intermediates: true, overwrite: true });
         draft.write(bytes);
-        draft.moveSync(fileNamed(name), { overwrite: true });
+        draft.moveSync(fileNamed(`${name}.ready`));
+        settle(name);
     });
 }

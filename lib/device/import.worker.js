@@ -1,28 +1,17 @@
-/* global FileReaderSync */
 import { Fault } from '../Fault';
 import { importTimetable } from '../timetable/import';
+import { readingAhead } from '../timetable/zip/readAhead';
 
-// Each read of a Blob is a round trip to the browser's main process, so it takes more than the importer asks for.
-const READ_AHEAD = 1 << 21;
+self.onmessage = async ({ data: zip }) => {
+    const read = async (offset, length) => new Uint8Array(await zip.slice(offset, offset + length).arrayBuffer());
+    let reported = 0;
 
-function blobSource(blob) {
-    const reader = new FileReaderSync();
-    let start = 0;
-    let bytes = new Uint8Array(0);
-
-    function read(offset, length) {
-        if (offset < start || offset + length > start + bytes.length) {
-            start = offset;
-            bytes = new Uint8Array(reader.readAsArrayBuffer(blob.slice(offset, offset + Math.max(length, READ_AHEAD))));
-        }
-        return bytes.subarray(offset - start, offset - start + length);
+    function onProgress(progress) {
+        if (progress - reported >= 0.01) self.postMessage({ progress: (reported = progress) });
     }
-    return { size: blob.size, read };
-}
 
-self.onmessage = ({ data: zip }) => {
     try {
-        const bytes = importTimetable(blobSource(zip), progress => self.postMessage({ progress }));
+        const bytes = await importTimetable(readingAhead({ size: zip.size, read }), { onProgress });
         self.postMessage({ bytes }, [bytes.buffer]);
     } catch (error) {
         const { code, details } = Fault.from(error);

@@ -1,14 +1,15 @@
 import { Fault } from '../Fault';
-import { importSteps, PIECE_SIZE } from '../timetable/import';
+import { importSteps, SHORT_PIECE } from '../timetable/import';
 import { fileNamed, writing } from './files';
 import { inSlices } from './inSlices';
+import { importInWebView } from './webViewImport';
 
 function importInSlices(source, { signal, onProgress }) {
     function onPause(progress) {
         if (signal.aborted) throw new Fault('cancelled');
         onProgress(progress ?? 1);
     }
-    return inSlices(importSteps(source, PIECE_SIZE.short), { onPause });
+    return inSlices(importSteps(source, { pieceSize: SHORT_PIECE }), { onPause });
 }
 
 /** A zip on its way in: `append` its bytes, `import` it, then `discard` it. It lies in a file, never whole in memory. */
@@ -26,7 +27,9 @@ export function createZipFile(regionId) {
 
     return {
         append: bytes => writing(bytes.length + (1 << 20), () => handle.writeBytes(bytes)),
-        import: options => importInSlices({ size: handle.size, read }, options),
+        import: async options =>
+            (await importInWebView(file, fileNamed(`${regionId}.imported`), options)) ??
+            importInSlices({ size: handle.size, read }, options),
         discard() {
             handle.close();
             file.delete();

@@ -6,7 +6,7 @@ import { LOOK_AHEAD } from '../arrivals/arrivals.js';
 import { memoByObject } from '../memo.js';
 import { refindSelection } from '../stops/refind.js';
 import { stopTitle } from '../stops/savedStop.js';
-import { t } from '../text/index.js';
+import { language, t } from '../text/index.js';
 import { dayAt, serviceDayStart } from '../time.js';
 import { buildTimeline, entriesFrom, joinTimelines, noteEntry } from './timeline.js';
 
@@ -21,10 +21,10 @@ const onlyNote = note => ({ buses: [], entries: [noteEntry(0, note)] });
 
 const weeksOf = memoByObject(() => new WeakMap());
 
-/** The costly part. It is kept until the saved stop, the timetable or the day changes, or half of it is used up. */
+/** The costly part. It is kept until the saved stop, the timetable, the day or the language changes, or half of it is used up. */
 function* weekOf(savedStop, { timetable, from, ...query }) {
     const today = dayAt(from, timetable.timezone);
-    const key = `${today} ${query.most} ${query.perLine}`;
+    const key = `${today} ${query.most} ${query.perLine} ${language()}`;
     const kept = weeksOf(timetable).get(savedStop);
     if (kept?.key === key && kept.from <= from && from < kept.halfway) return kept.week;
 

@@ -54,7 +54,7 @@ export function unpackBasemap(bytes) {
     };
 }
 
-const median = values => Float64Array.from(values).sort()[values.length >> 1];
+const median = values => new Float64Array(values).sort()[values.length >> 1];
 
 /** Of entries with `bounds`, the one that covers the middle of these stops most squarely, if any does. */
 export function basemapAround(entries, stops) {

@@ -1,8 +1,5 @@
-import { getLocales } from 'expo-localization';
-
-import { setPageLanguage } from '../device/display';
-import { chooseLanguage, language } from '../text';
 import { startGlance } from './glance';
+import { startLanguage } from './language';
 import { startPolling } from './poller';
 import { loadRegions } from './regions';
 import { loadStoredState } from './stored';
@@ -11,8 +8,7 @@ import { startWall } from './wall';
 
 /** Readies the state for the first screen, and starts what runs behind every screen. */
 export async function startApp() {
-    chooseLanguage(getLocales().map(locale => locale.languageCode));
-    setPageLanguage(language());
+    startLanguage();
     await loadStoredState();
     await loadRegions();
     startPolling();

@@ -44,7 +44,8 @@ async function open(regionId) {
         const bytes = await readFile(timetableFile(regionId));
         if (bytes) update(regionId, { timetable: openTimetable(bytes), phase: 'idle' });
     } catch (error) {
-        update(regionId, { fault: Fault.from(error) });
+        // One of an older format is simply downloaded again.
+        if (error.code !== 'timetableVersion') update(regionId, { fault: Fault.from(error) });
     }
     if (!lastCheck(regionId)?.importing) return;
 

@@ -1,3 +1,4 @@
+import { compareText } from '../compare.js';
 import { foldText } from './foldText.js';
 
 /** The regions whose name or agency holds the query, by name, with the demo town last. */
@@ -6,5 +7,5 @@ export function matchingRegions(regions, query) {
 
     return regions
         .filter(region => ` ${foldText(`${region.name} ${region.agency ?? ''}`)}`.includes(` ${phrase}`))
-        .sort((a, b) => Boolean(a.demo) - Boolean(b.demo) || a.name.localeCompare(b.name));
+        .sort((a, b) => Boolean(a.demo) - Boolean(b.demo) || compareText(foldText(a.name), foldText(b.name)));
 }

@@ -27,7 +27,10 @@ function probe(slots, starts, members, hash, values, from, to) {
  * all repeat, so this is what makes a timetable small. Slice 0 is the empty one.
  */
 export class SliceSet {
-    /** `room`, a power of two, is how many slices fit before the first `grow`, which cannot be paused. */
+    /**
+     * A `Type` of Uint16Array widens when it must. `room`, a power of two, is how many slices fit before the first
+     * `grow`, which cannot be paused.
+     */
     constructor(Type, room = 128) {
         this.members = new Column(Type);
         this.starts = new Column();
@@ -46,7 +49,9 @@ export class SliceSet {
         const slot = probe(this.slots, this.starts.values, this.members.values, hash, values, from, to);
         if (this.slots[slot] !== 0) return this.slots[slot] - 1;
 
-        this.members.append(values.subarray(from, to));
+        const slice = values.subarray(from, to);
+        this.members.widenFor(slice);
+        this.members.append(slice);
         this.starts.push(this.members.length);
         this.hashes.push(hash);
         this.slots[slot] = this.size;

@@ -22,6 +22,15 @@ export class Column {
         this.values = grown;
     }
 
+    /** Moves to 32 bits if this column has 16, and `values` need more. */
+    widenFor(values) {
+        if (!(this.values instanceof Uint16Array)) return;
+
+        let bits = 0;
+        for (let i = 0; i < values.length; i++) bits |= values[i];
+        if (bits >>> 16 !== 0) this.values = new Int32Array(this.values);
+    }
+
     push(value) {
         if (this.length === this.values.length) this.reserve(this.length + 1);
         this.values[this.length++] = value;

@@ -10,7 +10,7 @@ import { hashOf } from './columns.js';
  * in each array's place, so opening one copies nothing.
  */
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const MAGIC = 0x54544242; // "BBTT"
 const CHECKED_FROM_WORD = 3;

@@ -1,5 +1,5 @@
 import { Fault } from '../Fault.js';
-import { finish } from '../steps.js';
+import { finishAwaiting } from '../steps.js';
 import { buildCalendar } from './build/calendar.js';
 import { buildLines, buildStops, indexPatterns } from './build/network.js';
 import { buildShapes } from './build/shapes.js';
@@ -7,15 +7,19 @@ import { buildTrips } from './build/trips.js';
 import { pack } from './format.js';
 import { readFeed } from './gtfs/readFeed.js';
 
-/** Packed bytes read in one step: the first for speed, the second for steps short enough for a phone's UI thread. */
-export const PIECE_SIZE = { fast: 1 << 15, short: 1 << 11 };
+/** Packed bytes read in one step, few enough for the UI thread of an engine with no JIT. */
+export const SHORT_PIECE = 1 << 11;
+
+const LONG_PIECE = 1 << 16;
+const platformGunzip = typeof DecompressionStream === 'undefined' ? null : () => new DecompressionStream('gzip');
 
 /**
  * Turns a GTFS zip into the stored timetable's bytes, in short steps. A step yields the share of the zip read so far,
  * or nothing once it is all read. `source` is `{ size, read(offset, length) }`, so the zip is never in memory whole.
+ * Steps yield promises only when `read` returns them or there is a `gunzip`.
  */
-export function* importSteps(source, pieceSize = PIECE_SIZE.fast) {
-    const draft = yield* readFeed(source, pieceSize);
+export function* importSteps(source, { pieceSize = LONG_PIECE, gunzip = null } = {}) {
+    const draft = yield* readFeed(source, { pieceSize, gunzip });
 
     const { shapes, shapeNumbers } = yield* buildShapes(draft);
     const service = yield* buildTrips(draft, shapeNumbers);
@@ -40,5 +44,6 @@ export function* importSteps(source, pieceSize = PIECE_SIZE.fast) {
     });
 }
 
-export const importTimetable = (source, onProgress) =>
-    finish(importSteps(source), share => share !== undefined && onProgress?.(share));
+/** Resolves to the stored timetable's bytes, with the platform inflating where it can. `onProgress` hears every step. */
+export const importTimetable = (source, { onProgress, ...unpacking } = {}) =>
+    finishAwaiting(importSteps(source, { gunzip: platformGunzip, ...unpacking }), share => onProgress?.(share ?? 1));

@@ -40,8 +40,14 @@ async function checkedProject(app) {
     assertHolds(
         [...modules.map(module => module.packageName), ...libraries.map(library => library.name)],
         {
-            present: ['expo-location', 'expo-file-system', 'react-native-screens', 'react-native-android-widget'],
-            absent: ['react-native-maps', 'expo-widgets'],
+            present: [
+                'expo-location',
+                'expo-file-system',
+                'react-native-screens',
+                'react-native-android-widget',
+                '@expo/dom-webview',
+            ],
+            absent: ['react-native-maps', 'expo-widgets', 'react-native-tvos'],
         },
         'Android autolinking',
     );

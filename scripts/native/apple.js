@@ -11,7 +11,7 @@ import { autolinked, filesUnder, generatedProject, readText } from './workspace.
 const GROUPS = 'com.apple.security.application-groups';
 const ICLOUD = 'com.apple.developer.ubiquity-kvstore-identifier';
 const ON_EVERY_APPLE_DEVICE = ['glance-share', 'cloud-key-value', 'expo-file-system', 'react-native-screens'];
-const NOT_ON_TV = ['react-native-maps', 'expo-widgets', 'expo-location', 'expo-brightness'];
+const NOT_ON_TV = ['react-native-maps', 'expo-widgets', 'expo-location', 'expo-brightness', '@expo/dom-webview'];
 
 const phaseFiles = (target, isa) =>
     target.props.buildPhases
@@ -70,6 +70,16 @@ function assertTargets(targets, embedding, usageKeys) {
     assert.ok(app.info.CFBundleURLTypes[0].CFBundleURLSchemes.includes('busboard'));
 }
 
+function assertSceneLifeCycle(ios, { info }) {
+    const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+    assert.match(readText(ios, 'BusBoard/AppDelegate.swift'), /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(readText(ios, 'BusBoard/AppDelegate.swift'), /UIWindow\(frame/);
+}
+
+/** The package that the project's Podfile finds under React Native's name. */
+const reactNativeOf = ios => JSON.parse(readText(ios, '../node_modules/react-native/package.json'));
+
 /** CocoaPods skips an Expo module whose podspec lacks the platform. React Native's code generation skips nothing. */
 function linkedPackages(app) {
     const { modules, libraries } = autolinked(app);
@@ -96,14 +106,23 @@ export function checkIos() {
             BusBoardWatch: ['BusBoardComplication'],
             BusBoardComplication: [],
         },
-        ['NSLocationWhenInUseUsageDescription'],
+        ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'],
+    );
+    assertSceneLifeCycle(ios, targets.BusBoard);
+    assert.equal(
+        reactNativeOf(ios).version,
+        JSON.parse(readText(ios, '../node_modules/expo/bundledNativeModules.json'))['react-native'],
     );
     assertSameSet(targets.ExpoWidgetsTarget.sources, ['index.swift', 'NextBus.swift'], 'widget sources');
     assert.match(readText(ios, 'ExpoWidgetsTarget/NextBus.swift'), /struct Snapshot:.*provider: FaceProvider\(\)/s);
     assertSameSet(targets.BusBoardWatch.sources, [...shared, 'WatchApp.swift', 'PhoneLink.swift'], 'watch sources');
     assertSameSet(targets.BusBoardComplication.sources, [...shared, 'Complication.swift'], 'complication sources');
     assert.equal(targets.BusBoardWatch.settings.INFOPLIST_KEY_WKCompanionAppBundleIdentifier, targets.BusBoard.id);
-    assertHolds(linkedPackages(APPS.ios), { present: [...ON_EVERY_APPLE_DEVICE, ...NOT_ON_TV] }, 'iOS autolinking');
+    assertHolds(
+        linkedPackages(APPS.ios),
+        { present: [...ON_EVERY_APPLE_DEVICE, ...NOT_ON_TV], absent: ['react-native-tvos'] },
+        'iOS autolinking',
+    );
 }
 
 export function checkTv() {
@@ -111,6 +130,8 @@ export function checkTv() {
     const targets = targetsOf(ios);
 
     assertTargets(targets, { BusBoard: ['TopShelf'], TopShelf: [] }, []);
+    assertSceneLifeCycle(ios, targets.BusBoard);
+    assert.equal(reactNativeOf(ios).name, 'react-native-tvos');
     Object.values(targets).forEach(({ settings }) => assert.equal(settings.SDKROOT, 'appletvos'));
     assert.equal(targets.TopShelf.info.NSExtension.NSExtensionPointIdentifier, 'com.apple.tv-top-shelf');
     assertSameSet(targets.TopShelf.sources, ['Snapshot.swift', 'ShelfProvider.swift'], 'top shelf sources');

@@ -13,7 +13,7 @@ export const APPS = {
 };
 
 /**
- * Expo's prebuild adds `react-native` to `dependencies`, where it would displace the TV fork in `devDependencies`.
+ * Expo's prebuild adds `react-native` to `dependencies`, which the installed command must not need.
  * So it must not install, and package.json is put back, also when it fails.
  */
 export function prebuild({ platform, env }, folder) {

@@ -1,17 +1,27 @@
 import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 import { runInNewContext } from 'node:vm';
 
 import { faceAt } from '../../lib/glance/face.js';
 import { demoSnapshot, HOME, MORNING } from '../../tests/support/snapshots.js';
 import { loadAppleWidget } from '../../tests/support/widgetRuntime.js';
-import { runTool } from '../run.js';
+import { run, runTool } from '../run.js';
 import { APPS } from './apps.js';
 import { assertHolds } from './expectations.js';
-import { filesUnder, readText, scratchFolder } from './workspace.js';
+import { checkImportPage } from './importPage.js';
+import { filesUnder, projectOf, readText, scratchFolder } from './workspace.js';
 
 const APPLE_ONLY = ['expo-widgets', 'react-native-maps', 'components/widgets/AppleWidget.js'];
 const ANDROID_ONLY = ['react-native-android-widget', 'components/widgets/AndroidWidget.js'];
-const NOT_ON_TV = ['expo-location', 'expo-brightness', 'components/board/BoardScreen.js'];
+const NOT_ON_TV = [
+    'expo-location',
+    'expo-brightness',
+    'components/board/BoardScreen.js',
+    'components/importer/ImportPage.js',
+];
+const HERMESC = { linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe' };
 const NEVER = ['react-native-web', 'idb-keyval', 'nosleep.js'];
 
 // Wear OS runs the Android bundle.
@@ -44,18 +54,40 @@ function assertWidgetRuns(bundle) {
     }
 }
 
-/** Exports an app's JavaScript, and reads from the source map which packages and files went into it. */
-export function checkBundle(name) {
+/** Compiles a bundle with the `hermesc` that the app's React Native ships with. */
+function assertCompiles(bundle, project) {
+    const reactNative = createRequire(join(project, 'node_modules/react-native/package.json'));
+    const hermesc = join(
+        dirname(reactNative.resolve('hermes-compiler/package.json')),
+        'hermesc',
+        HERMESC[process.platform],
+    );
+    run(hermesc, ['-w', '-O', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+    assert.ok(statSync(`${bundle}.hbc`).size > 0);
+}
+
+/** Exports an app's JavaScript into a folder, which it returns. */
+export function exportBundle(name) {
     const { platform, env } = APPS[name];
     const output = scratchFolder();
-    // Hermes's compiler has no build for Linux on Arm.
+    // As text, so that it can be read. `assertCompiles` makes the bytecode.
     const options = ['--no-bytecode', '--source-maps', '--max-workers', '2'];
     runTool('expo', ['export', '--platform', platform, '--output-dir', output, ...options], {
+        cwd: projectOf(APPS[name]),
         env,
         stdio: ['ignore', 'ignore', 'inherit'],
     });
+    return output;
+}
 
-    const sources = filesUnder(output, '.map').flatMap(map => JSON.parse(readText(map)).sources);
-    assertHolds(sources.map(packageOrPath), CONTENTS[name], `The ${name} bundle`);
-    if (name === 'ios') assertWidgetRuns(readText(filesUnder(output, '.map')[0].replace(/\.map$/, '')));
+/** Reads from the source map which packages and files went into a bundle, and runs the page that it carries. */
+export async function checkBundle(name) {
+    const output = exportBundle(name);
+    const [map] = filesUnder(join(output, '_expo'), '.map');
+    const bundle = map.replace(/\.map$/, '');
+
+    assertHolds(JSON.parse(readText(map)).sources.map(packageOrPath), CONTENTS[name], `The ${name} bundle`);
+    assertCompiles(bundle, projectOf(APPS[name]));
+    if (name === 'ios') assertWidgetRuns(readText(bundle));
+    if (name !== 'tv') await checkImportPage(output, name);
 }

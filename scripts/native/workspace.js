@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { ROOT } from '../../launcher/packageInfo.cjs';
-import { prebuild } from './apps.js';
+import { APPS, prebuild } from './apps.js';
+import { copyForTv } from './tvProject.js';
 
 const PREBUILD_INPUTS = /^(assets|modules|plugins|targets|index\.js|package\.json|.*\.config\.c?js)$/;
 
@@ -21,23 +22,30 @@ export const filesUnder = (folder, ending) =>
         .filter(path => path.endsWith(ending))
         .map(path => join(folder, path));
 
+let tvProject;
+
+/** The folder that has an app's sources and packages. */
+export const projectOf = app => (app === APPS.tv ? (tvProject ??= copyForTv(scratchFolder())) : ROOT);
+
 /** Generates an app's native project in a copy, so that the checkout stays clean. */
 export function generatedProject(app) {
     const folder = scratchFolder();
-    for (const input of readdirSync(ROOT).filter(entry => PREBUILD_INPUTS.test(entry))) {
-        cpSync(join(ROOT, input), join(folder, input), { recursive: true });
+    for (const input of readdirSync(projectOf(app)).filter(entry => PREBUILD_INPUTS.test(entry))) {
+        cpSync(join(projectOf(app), input), join(folder, input), { recursive: true });
     }
-    symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction');
+    symlinkSync(join(projectOf(app), 'node_modules'), join(folder, 'node_modules'), 'junction');
     prebuild(app, folder);
     return folder;
 }
 
 /** What Gradle or CocoaPods would be told to link: Expo's modules, and React Native's. */
-export function autolinked({ platform, env }) {
+export function autolinked(app) {
+    const { platform, env } = app;
+    const cwd = projectOf(app);
     const ask = (...args) =>
         JSON.parse(
-            execFileSync(process.execPath, [join(ROOT, 'node_modules/expo/bin/autolinking'), ...args, '--json'], {
-                cwd: ROOT,
+            execFileSync(process.execPath, [join(cwd, 'node_modules/expo/bin/autolinking'), ...args, '--json'], {
+                cwd,
                 env: { ...process.env, ...env },
             }),
         );

@@ -1,6 +1,5 @@
 /** Stands in for lib/device/files and lib/device/zipFile. */
-import { importTimetable } from '../../lib/timetable/import';
-import { bytesSource } from './openZip';
+import { importZip } from './openZip';
 
 const files = new Map();
 
@@ -12,7 +11,7 @@ export function createZipFile() {
     const pieces = [];
     return {
         append: piece => pieces.push(piece),
-        import: async () => importTimetable(bytesSource(new Uint8Array(Buffer.concat(pieces)))),
+        import: async () => importZip(new Uint8Array(Buffer.concat(pieces))),
         discard() {},
     };
 }

@@ -1,4 +1,5 @@
-import { importTimetable } from '../../lib/timetable/import.js';
+import { finish } from '../../lib/steps.js';
+import { importSteps } from '../../lib/timetable/import.js';
 import { openTimetable } from '../../lib/timetable/Timetable.js';
 
 export const bytesSource = bytes => ({
@@ -6,4 +7,6 @@ export const bytesSource = bytes => ({
     read: (offset, length) => bytes.subarray(offset, offset + length),
 });
 
-export const openZip = zip => openTimetable(importTimetable(bytesSource(zip)));
+export const importZip = (zip, options) => finish(importSteps(bytesSource(zip), options));
+
+export const openZip = zip => openTimetable(importZip(zip));

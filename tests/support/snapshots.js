@@ -2,6 +2,7 @@
 import { demoFeed } from '../../lib/demo/feeds.js';
 import { buildSnapshot } from '../../lib/glance/snapshot.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
+import { finish } from '../../lib/steps.js';
 import { openZip } from './openZip.js';
 import { FISH_MARKET, MARKET_SQUARE } from './demoTown.js';
 
@@ -22,13 +23,6 @@ export const demoRealtime = now =>
         previous: null,
         now,
     });
-
-export function finish(steps) {
-    for (;;) {
-        const { done, value } = steps.next();
-        if (done) return value;
-    }
-}
 
 /** The first stop is the selected one. */
 export function demoSnapshot(savedStops, options = {}) {

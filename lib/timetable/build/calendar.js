@@ -23,7 +23,7 @@ export function* buildCalendar(draft, trips) {
         if (used[service] && weeks.weekdays[row] !== 0) cover(weeks.firstDay[row], weeks.lastDay[row]);
     });
 
-    const changedDays = Int32Array.from(draft.exceptions.dayNumbers.keys());
+    const changedDays = new Int32Array([...draft.exceptions.dayNumbers.keys()]);
     const dayNumber = draft.exceptions.dayNumber.toArray();
     const change = draft.exceptions.change.toArray();
     yield* inBlocks(change.length, (from, to) => {

@@ -32,7 +32,7 @@ export function* buildShapes({ shapePoints, shapeIds }) {
             for (const { x, y } of simplify(part, TOLERANCE, true).slice(1)) kept.push(y, x);
             yield;
         }
-        shapeNumbers[shape] = shapes.add(Int32Array.from(kept));
+        shapeNumbers[shape] = shapes.add(new Int32Array(kept));
     }
     return { shapes: shapes.toGroups(), shapeNumbers };
 }

@@ -73,6 +73,17 @@ function fillBlankTimes(calls, timed) {
     });
 }
 
+/** Whether a stretch's calls are in order and its times all there and in order, so that `tripCalls` would change none. */
+export function isTidy({ calls, stretchCalls, stretchTimes }, callsNumber, timesNumber) {
+    const numbers = stretchCalls.get(callsNumber);
+    const times = stretchTimes.get(timesNumber);
+    const sequenceAt = place => calls.members.values[calls.starts.values[numbers[place]] + CALL.sequence];
+
+    for (let i = 1; i < times.length; i++) if (times[i] < times[i - 1] || times[i] === UNTIMED) return false;
+    for (let place = 1; place < numbers.length; place++) if (sequenceAt(place) <= sequenceAt(place - 1)) return false;
+    return true;
+}
+
 /** A trip's calls, each with times in seconds from `origin`, or null when it has fewer than two calls or no time. */
 export function tripCalls(draft, stretchNumbers, origin) {
     const calls = gatherCalls(draft, stretchNumbers, origin);

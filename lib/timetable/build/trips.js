@@ -1,7 +1,7 @@
 import { inBlocks } from '../../steps.js';
 import { groupBy, groupOf } from '../columns.js';
 import { SliceSet } from '../SliceSet.js';
-import { tripCalls } from './tripCalls.js';
+import { isTidy, tripCalls } from './tripCalls.js';
 
 const TRIPS_PER_STEP = 32;
 
@@ -19,7 +19,7 @@ export function* buildTrips(draft, shapeNumbers) {
     const stretchesByTrip = yield* groupBy(draft.stretches.trip.toArray(), count);
 
     const callLists = new SliceSet(Int32Array);
-    const runningTimes = new SliceSet(Int32Array);
+    const runningTimes = new SliceSet(Uint16Array);
     const patterns = new SliceSet(Int32Array);
     const trips = {
         service,
@@ -46,12 +46,19 @@ export function* buildTrips(draft, shapeNumbers) {
     }
 
     const layouts = new Map();
+    const tidyTimes = new Int32Array(draft.stretchTimes.size);
+    /** A trip of one stretch is laid out like any other with its calls and times. Tidy times change nothing in the calls. */
     function sharedLayout(stretchNumbers, origin) {
-        const key =
-            draft.stretches.times.values[stretchNumbers[0]] * draft.stretchCalls.size +
-            draft.stretches.calls.values[stretchNumbers[0]];
+        const calls = draft.stretches.calls.values[stretchNumbers[0]];
+        const times = draft.stretches.times.values[stretchNumbers[0]];
+        const tidy = isTidy(draft, calls, times);
+        const key = (tidy ? 0 : times) * draft.stretchCalls.size + calls;
         if (!layouts.has(key)) layouts.set(key, layOut(stretchNumbers, origin));
-        return layouts.get(key);
+
+        const layout = layouts.get(key);
+        return layout && tidy
+            ? { ...layout, times: (tidyTimes[times] ||= runningTimes.add(draft.stretchTimes.get(times))) }
+            : layout;
     }
 
     function buildTrip(trip) {

@@ -20,6 +20,18 @@ const COLON = 58;
 const MAX_HOURS = 24 * 14;
 const MAX_SHOWN = 40;
 
+/** The seconds in eight bytes that read `HH:MM:SS`, taken four at a time, or BLANK for any others. */
+function usualTime(view, at) {
+    const high = view.getInt32(at) ^ 0x30303a30;
+    const low = view.getInt32(at + 4) ^ 0x303a3030;
+    // Each byte now holds its digit, or 0 for a colon. Adding its room below 128 sets the top bit of one that is too large.
+    if ((high | low | (high + 0x76767f7a) | (low + 0x767f7a76)) & 0x80808080) return BLANK;
+
+    const hours = (high >> 24) * 10 + ((high >> 16) & 15);
+    const minutes = (high & 15) * 10 + (low >> 24);
+    return hours * 3600 + minutes * 60 + ((low >> 8) & 15) * 10 + (low & 15);
+}
+
 /** The current row of a `CsvReader`. Its cells are places in `bytes`, read as the type that GTFS gives them. */
 export class CsvRow {
     constructor(file) {
@@ -164,6 +176,12 @@ export class CsvRow {
 
     /** The seconds in `H:MM:SS` or `H:MM`, or BLANK. */
     time(column) {
+        const start = this.starts[column];
+        const seconds = this.ends[column] - start === 8 ? usualTime(this.view, start) : BLANK;
+        return seconds === BLANK ? this.anyTime(column) : seconds;
+    }
+
+    anyTime(column) {
         const { bytes } = this;
         const start = this.starts[column];
         const end = this.ends[column];

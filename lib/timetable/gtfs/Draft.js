@@ -33,6 +33,6 @@ export class Draft {
         this.stretches = columns('trip', 'calls', 'times', 'start');
         this.calls = new SliceSet(Int32Array, 1 << 18);
         this.stretchCalls = new SliceSet(Int32Array);
-        this.stretchTimes = new SliceSet(Int32Array);
+        this.stretchTimes = new SliceSet(Uint16Array);
     }
 }

@@ -1,6 +1,7 @@
 import { Fault } from '../../Fault.js';
 import { checkLimit } from '../../limits.js';
-import { listZip, unzip } from '../zip.js';
+import { listZip } from '../zip/directory.js';
+import { unzip } from '../zip/unzip.js';
 import { CsvReader } from './CsvReader.js';
 import { Draft } from './Draft.js';
 import { readStopTimes } from './stopTimes.js';
@@ -41,30 +42,29 @@ function findFiles(entries) {
     return files;
 }
 
-/** Yields each piece's size. A damaged zip unpacks to nonsense, so a bad row counts only once the CRC has held. */
-function* readFile(pieces, name, draft) {
+/** A damaged zip unpacks to nonsense, so a bad row counts only once the CRC has held. */
+function* readFile(name, draft, unpack) {
     let readRow;
     let rowFault;
     const csv = new CsvReader(name, header => (readRow = READERS[name](draft, header)));
 
-    for (const piece of pieces) {
+    yield* unpack(piece => {
         try {
             if (!rowFault) csv.push(piece);
         } catch (error) {
             rowFault = error;
         }
-        yield piece.length;
-    }
+    });
     if (rowFault) throw rowFault;
     csv.end();
     if (!csv.hasRows && NEED_ROWS.includes(name)) throw new Fault('emptyFile', { file: name });
     readRow?.end?.();
 }
 
-/** Reads a GTFS zip into a Draft, and yields the share of it that is done. */
-export function* readFeed(source, pieceSize) {
+/** Reads a GTFS zip into a Draft, and yields the share of it that is done. `unpacking` is `unzip`'s. */
+export function* readFeed(source, unpacking) {
     checkLimit('zip', source.size);
-    const files = findFiles(listZip(source));
+    const files = findFiles(yield* listZip(source));
     const names = Object.keys(READERS).filter(name => files.has(name));
     const total = names.reduce((sum, name) => sum + files.get(name).size, 0);
     checkLimit('unzipped', total);
@@ -72,8 +72,12 @@ export function* readFeed(source, pieceSize) {
     const draft = new Draft();
     let done = 0;
     for (const name of names) {
-        for (const size of readFile(unzip(source, files.get(name), pieceSize), name, draft))
-            yield (done += size) / total;
+        yield* readFile(name, draft, take =>
+            unzip(source, files.get(name), unpacking, piece => {
+                take(piece);
+                return (done += piece.length) / total;
+            }),
+        );
     }
     return draft;
 }

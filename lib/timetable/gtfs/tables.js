@@ -1,4 +1,4 @@
-import { isTimeZone } from '../../time.js';
+import { isTimeZone } from '../../zones.js';
 import { BLANK, MAX_WHOLE } from './CsvRow.js';
 import { DEGREE, NO_POSITION } from './Draft.js';
 

@@ -1,9 +1,16 @@
+import { getLocales } from 'expo-localization';
+
 import { faceAt } from '../../../lib/glance/face';
 import { shareSnapshot } from '../../../lib/device/glanceShare';
 import { DAY, MINUTE } from '../../../lib/time';
 import { demoSnapshot, HOME, MORNING } from '../../support/snapshots';
 import { homeScreen } from './homeScreen';
 import { describeSharing } from './sharing';
+
+jest.mock('expo-localization', () => ({
+    ...jest.requireActual('expo-localization'),
+    getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+}));
 
 const snapshot = demoSnapshot([HOME], { perLine: 3 });
 const widget = homeScreen();
@@ -40,6 +47,12 @@ test('run out, it says to open the app', async () => {
 
 test('empty, it says to add a stop', async () => {
     expect((await drawnAt(MORNING, demoSnapshot([]))).words).toBe('Bus Board | Add a stop in Bus Board');
+});
+
+test("with the app closed, it speaks the phone's language", async () => {
+    getLocales.mockReturnValueOnce([{ languageCode: 'es' }]);
+    expect((await drawnAt(MORNING, snapshot)).words).toMatch(/^Home \| A las \d/);
+    await widget.redraw();
 });
 
 describeSharing(widget);

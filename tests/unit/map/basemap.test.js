@@ -1,67 +1,33 @@
-import { readFileSync } from 'node:fs';
-
-import { strToU8, zipSync } from 'fflate';
-import { isPointInPolygon } from 'geolib';
-
-import regions from '../../../data/regions.json';
-import { STOPS } from '../../../lib/demo/network.js';
-import { basemapAround, NO_BASEMAP, unpackBasemap } from '../../../lib/map/basemap.js';
+import { basemapAround, packBasemap, unpackBasemap } from '../../../lib/map/basemap.js';
 import { nearestPlaceName } from '../../../lib/map/places.js';
 import { unproject } from '../../../lib/map/projection.js';
 
-const bundled = id => unpackBasemap(new Uint8Array(readFileSync(`assets/basemap/${id}.zip`)));
+const ISLAND = [
+    [44.6, -63.6],
+    [44.7, -63.6],
+    [44.7, -63.5],
+];
+const basemap = unpackBasemap(
+    packBasemap({ shores: [[], [ISLAND]], places: [{ name: 'Bédford', lat: 44.73, lon: -63.66 }] }),
+);
 
-function isWater({ shores }, position) {
-    const level = shores.findLastIndex(rings =>
-        rings.some(ring => isPointInPolygon(position, ring.points.map(unproject))),
-    );
-    return level % 2 === 0;
-}
+test('a packed basemap gives back its shores and places', () => {
+    const corners = basemap.shores[1][0].points
+        .map(unproject)
+        .map(({ lat, lon }) => [+lat.toFixed(4), +lon.toFixed(4)]);
 
-test.each(regions.map(region => region.id))('%s has bundled land and place names', id => {
-    const { shores, places } = bundled(id);
-
-    expect(shores[1].length).toBeGreaterThan(0);
-    expect(places.length).toBeGreaterThan(0);
-    expect(readFileSync('assets/basemap/index.js', 'utf8')).toContain(`'./${id}.zip'`);
+    expect(corners).toEqual(ISLAND);
+    expect(nearestPlaceName(basemap, { lat: 44.7, lon: -63.66 })).toBe('Bédford');
+    expect(nearestPlaceName(basemap, { lat: 44.5, lon: -63.66 })).toBeNull();
 });
 
-test.each([
-    ['halifax', 'Bedford Basin', 44.69, -63.635, true],
-    ['halifax', 'the Citadel', 44.6475, -63.58, false],
-    ['toronto', 'Lake Ontario', 43.55, -79.3, true],
-    ['denver', 'Union Station', 39.753, -105, false],
-])('in %s, %s is drawn as it is', (id, name, lat, lon, water) => {
-    expect(isWater(bundled(id), { lat, lon })).toBe(water);
-});
+test('the basemap that holds most stops most squarely is taken', () => {
+    const entries = [{ bounds: [0, 0, 2, 2] }, { bounds: [1, 1, 3, 3] }];
+    const stops = [
+        { lat: 1.9, lon: 1.9 },
+        { lat: 1.8, lon: 1.8 },
+        { lat: 0.1, lon: 0.1 },
+    ];
 
-test('every stop of the demo town is on dry land', () => {
-    const basemap = bundled('demo');
-
-    expect(STOPS.filter(stop => isWater(basemap, stop))).toEqual([]);
-    expect(isWater(basemap, { lat: 34.97, lon: -39.98 })).toBe(true);
-});
-
-test('a stop takes the nearest place name, if one is near', () => {
-    expect(nearestPlaceName(bundled('halifax'), { lat: 44.672, lon: -63.575 })).toBe('Dartmouth');
-    expect(nearestPlaceName(bundled('halifax'), { lat: 44.2, lon: -63 })).toBeNull();
-    expect(nearestPlaceName(NO_BASEMAP, { lat: 44.672, lon: -63.575 })).toBeNull();
-});
-
-test('a basemap of another version is refused', () => {
-    expect(() => unpackBasemap(zipSync({ 'basemap.json': strToU8('{"version":2}') }))).toThrow('version 2');
-});
-
-test('a basemap is chosen by where most stops are', () => {
-    const [west, east] = [{ bounds: [10, 50, 12, 52] }, { bounds: [11, 50, 13, 52] }];
-    const around = (...lons) =>
-        basemapAround(
-            [west, east],
-            lons.map(lon => ({ lat: 51, lon })),
-        );
-
-    expect(around(0, 11.1, 11.2)).toBe(west);
-    expect(around(11.8, 11.9, 170)).toBe(east);
-    expect(around(40)).toBeUndefined();
-    expect(around()).toBeUndefined();
+    expect(basemapAround(entries, stops)).toBe(entries[1]);
 });

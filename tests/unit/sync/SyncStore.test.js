@@ -8,9 +8,13 @@ import { idsOf, listOf } from '../../support/stopLists.js';
 const GOOD = encodeSyncFile(listOf('a'));
 
 function storeOver(files) {
-    const writeFile = jest.fn(async (name, text) => (files[name] = text));
+    const writes = [];
+    async function writeFile(name, text) {
+        writes.push([name, text]);
+        files[name] = text;
+    }
     const readFiles = async () => Object.entries(files).map(([name, text]) => ({ name, text }));
-    return { store: new SyncStore({ readFiles, writeFile }, 'me'), writeFile };
+    return { store: new SyncStore({ readFiles, writeFile }, 'me'), writes };
 }
 
 test('a file gives back the list it was made from', () => {
@@ -43,13 +47,13 @@ test.each([
 });
 
 test('a device writes only its own file, and only when it has something new', async () => {
-    const { store, writeFile } = storeOver({});
+    const { store, writes } = storeOver({});
     for (const list of [EMPTY_LIST, listOf('a'), listOf('a')]) {
         await store.read();
         await store.write(list);
     }
 
-    expect(writeFile.mock.calls).toEqual([['bus-board-me.json', GOOD]]);
+    expect(writes).toEqual([['bus-board-me.json', GOOD]]);
 });
 
 test('a device repairs its own damaged file', async () => {

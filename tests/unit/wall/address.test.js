@@ -68,7 +68,8 @@ test('a board survives the trip through its address, whatever its ids hold', () 
     fc.assert(
         fc.property(anyId, fc.uniqueArray(anyId, { minLength: 1, maxLength: 3 }), (stopKey, lineIds) => {
             const selection = { regionId: 'town', stopKey, lineIds, directions: { [lineIds[0]]: 1 } };
-            const { searchParams } = new URL(wallAddress(selection, settings), 'http://localhost');
+            const pairs = wallAddress(selection, settings).split('?')[1].split('&');
+            const searchParams = pairs.map(pair => pair.split('=').map(decodeURIComponent));
 
             expect(readWallAddress(Object.fromEntries(searchParams))).toEqual({
                 selection,

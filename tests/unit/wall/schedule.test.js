@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DAY, MINUTE } from '../../../lib/time';
+import { clockTime, DAY, dayAt, MINUTE, weekdayOf } from '../../../lib/time';
 import { dimsOnlyWhilePaused, endsNextDay, hasPause, wallPhase } from '../../../lib/wall/schedule';
 import { DEFAULT_WALL_SETTINGS, EVERY_DAY } from '../../../lib/wall/settings';
 import { describePause, describeSettings } from '../../../lib/wall/wording';
@@ -40,17 +40,9 @@ const anyMoment = fc
     .map(([day, offset]) => Date.parse(day) + offset);
 const anyZone = fc.constantFrom(...ZONES);
 
-const clocks = Object.fromEntries(
-    ZONES.map(timeZone => [
-        timeZone,
-        new Intl.DateTimeFormat('en-GB', { timeZone, weekday: 'short', hour: '2-digit', minute: '2-digit' }),
-    ]),
-);
-
 /** The rules as a person would apply them, looking at the clock. */
 function readOffTheClock({ days, start, end, dimStart, dimEnd }, now, zone) {
-    const text = clocks[zone].format(now);
-    const [today, time] = [['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'].indexOf(text.slice(0, 3)), text.slice(-5)];
+    const [today, time] = [weekdayOf(dayAt(now, zone)), clockTime(now, zone)];
     const dimmed = dimStart <= dimEnd ? time >= dimStart && time < dimEnd : time >= dimStart || time < dimEnd;
 
     if (start === end) return { dimmed, on: days.includes(today) };

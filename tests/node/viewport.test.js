@@ -1,5 +1,5 @@
-import { createViewport } from '../../../components/map/viewport';
-import { keptIn } from '../../../lib/map/plane.js';
+import { createViewport } from '../../components/map/viewport';
+import { keptIn } from '../../lib/map/plane.js';
 
 const FRAME_MS = 16;
 

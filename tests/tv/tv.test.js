@@ -1,23 +1,23 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TVEventControl, TVEventHandler } from 'react-native';
 
-import App from '../../../App';
-import { addStop } from '../../../lib/state/savedStops';
-import { FISH_MARKET, MARKET_SQUARE } from '../../support/demoTown';
+import App from '../../App';
+import { addStop } from '../../lib/state/savedStops';
+import { FISH_MARKET, MARKET_SQUARE } from '../support/demoTown';
 
 // The app as Metro bundles it for a TV.
-jest.mock('../../../lib/device/display', () => ({
-    ...jest.requireActual('../../../lib/device/display'),
+jest.mock('../../lib/device/display', () => ({
+    ...jest.requireActual('../../lib/device/display'),
     deviceKind: 'tv',
 }));
-jest.mock('../../../components/screens', () => require('../../../components/screens.tv'));
+jest.mock('../../components/screens', () => require('../../components/screens.tv'));
 jest.mock('expo-brightness', () => ({}));
 jest.mock('expo-location', () => ({}));
 jest.mock('expo-navigation-bar', () => ({}));
 
-jest.mock('../../../lib/device/ids', () => ({ newId: () => require('node:crypto').randomUUID() }));
-jest.mock('../../../lib/state/glance', () => ({ startGlance() {} }));
-jest.mock('../../../lib/state/useBoard', () => ({ useBoard: () => ({ rows: null }) }));
+jest.mock('../../lib/device/ids', () => ({ newId: () => require('node:crypto').randomUUID() }));
+jest.mock('../../lib/state/glance', () => ({ startGlance() {} }));
+jest.mock('../../lib/state/useBoard', () => ({ useBoard: () => ({ rows: null }) }));
 
 test('a TV starts without the modules that it lacks, and follows the remote', async () => {
     const listeners = new Set();

@@ -1,8 +1,8 @@
-import CRC32 from 'crc-32';
-import { Inflate, strFromU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 
-import { Fault } from '../Fault.js';
-import { viewOf } from './columns.js';
+import { Fault } from '../../Fault.js';
+import { awaited } from '../../steps.js';
+import { viewOf } from '../columns.js';
 
 // fflate's own Unzip neither reads the central directory nor checks CRCs, so it would miss a cut-off or damaged file.
 
@@ -13,33 +13,31 @@ const ZIP64_LOCATOR = 0x07064b50;
 const ZIP64_MARK = 0xffffffff;
 const END_SIZE = 22;
 const MAX_COMMENT = 0xffff;
-const STORED = 0;
-const DEFLATED = 8;
 
-function viewAt(source, offset, length) {
+function* viewAt(source, offset, length) {
     if (offset < 0 || offset + length > source.size) throw new Fault('zipDamaged');
-    return viewOf(source.read(offset, length));
+    return viewOf(yield* awaited(source.read(offset, length)));
 }
 
 const u16 = (view, at) => view.getUint16(at, true);
 const u32 = (view, at) => view.getUint32(at, true);
 const u64 = (view, at) => u32(view, at) + u32(view, at + 4) * 2 ** 32;
 
-function readDirectory(source) {
+function* readDirectory(source) {
     const tailSize = Math.min(source.size, END_SIZE + MAX_COMMENT);
-    const tail = viewAt(source, source.size - tailSize, tailSize);
+    const tail = yield* viewAt(source, source.size - tailSize, tailSize);
     let end = tailSize - END_SIZE;
     while (end >= 0 && u32(tail, end) !== DIRECTORY_END) end--;
 
     if (end < 0) {
-        const beginsAsZip = source.size >= 4 && u32(viewAt(source, 0, 4), 0) === LOCAL_HEADER;
+        const beginsAsZip = source.size >= 4 && u32(yield* viewAt(source, 0, 4), 0) === LOCAL_HEADER;
         throw new Fault(beginsAsZip ? 'zipCutOff' : 'notZip');
     }
     if (end >= 20 && u32(tail, end - 20) === ZIP64_LOCATOR) {
-        const record = viewAt(source, u64(tail, end - 12), 56);
-        return viewAt(source, u64(record, 48), u64(record, 40));
+        const record = yield* viewAt(source, u64(tail, end - 12), 56);
+        return yield* viewAt(source, u64(record, 48), u64(record, 40));
     }
-    return viewAt(source, u32(tail, end + 16), u32(tail, end + 12));
+    return yield* viewAt(source, u32(tail, end + 16), u32(tail, end + 12));
 }
 
 function applyZip64Sizes(entry, view, from, to) {
@@ -52,9 +50,9 @@ function applyZip64Sizes(entry, view, from, to) {
         .forEach((field, i) => (entry[field] = u64(view, at + 4 + 8 * i)));
 }
 
-/** The files in a zip. `source` is `{ size, read(offset, length) }`. */
-export function listZip(source) {
-    const view = readDirectory(source);
+/** The files in a zip. */
+export function* listZip(source) {
+    const view = yield* readDirectory(source);
     const entries = [];
 
     try {
@@ -82,35 +80,11 @@ export function listZip(source) {
     return entries;
 }
 
-/** Yields a file's bytes piece by piece, reading `pieceSize` packed bytes for each, and checks its size and CRC. */
-export function* unzip(source, entry, pieceSize) {
-    if (entry.encrypted || ![STORED, DEFLATED].includes(entry.method)) {
-        throw new Fault('zipUnsupported', { file: entry.path });
-    }
-    const header = viewAt(source, entry.offset, 30);
+/** Where an entry's packed bytes lie in the zip. */
+export function* packedRange(source, entry) {
+    const header = yield* viewAt(source, entry.offset, 30);
     const start = entry.offset + 30 + u16(header, 26) + u16(header, 28);
     const end = start + entry.packedSize;
     if (u32(header, 0) !== LOCAL_HEADER || end > source.size) throw new Fault('zipDamaged');
-
-    const pieces = [];
-    const inflate = new Inflate(piece => pieces.push(piece));
-    let size = 0;
-    let crc = 0;
-
-    for (let at = start; at < end; at += pieceSize) {
-        const packed = source.read(at, Math.min(pieceSize, end - at));
-        try {
-            if (entry.method === STORED) pieces.push(packed);
-            else inflate.push(packed, at + pieceSize >= end);
-        } catch {
-            throw new Fault('zipDamaged');
-        }
-        for (const piece of pieces.splice(0)) {
-            size += piece.length;
-            if (size > entry.size) throw new Fault('zipDamaged');
-            crc = CRC32.buf(piece, crc);
-            yield piece;
-        }
-    }
-    if (size !== entry.size || crc !== entry.crc) throw new Fault('zipDamaged');
+    return { start, end };
 }

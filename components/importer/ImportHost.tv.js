@@ -1,0 +1,4 @@
+/** tvOS has no web view. */
+export default function ImportHost() {
+    return null;
+}

@@ -1,0 +1,4 @@
+/** A browser imports in a worker. */
+export default function ImportHost() {
+    return null;
+}
