@@ -7,10 +7,12 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Fragment, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import Crash from './components/Crash';
 import AwakeForDownload from './components/importer/AwakeForDownload';
 import ImportHost from './components/importer/ImportHost';
 import { screens } from './components/screens';
@@ -20,6 +22,7 @@ import { FONT, THEMES } from './components/ui/theme';
 import ToastHost from './components/ui/ToastHost';
 import { resumeWall } from './components/wall/resumeWall';
 import { deviceKind } from './lib/device/display';
+import { logged } from './lib/device/log';
 import { useLanguage } from './lib/state/language';
 import { useSettings } from './lib/state/settings';
 import { startApp } from './lib/state/start';
@@ -41,6 +44,9 @@ const LINKING = {
     },
 };
 
+// After a crash, the address that led to it is not opened again.
+const AT_HOME = { routes: [{ name: screens[0].name }] };
+
 function useChosenTheme() {
     const system = useColorScheme() === 'dark' ? 'dark' : 'light';
     const appearance = useSettings(state => state.appearance);
@@ -55,6 +61,7 @@ function useChosenTheme() {
 
 export default function App() {
     const [started, setStarted] = useState(false);
+    const [initialState, setInitialState] = useState();
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     const navigation = useNavigationContainerRef();
     const theme = useChosenTheme();
@@ -72,19 +79,26 @@ export default function App() {
             <SafeAreaProvider>
                 <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
                     <StatusBar style={theme.dark ? 'light' : 'dark'} />
-                    <NavigationContainer
-                        ref={navigation}
-                        theme={theme.navigator}
-                        linking={LINKING}
-                        documentTitle={{ formatter: () => t('appName') }}
-                        onReady={() => resumeWall(navigation)}
+                    <ErrorBoundary
+                        FallbackComponent={Crash}
+                        onError={logged('screen')}
+                        onReset={() => setInitialState(AT_HOME)}
                     >
-                        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={inLanguage}>
-                            {screens.map(({ path, ...screen }) => (
-                                <Stack.Screen key={screen.name} {...screen} />
-                            ))}
-                        </Stack.Navigator>
-                    </NavigationContainer>
+                        <NavigationContainer
+                            initialState={initialState}
+                            ref={navigation}
+                            theme={theme.navigator}
+                            linking={LINKING}
+                            documentTitle={{ formatter: () => t('appName') }}
+                            onReady={() => resumeWall(navigation)}
+                        >
+                            <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={inLanguage}>
+                                {screens.map(({ path, ...screen }) => (
+                                    <Stack.Screen key={screen.name} {...screen} />
+                                ))}
+                            </Stack.Navigator>
+                        </NavigationContainer>
+                    </ErrorBoundary>
                     <ToastHost />
                     <AwakeForDownload />
                     {!deviceKind && <ImportHost />}

@@ -7,6 +7,31 @@ const PLATFORM_PACKAGES = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '
 const IMPORT_ORDER = { groups: ['builtin', 'external', 'parent', 'sibling'], 'newlines-between': 'ignore' };
 const TYPED_ARRAY = '/^(Big)?(Int|Uint|Float)\\d+(Clamped)?Array$/';
 const EMPTY_IN_HERMES = 'In Hermes, a typed array made from an iterator is empty. Use `new Int32Array([...items])`.';
+// A folder of lib/ may import only from itself and the rows above it. lib's own files and lib/text come before them all.
+const LAYERS = [
+    ['timetable', 'demo'],
+    ['realtime', 'map'],
+    ['arrivals', 'stops', 'freshness'],
+    ['board'],
+    ['wall', 'route', 'glance', 'sync'],
+    ['feeds'],
+    ['device'],
+    ['state'],
+];
+const notBelow = (folder, row) => [
+    ...LAYERS.slice(row)
+        .flat()
+        .filter(other => other !== folder)
+        .map(other => `./lib/${other}`),
+    './components',
+    './launcher',
+];
+const LAYER_ZONES = [
+    { target: ['./lib/*.js', './lib/text/*.js'], from: notBelow(null, 0) },
+    ...LAYERS.flatMap((folders, row) =>
+        folders.map(folder => ({ target: `./lib/${folder}`, from: notBelow(folder, row) })),
+    ),
+];
 const READS_CLOCK = 'Pure modules take `now` as an argument.';
 
 export default [
@@ -38,10 +63,7 @@ export default [
         files: PURE_MODULES,
         ignores: IMPURE_MODULES,
         rules: {
-            'no-restricted-imports': [
-                'error',
-                { patterns: [...PLATFORM_PACKAGES, '**/state/*', '**/device/*', '**/components/*'] },
-            ],
+            'no-restricted-imports': ['error', { patterns: PLATFORM_PACKAGES }],
             'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'performance', 'fetch', 'window', 'Intl'],
             'no-restricted-syntax': [
                 'error',
@@ -59,5 +81,5 @@ export default [
             ],
         },
     },
-    { files: IMPURE_MODULES, rules: { 'no-restricted-imports': ['error', { patterns: ['**/components/*'] }] } },
+    { files: ['lib/**'], rules: { 'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }] } },
 ];

@@ -9,6 +9,9 @@ const folderPattern = folder => new RegExp(`^${(folder + path.sep).replace(/\W/g
 
 const config = getDefaultConfig(import.meta.dirname);
 
+// Metro's cache is shared by every checkout, and what it keeps of a DOM component holds an absolute path.
+config.cacheVersion = import.meta.dirname;
+
 // The generated TV app is a project of its own.
 config.resolver.blockList = [config.resolver.blockList, folderPattern(path.join(import.meta.dirname, 'tv'))].flat();
 

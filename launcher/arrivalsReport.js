@@ -1,14 +1,17 @@
 /** What `arrivals` prints. It needs nothing of Node, so that Hermes can work it out too. */
 import { lineArrivals, toArrival } from '../lib/arrivals/arrivals.js';
-import { lineOf } from '../lib/arrivals/Run.js';
-import { describeDayAndTime, describeRows, figureText } from '../lib/arrivals/wording.js';
+import { lineOf } from '../lib/realtime/Run.js';
+import { describeDayAndTime, describeRows, figureText } from '../lib/board/wording.js';
 import { Fault } from '../lib/Fault.js';
+import { REALTIME_KINDS } from '../lib/feeds/kinds.js';
+import { NO_FEED } from '../lib/freshness/status.js';
 import { checkLimit } from '../lib/limits.js';
 import { t } from '../lib/text/index.js';
 import { instantAt, parseDay } from '../lib/time.js';
+import { describeProblems } from '../lib/timetable/gtfs/problems.js';
 import { importTimetable } from '../lib/timetable/import.js';
 import { openTimetable } from '../lib/timetable/Timetable.js';
-import { printable } from './terminal.js';
+import { printable, printableJson } from './terminal.js';
 
 const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:?\d\d)?$/i;
 
@@ -32,20 +35,26 @@ const withFile = (withSource, file, work) =>
         }
     });
 
-async function readRealtime(timetable, flags, now, withSource) {
-    const feeds = { tripUpdates: flags['trip-updates'], vehiclePositions: flags['vehicle-positions'] };
-    const { lineIds } = timetable;
-    let realtime = null;
-
-    for (const [feed, file] of Object.entries(feeds).filter(([, path]) => path !== undefined)) {
-        // Loaded on demand: its libraries take as long to load as a small town takes to import.
-        const { receiveRealtime } = await import('../lib/realtime/receive.js');
-        realtime = await withFile(withSource, file, ({ size, read }) => {
+/** The Feed that the files make. Each is read only for what its flag names. */
+async function readFeed(timetable, flags, now, withSource) {
+    const feed = { ...NO_FEED };
+    for (const kind of REALTIME_KINDS.filter(({ name }) => flags[name] !== undefined)) {
+        // Loaded on demand: their libraries take as long to load as a small town takes to import.
+        const { decodeReply } = await import('../lib/feeds/decoders.js');
+        await withFile(withSource, flags[kind.name], ({ size, read }) => {
             checkLimit('realtime', size);
-            return receiveRealtime({ timetable, lineIds, [feed]: read(0, size), previous: realtime, now });
+            Object.assign(
+                feed,
+                decodeReply(feed, [kind], read(0, size), {
+                    timetable,
+                    lineIds: timetable.lineIds,
+                    now,
+                    onlyAsNamed: true,
+                }),
+            );
         });
     }
-    return realtime;
+    return feed;
 }
 
 const arrivalText = ({ tag, where, headsign, ...time }, i) =>
@@ -60,12 +69,13 @@ function boardText(timetable, selection, lines, now) {
             ),
         ],
     );
-    const { name, stopKey } = timetable.stop(selection.stopKey);
+    const { stopKey } = selection;
+    const { name } = timetable.stop(stopKey);
     const heading = `${name} (${stopKey}), ${describeDayAndTime(now, now, timetable.timezone)}`;
     return [heading, ...(rows.length > 0 ? rows.flat() : [`  ${t('row.noLines')}`])].map(printable).join('\n');
 }
 
-/** `withSource(file, work)` calls `work` with a file as the importer's source. `clock` is the time without `--at`. */
+/** Resolves to `{ output, warnings }`. `withSource(file, work)` calls `work` with a file as the importer's source. `clock` is the time without `--at`. */
 export async function arrivalsReport(flags, { withSource, unpacking, clock }) {
     const momentIn = parseMoment(flags.at, clock);
     const stored = await withFile(withSource, flags.gtfs, source => importTimetable(source, unpacking));
@@ -75,9 +85,9 @@ export async function arrivalsReport(flags, { withSource, unpacking, clock }) {
     if (unknown !== undefined) throw new Fault('unknownStop', { stop: unknown, file: flags.gtfs });
 
     const now = momentIn(timetable.timezone);
-    const realtime = await readRealtime(timetable, flags, now, withSource);
+    const { realtime } = await readFeed(timetable, flags, now, withSource);
     // A diverted or extra trip can bring a line to a stop that its timetable never serves.
-    const diverted = Object.values(realtime?.runs ?? {}).filter(run => run.journey);
+    const diverted = (realtime?.runs ?? []).filter(run => run.journey);
     const visitors = diverted.map(run => lineOf(timetable, run));
 
     const boards = stopKeys.map(stopKey => {
@@ -86,6 +96,8 @@ export async function arrivalsReport(flags, { withSource, unpacking, clock }) {
         return { selection, lines: lines.filter(({ served, calls }) => served || calls.length > 0) };
     });
 
+    const warnings = describeProblems(timetable.problems).map(printable);
+
     if (flags.json) {
         const records = boards
             .flatMap(({ selection, lines }) =>
@@ -93,7 +105,10 @@ export async function arrivalsReport(flags, { withSource, unpacking, clock }) {
             )
             .sort((a, b) => a.at - b.at)
             .map(call => ({ stopId: call.stopKey, ...toArrival(call, now) }));
-        return JSON.stringify(records, null, 2);
+        return { warnings, output: printableJson(records) };
     }
-    return boards.map(({ selection, lines }) => boardText(timetable, selection, lines, now)).join('\n\n');
+    return {
+        warnings,
+        output: boards.map(({ selection, lines }) => boardText(timetable, selection, lines, now)).join('\n\n'),
+    };
 }

@@ -6,13 +6,14 @@ import { parseArgs } from 'node:util';
 import { demoFeed } from '../lib/demo/feeds.js';
 import { DEMO_REGION } from '../lib/demo/region.js';
 import { Fault } from '../lib/Fault.js';
+import { FEED_KINDS } from '../lib/feeds/kinds.js';
 import { MEGABYTE } from '../lib/limits.js';
 import { t } from '../lib/text/index.js';
 import { openTimetable } from '../lib/timetable/Timetable.js';
 import { downloadFeed } from './downloadFeed.js';
 import { realtimeFindings, timetableFindings } from './feedFindings.js';
 import { importFile } from './fileSource.js';
-import { FEED_FIELDS, readRegions } from './regions.js';
+import { readRegions } from './regions.js';
 import { printable } from './terminal.js';
 
 const sizeText = bytes =>
@@ -38,14 +39,14 @@ async function* examineFeeds(region, folder) {
         else await downloadFeed(url, file, name === 'static' ? 'zip' : 'realtime');
 
         if (name === 'static') timetable = openTimetable(await importFile(file));
-        const { facts, problems } =
+        const { facts, ...findings } =
             name === 'static'
                 ? timetableFindings(timetable, region, Date.now())
                 : realtimeFindings(fs.readFileSync(file), timetable, Date.now());
-        return { facts: [sizeText(fs.statSync(file).size), ...facts], problems };
+        return { facts: [sizeText(fs.statSync(file).size), ...facts], ...findings };
     }
 
-    for (const [name, field] of Object.entries(FEED_FIELDS)) {
+    for (const { name, field } of FEED_KINDS) {
         const findings = region[field]
             ? await examine(name, region[field]).catch(error => ({ facts: [], problems: [Fault.from(error).message] }))
             : { facts: [t('command.check.unlisted')], problems: [] };
@@ -62,8 +63,9 @@ export async function checkCommand(argv) {
 
     console.log(printable(region.name));
     let count = 0;
-    for await (const { name, facts, problems } of examineFeeds(region, folder)) {
+    for await (const { name, facts, notes = [], problems } of examineFeeds(region, folder)) {
         console.log(`${t(`command.check.feed.${name}`)}: ${facts.join(', ')}`.trimEnd());
+        notes.forEach(note => console.log(`  ${printable(note)}`));
         problems.forEach(problem => console.log(`  ${t('command.check.problem')}: ${printable(problem)}`));
         count += problems.length;
     }

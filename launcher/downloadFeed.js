@@ -2,14 +2,16 @@ import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
 import { Fault } from '../lib/Fault.js';
-import { REPLY_TIMEOUT } from '../lib/freshness/retry.js';
+import { isDripping, REPLY_TIMEOUT } from '../lib/freshness/retry.js';
 import { checkLimit } from '../lib/limits.js';
 import { requestFeed } from './upstream.js';
 
 async function* upTo(limitKind, body) {
+    const startedAt = performance.now();
     let size = 0;
     for await (const chunk of body) {
         checkLimit(limitKind, (size += chunk.length));
+        if (isDripping(size, performance.now() - startedAt)) throw new Fault('tooSlow');
         yield chunk;
     }
 }

@@ -1,9 +1,10 @@
-/** What `check` says about a feed that could be read: `{ facts, problems }`, each a list of texts. */
+/** What `check` says about a feed that could be read: `{ facts, notes, problems }`, each a list of texts. */
 import { STALE_AFTER } from '../lib/freshness/status.js';
 import { decodeFeed } from '../lib/realtime/decode.js';
 import { surveyRealtime } from '../lib/realtime/survey.js';
 import { regionAt } from '../lib/stops/nearby.js';
 import { t } from '../lib/text/index.js';
+import { describeProblems } from '../lib/timetable/gtfs/problems.js';
 import { DAY, dayAt, HOUR, isoDate, MINUTE, SECOND } from '../lib/time.js';
 
 const LONG_UNITS = Object.entries({ d: DAY, h: HOUR, min: MINUTE });
@@ -25,6 +26,7 @@ export function timetableFindings(timetable, region, now) {
             say('lines', { count: lines.length }),
             say('stops', { count: stops.length }),
         ],
+        notes: describeProblems(timetable.problems),
         problems: [
             (today < firstDay || today > lastDay) && say('notToday'),
             !stops.some(stop => regionAt([region], stop)) && say('outsideBox'),

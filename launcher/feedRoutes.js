@@ -1,5 +1,5 @@
 import { DEMO_REGION } from '../lib/demo/region.js';
-import { FEED_FIELDS } from './regions.js';
+import { FEED_KINDS } from '../lib/feeds/kinds.js';
 import { relayFeed } from './relayFeed.js';
 
 /**
@@ -11,7 +11,7 @@ export function feedRoutes(regions, demoServer) {
 
     const pageRegions = [...regions, DEMO_REGION].map(region => {
         const pathOfUrl = new Map([[null, null]]);
-        const paths = Object.entries(FEED_FIELDS).map(([name, field]) => {
+        const paths = FEED_KINDS.map(({ name, field }) => {
             const url = region[field] ?? null;
             if (!pathOfUrl.has(url)) {
                 pathOfUrl.set(url, `/feeds/${region.id}/${name}`);

@@ -5,18 +5,12 @@ import * as v from 'valibot';
 
 import { DEMO_REGION } from '../lib/demo/region.js';
 import { Fault } from '../lib/Fault.js';
+import { REALTIME_KINDS } from '../lib/feeds/kinds.js';
 import { t } from '../lib/text/index.js';
 import { ROOT } from './packageInfo.cjs';
 
 const BUILT_IN_FILE = path.join(ROOT, 'data', 'regions.json');
 const MAX_FILE_MB = 5;
-
-/** Each feed's name, and the field of a region that holds its URL. */
-export const FEED_FIELDS = {
-    static: 'staticUrl',
-    'trip-updates': 'tripUpdatesUrl',
-    'vehicle-positions': 'vehiclePositionsUrl',
-};
 
 const isWebUrl = text => URL.canParse(text) && ['http:', 'https:'].includes(new URL(text).protocol);
 const isBox = ([west, south, east, north]) =>
@@ -34,8 +28,7 @@ const regionList = v.array(
             name: text,
             bbox: v.pipe(v.array(v.number('bbox'), 'bbox'), v.length(4, 'bbox'), v.check(isBox, 'bbox')),
             staticUrl: url,
-            tripUpdatesUrl: optional(url),
-            vehiclePositionsUrl: optional(url),
+            ...Object.fromEntries(REALTIME_KINDS.map(({ field }) => [field, optional(url)])),
             country: optional(v.string('text')),
             agency: optional(v.string('text')),
             timezone: optional(v.string('text')),
@@ -49,8 +42,8 @@ const regionList = v.array(
 );
 
 function invalid(file, keys, expected) {
-    const place = keys.map(key => (typeof key === 'number' ? `[${key}]` : `.${key}`)).join('');
-    return new Fault('regionsInvalid', { file, place: `regions${place}`, expected: t(`command.expected.${expected}`) });
+    const field = keys.map(key => (typeof key === 'number' ? `[${key}]` : `.${key}`)).join('');
+    return new Fault('regionsInvalid', { file, field: `regions${field}`, expected: t(`command.expected.${expected}`) });
 }
 
 /** Checks a list of regions and fills in its optional fields. `file` names the list in a fault. */

@@ -3,9 +3,10 @@ export function memoByObject(compute) {
     const owners = new WeakMap();
 
     return (owner, ...keys) => {
-        if (!owners.has(owner)) owners.set(owner, new Map());
-        const results = owners.get(owner);
-        const key = keys.join('\n');
+        let results = owners.get(owner);
+        if (!results) owners.set(owner, (results = new Map()));
+
+        const key = keys.length > 1 ? keys.join('\n') : keys[0];
         if (!results.has(key)) results.set(key, compute(owner, ...keys));
         return results.get(key);
     };

@@ -17,7 +17,7 @@ export function* inBlocks(length, work, block = BLOCK) {
 }
 
 /** Takes every step at once, and returns the result. `onStep` gets what each one yields. */
-export function finish(steps, onStep) {
+export function runToEnd(steps, onStep) {
     for (;;) {
         const { done, value } = steps.next();
         if (done) return value;
@@ -30,8 +30,8 @@ export function* awaited(value) {
     return isPromise(value) ? yield value : value;
 }
 
-/** As `finish`, for steps that may yield promises. It also waits for a promise from `onStep`. */
-export async function finishAwaiting(steps, onStep) {
+/** As `runToEnd`, for steps that may yield promises. It also waits for a promise from `onStep`. */
+export async function runAwaiting(steps, onStep) {
     let step = steps.next();
     while (!step.done) {
         if (isPromise(step.value)) {

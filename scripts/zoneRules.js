@@ -4,7 +4,8 @@ import { createRequire } from 'node:module';
 
 import moment from 'moment-timezone';
 
-const [FIRST_YEAR, LAST_YEAR] = [2010, 2045];
+// From the year of the GTFS standard's own sample feed.
+const [FIRST_YEAR, LAST_YEAR] = [2007, 2045];
 const [FROM, UNTIL] = [Date.UTC(FIRST_YEAR, 0), Date.UTC(LAST_YEAR + 1, 0)];
 const MINUTE = 60_000;
 

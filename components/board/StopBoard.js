@@ -2,6 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { entryOf, withEntry } from '../../lib/dictionary';
+import { refreshRegion } from '../../lib/state/feeds';
 import { recheckLocation } from '../../lib/state/location';
 import { useBoard } from '../../lib/state/useBoard';
 import { editParams, stopTitle } from '../../lib/stops/savedStop';
@@ -39,13 +41,15 @@ export default function StopBoard({ stop }) {
     async function refresh() {
         setRefreshing(true);
         recheckLocation();
-        await board.refresh();
+        await refreshRegion(stop.regionId);
         setRefreshing(false);
     }
 
     const editLines = () => navigate('ChooseLines', editParams(stop));
-    const openLine = ({ line }) => navigate('LineMap', selectionToParams({ ...selection, lineIds: [line.id] }));
-    const openRoute = () => navigate('FullRoute', selectionToParams(selection));
+    const directionOf = ({ id }) => withEntry({}, id, entryOf(selection.directions, id));
+    const openLine = ({ line }) =>
+        navigate('LineMap', selectionToParams({ ...selection, lineIds: [line.id], directions: directionOf(line) }));
+    const openRoute = () => navigate('FullRoute', selectionToParams(selection ?? stop));
     const actions = [
         { icon: 'refresh', title: t('board.refresh'), run: refresh },
         { icon: 'pencil-outline', title: t('saved.editLines'), run: editLines },
@@ -94,7 +98,7 @@ export default function StopBoard({ stop }) {
                 {board.pending && active && <TimetableGate regionId={stop.regionId}>{() => null}</TimetableGate>}
                 {board.rows?.map(row => (
                     <LineCard
-                        key={`${row.line.id} ${row.lost}`}
+                        key={row.key}
                         row={row}
                         width={innerWidth}
                         onPress={() => (row.lost ? editLines() : openLine(row))}

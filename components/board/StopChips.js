@@ -12,7 +12,7 @@ import Tappable from '../ui/Tappable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../ui/theme';
 import useScreenSize from '../ui/useScreenSize';
 
-const CHIP_HEIGHT = TOUCH_TARGET - SPACE.xs;
+const CHIP_HEIGHT = TOUCH_TARGET;
 const LABEL_SIZE = 14;
 // Chips share the strip until they would be narrower than this. Then it scrolls.
 const NARROWEST = 84;
@@ -92,13 +92,13 @@ export default function StopChips({ selected, width }) {
                 style={styles.strip}
                 contentContainerStyle={styles.chips}
             >
-                {stops.map((stop, place) => (
+                {stops.map((stop, index) => (
                     <Chip
                         key={stop.id}
                         stop={stop}
                         current={stop === selected}
                         maxWidth={maxWidth}
-                        roomy={wanted[place] <= maxWidth}
+                        roomy={wanted[index] <= maxWidth}
                         onLayout={measure(stop.id)}
                     />
                 ))}

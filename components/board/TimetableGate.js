@@ -1,4 +1,4 @@
-import { useTimetable } from '../../lib/state/timetables';
+import { useTimetable } from '../../lib/state/feeds';
 import TimetableProgress from './TimetableProgress';
 
 /** Calls `children` with a region's timetable, and shows its download until it is there. */

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { describePending } from '../../lib/arrivals/board';
+import { describePending } from '../../lib/board/board';
 import { useRegion } from '../../lib/state/regions';
-import { usePercentDone } from '../../lib/state/timetableProgress';
-import { cancelTimetable, downloadTimetable } from '../../lib/state/timetables';
+import { cancelTimetable, downloadTimetable, usePercentDone } from '../../lib/state/feeds';
 import { t } from '../../lib/text';
 import Notice from '../ui/Notice';
 import PillButton from '../ui/PillButton';

@@ -54,8 +54,8 @@ const Lines = memo(function Lines({ lines, extent, scale }) {
     return overlaysOf(lineLayers(lines, extent, scale));
 });
 
-const Marks = memo(function Marks({ sights, view, size, onStopPress }) {
-    return marksIn(sights, boxInView(view, size), view.scale).map(mark => (
+const Marks = memo(function Marks({ landmarks, view, size, onStopPress }) {
+    return marksIn(landmarks, boxInView(view, size), view.scale).map(mark => (
         <Fragment key={mark.key}>
             {mark.label && (
                 <Marker coordinate={coordinateOf(mark)} centerOffset={offsetOf(mark.label)}>
@@ -79,7 +79,7 @@ const Marks = memo(function Marks({ sights, view, size, onStopPress }) {
     ));
 });
 
-/** Draws a map's layers with react-native-maps, over a blank tile that takes the place of Apple's map. */
+/** Draws a map's layers with react-native-maps, over a blank tile that takes the town of Apple's map. */
 export default function AppleMap({
     size,
     camera,
@@ -87,7 +87,7 @@ export default function AppleMap({
     extent,
     ground,
     lines,
-    sights,
+    landmarks,
     pins,
     interactive,
     onStopPress,
@@ -113,7 +113,7 @@ export default function AppleMap({
     }
 
     function onPress({ nativeEvent: { coordinate } }) {
-        const stop = stopUnderThumb(sights, project(coordinate.latitude, coordinate.longitude), view.scale);
+        const stop = stopUnderThumb(landmarks, project(coordinate.latitude, coordinate.longitude), view.scale);
         if (stop) onStopPress?.(stop);
     }
 
@@ -142,7 +142,7 @@ export default function AppleMap({
                 <Ground ground={ground} extent={extent} />
                 <Lines lines={lines} extent={extent} scale={view.scale} />
             </Fragment>
-            <Marks sights={sights} view={view} size={size} onStopPress={onStopPress} />
+            <Marks landmarks={landmarks} view={view} size={size} onStopPress={onStopPress} />
             {pins.map(pin => (
                 <Marker key={pin.key} coordinate={coordinateOf(pin)} zIndex={2}>
                     {pin.element}

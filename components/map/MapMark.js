@@ -8,7 +8,7 @@ import Glyph from '../ui/Glyph';
 import { FONT, RADIUS } from '../ui/theme';
 
 const ALIGN = { left: 'flex-start', center: 'center', right: 'flex-end' };
-const FAMILY = { place: FONT.medium, stop: FONT.regular, focus: FONT.heavy };
+const FAMILY = { town: FONT.medium, stop: FONT.regular, focus: FONT.heavy };
 
 export function MarkLabel({ mark: { kind, label } }) {
     const { colors } = useTheme();
@@ -17,8 +17,8 @@ export function MarkLabel({ mark: { kind, label } }) {
         lineHeight: label.lineHeight,
         fontFamily: FAMILY[kind],
         textAlign: label.align,
-        color: kind === 'place' ? colors.mutedText : colors.text,
-        backgroundColor: kind === 'place' ? undefined : colord(colors.land).alpha(0.8).toRgbString(),
+        color: kind === 'town' ? colors.mutedText : colors.text,
+        backgroundColor: kind === 'town' ? undefined : colord(colors.land).alpha(0.8).toRgbString(),
     };
 
     return (

@@ -20,7 +20,7 @@ const extentOf = memoByObject(timetable =>
 );
 
 /**
- * A region's water, place names and streets, under `lines` (see lineLayers), `stops` and `pins`. A pin is
+ * A region's water, town names and streets, under `lines` (see lineLayers), `stops` and `pins`. A pin is
  * `{ key, lat, lon, element }`. The map moves to `camera` (see lib/map/projection.js) whenever `cameraKey` changes,
  * and `onMoved` gets a camera after the user moves it.
  */
@@ -44,15 +44,15 @@ export default function RegionMap({
     const extent = extentOf(timetable);
 
     const ground = useMemo(() => ({ basemap, streets, colors }), [basemap, streets, colors]);
-    const sights = useMemo(() => {
+    const landmarks = useMemo(() => {
         const points = stops.map(stop => ({ ...project(stop.lat, stop.lon), stop }));
-        return { stops: points, places: basemap.places, focusStopKey, textScale };
+        return { stops: points, towns: basemap.towns, focusStopKey, textScale };
     }, [stops, basemap, focusStopKey, textScale]);
     const placedPins = useMemo(() => {
         const user = userPosition ? [{ ...userPosition, key: 'user', element: <UserDot /> }] : [];
         return [...user, ...pins].map(pin => ({ ...pin, ...project(pin.lat, pin.lon) }));
     }, [userPosition, pins]);
-    const scene = { camera, cameraKey, extent, ground, lines, sights, pins: placedPins };
+    const scene = { camera, cameraKey, extent, ground, lines, landmarks, pins: placedPins };
 
     return (
         <MapFrame style={style}>

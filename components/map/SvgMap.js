@@ -44,8 +44,8 @@ function isInReach(point, { width, height }) {
 }
 
 /** Stops lie closer than a thumb is wide, so a tap goes to the nearest. Their buttons serve keys and screen readers. */
-const Marks = memo(function Marks({ sights, view, size, windowSize, onStopPress }) {
-    const marks = marksIn(sights, boxInView(view, size), view.scale);
+const Marks = memo(function Marks({ landmarks, view, size, windowSize, onStopPress }) {
+    const marks = marksIn(landmarks, boxInView(view, size), view.scale);
 
     function drawDot(mark) {
         const dot = <MarkDot kind={mark.kind} dot={mark.dot} />;
@@ -86,7 +86,7 @@ export default function SvgMap({
     extent,
     ground,
     lines,
-    sights,
+    landmarks,
     pins,
     interactive,
     onStopPress,
@@ -96,7 +96,7 @@ export default function SvgMap({
         ({ view, size: sheet }) => (
             <>
                 <Layers ground={ground} lines={lines} view={view} size={sheet} />
-                <Marks sights={sights} view={view} size={sheet} windowSize={size} onStopPress={onStopPress} />
+                <Marks landmarks={landmarks} view={view} size={sheet} windowSize={size} onStopPress={onStopPress} />
                 {pins.map(pin => (
                     <Pinned key={pin.key} at={toScreen(pin, view, sheet)}>
                         {pin.element}
@@ -104,14 +104,14 @@ export default function SvgMap({
                 ))}
             </>
         ),
-        [ground, lines, sights, pins, size, onStopPress],
+        [ground, lines, landmarks, pins, size, onStopPress],
     );
     const onTap = useCallback(
         (point, scale) => {
-            const stop = stopUnderThumb(sights, point, scale);
+            const stop = stopUnderThumb(landmarks, point, scale);
             if (stop) onStopPress?.(stop);
         },
-        [sights, onStopPress],
+        [landmarks, onStopPress],
     );
 
     return (

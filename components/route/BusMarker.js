@@ -8,7 +8,7 @@ import { FONT, RADIUS, SPACE } from '../ui/theme';
 
 export const MARKER_WIDTH = 84;
 
-/** Solid for a bus that reported its position, and dashed, with a clock, for one placed by time. */
+/** Solid for a bus that is tracked, and dashed, with a clock, for one whose place is a guess. */
 export function BusChip({ reported, ink, label, arrow }) {
     const { colors } = useTheme();
     const color = reported ? textColorOn(ink) : colors.text;
@@ -28,7 +28,7 @@ export function BusChip({ reported, ink, label, arrow }) {
 }
 
 /** A bus on a map or schematic. Stale data turns it grey, as it does the board's LIVE tags. */
-export default function BusMarker({ bus, line, focused, stale }) {
+export default function BusMarker({ bus, line, focused }) {
     const { colors } = useTheme();
     const words = { line: line.shortName, headsign: bus.headsign };
     const ring = { backgroundColor: colors.land, borderColor: colors.text };
@@ -37,13 +37,13 @@ export default function BusMarker({ bus, line, focused, stale }) {
         <View
             accessible
             role="img"
-            aria-label={t(bus.reported ? 'route.busReported' : 'route.busEstimated', words)}
+            aria-label={t(!bus.estimated ? 'route.busReported' : 'route.busEstimated', words)}
             testID={focused ? 'focused-bus' : 'bus'}
             style={[styles.marker, { backgroundColor: colors.land }, focused && [styles.focused, ring]]}
         >
             <BusChip
-                reported={bus.reported}
-                ink={stale ? colors.idle : line.ink}
+                reported={!bus.estimated}
+                ink={bus.muted ? colors.idle : line.ink}
                 label={line.shortName}
                 arrow={bus.upward && 'arrow-up-thick'}
             />

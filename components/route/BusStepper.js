@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { describeBus } from '../../lib/route/busWording';
+import { captionOf } from '../../lib/route/buses';
 import { t } from '../../lib/text';
 import LineBadge from '../ui/LineBadge';
 import PillButton from '../ui/PillButton';
@@ -11,14 +11,14 @@ import { BusChip } from './BusMarker';
 
 function BusCaption({ timetable, buses, bus, lines }) {
     const { colors } = useTheme();
-    const { where, turn, nextStop } = describeBus(timetable, bus, buses);
+    const { turn, nextStop } = captionOf(timetable, bus, buses);
 
     return (
         <View style={styles.row}>
             <LineBadge line={lines.get(bus.lineId)} size={16} style={styles.badge} />
             <View style={styles.fill}>
                 <Text variant="titleMedium" numberOfLines={1}>
-                    {where}
+                    {bus.where}
                 </Text>
                 {[nextStop, turn].map(detail => (
                     <Text key={detail} variant="bodyMedium" numberOfLines={1} style={{ color: colors.mutedText }}>

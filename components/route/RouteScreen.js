@@ -2,8 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { routeOf } from '../../lib/route/branches';
-import { useSavedStops } from '../../lib/state/savedStops';
-import { useTimetable } from '../../lib/state/timetables';
+import { boardNow, useTimetable } from '../../lib/state/feeds';
 import { selectionFromParams } from '../../lib/stops/selection';
 import { t } from '../../lib/text';
 import TimetableGate from '../board/TimetableGate';
@@ -21,10 +20,9 @@ export default function RouteScreen({ titleOf, ...props }) {
     const navigation = useNavigation();
     const { height, textScale } = useScreenSize();
     const { params } = useRoute();
-    const savedStops = useSavedStops();
     const asked = useMemo(() => selectionFromParams(params), [params]);
     const { timetable } = useTimetable(asked.regionId);
-    const route = useMemo(() => timetable && routeOf(timetable, asked, savedStops), [timetable, asked, savedStops]);
+    const route = useMemo(() => timetable && routeOf(timetable, asked, boardNow()), [timetable, asked]);
 
     return (
         <ScreenFrame

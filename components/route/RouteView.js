@@ -3,10 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { busesInTurn, stepBus } from '../../lib/route/busOrder';
+import { stepBus } from '../../lib/route/buses';
 import { inkLines } from '../../lib/route/inks';
-import { useBoard } from '../../lib/state/useBoard';
-import { useBuses } from '../../lib/state/useBuses';
+import { useBoard, useBuses } from '../../lib/state/useBoard';
 import DataBanner from '../board/DataBanner';
 import { SPACE } from '../ui/theme';
 import useScreenSize from '../ui/useScreenSize';
@@ -26,11 +25,9 @@ export default function RouteView({ timetable, selection, branches, Picture, swi
     const { colors } = useTheme();
     const { width, height } = useScreenSize();
     const board = useBoard(selection, { active });
-    const everyBus = useBuses(selection, { active });
+    const buses = useBuses(selection, { active });
     const [focus, setFocus] = useState({ key: null, turn: 0 });
-    const stale = !['fresh', 'loading'].includes(board.status);
 
-    const buses = useMemo(() => busesInTurn(everyBus, branches), [everyBus, branches]);
     const lines = useMemo(
         () =>
             inkLines(
@@ -40,8 +37,8 @@ export default function RouteView({ timetable, selection, branches, Picture, swi
         [timetable, selection, colors],
     );
     const drawBus = useCallback(
-        bus => <BusMarker bus={bus} line={lines.get(bus.lineId)} focused={bus.key === focus.key} stale={stale} />,
-        [lines, focus.key, stale],
+        bus => <BusMarker bus={bus} line={lines.get(bus.lineId)} focused={bus.key === focus.key} />,
+        [lines, focus.key],
     );
     const onStopPress = useCallback(
         ({ stopKey }) => navigation.navigate('StopCard', { region: selection.regionId, stop: stopKey }),

@@ -1,6 +1,8 @@
+import { entryOf } from '../../lib/dictionary';
+import { boardNow } from '../../lib/state/feeds';
 import { regionById } from '../../lib/state/regions';
 import { useSavedStops } from '../../lib/state/savedStops';
-import { refindSelection } from '../../lib/stops/refind';
+import { resolveTarget } from '../../lib/stops/refind';
 import { MAX_LINES } from '../../lib/stops/selection';
 import { detailLine, t } from '../../lib/text';
 import PillButton from '../ui/PillButton';
@@ -30,7 +32,7 @@ function LineChecklist({ timetable, regionId, stop, saved }) {
                     stopKey={stop.stopKey}
                     lineId={lineId}
                     checked={choice.lineIds.includes(lineId)}
-                    direction={choice.directions[lineId] ?? null}
+                    direction={entryOf(choice.directions, lineId) ?? null}
                     onToggle={() => toggle(lineId)}
                     onDirection={direction => setDirection(lineId, direction)}
                 />
@@ -45,9 +47,10 @@ export default function ChooseLinesScreen({ route }) {
     const regionId = saved?.regionId ?? params.region;
 
     function find(timetable) {
-        const { selection, stopLost } = refindSelection(
+        const { selection, stopLost } = resolveTarget(
             timetable,
             saved ?? { stopKey: params.stop ?? '', lineIds: [] },
+            boardNow(),
         );
         return stopLost ? null : timetable.stop(selection.stopKey);
     }

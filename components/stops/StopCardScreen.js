@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { nearestPlaceName } from '../../lib/map/places';
+import { nearestTownName } from '../../lib/map/towns';
 import { useBasemap } from '../../lib/state/mapGround';
 import { regionById } from '../../lib/state/regions';
 import { codeLabel, stopAddress, towardsFrom } from '../../lib/stops/describeStop';
@@ -25,7 +25,7 @@ function StopCard({ timetable, regionId, stopKey }) {
     const { colors } = useTheme();
     const stops = useMemo(() => [timetable.stop(stopKey)], [timetable, stopKey]);
     const [stop] = stops;
-    const address = stopAddress(stop, nearestPlaceName(useBasemap(timetable), stop));
+    const address = stopAddress(stop, nearestTownName(useBasemap(timetable), stop));
     const boardable = stop.lineIds.length > 0;
 
     return (

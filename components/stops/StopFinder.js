@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { inSlices } from '../../lib/device/inSlices';
 import { useLocation } from '../../lib/state/location';
+import { useSearchIndex } from '../../lib/state/searchIndex';
 import { findResults } from '../../lib/stops/findResults';
 import { regionAt } from '../../lib/stops/nearby';
-import { searchIndexSteps } from '../../lib/stops/search';
 import { SPACE } from '../ui/theme';
 import useScreenSize from '../ui/useScreenSize';
 import ListHeading from '../ui/ListHeading';
@@ -15,7 +14,7 @@ import FinderMap from './FinderMap';
 import LineSummary from './LineSummary';
 import OptionRow from './OptionRow';
 import ResultList from './ResultList';
-import StopRow from './StopRow';
+import StopResult from './StopResult';
 
 /** One region's results as a list, with the map above or beside it when `showMap`. */
 export default function StopFinder({ timetable, region, query, focus, note, showMap, onFocus }) {
@@ -28,16 +27,14 @@ export default function StopFinder({ timetable, region, query, focus, note, show
         [timetable, focus, query, position, inRegion],
     );
 
-    useEffect(() => {
-        inSlices(searchIndexSteps(timetable));
-    }, [timetable]);
+    useSearchIndex(timetable);
 
     const openStop = stop => navigation.navigate('StopCard', { region: region.id, stop: stop.stopKey });
 
     function renderRow({ type, title, stop, line }) {
         if (type === 'heading') return <ListHeading title={title} />;
         if (type === 'note') return <MutedText role="status">{title}</MutedText>;
-        if (type === 'stop') return <StopRow timetable={timetable} stop={stop} onPress={() => openStop(stop)} />;
+        if (type === 'stop') return <StopResult timetable={timetable} stop={stop} onPress={() => openStop(stop)} />;
         return (
             <OptionRow testID="line-result" onPress={() => onFocus({ line })}>
                 <LineSummary line={line} />

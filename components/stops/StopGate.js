@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useRegion } from '../../lib/state/regions';
-import { useTimetable } from '../../lib/state/timetables';
+import { useTimetable } from '../../lib/state/feeds';
 import { t } from '../../lib/text';
 import TimetableGate from '../board/TimetableGate';
 import Notice from '../ui/Notice';

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { useRemoteFocus, useRemoteKeys } from '../../lib/device/remote';
+import { refreshRegion } from '../../lib/state/feeds';
 import { useBoard } from '../../lib/state/useBoard';
 import { stopTitle } from '../../lib/stops/savedStop';
 import { detailLine, t } from '../../lib/text';
@@ -10,9 +11,9 @@ import Glyph from '../ui/Glyph';
 import WallRows from '../wall/WallRows';
 import TvText from './TvText';
 
-export default function TvBoard({ stop, place, count, scale, onMove, onClose }) {
+export default function TvBoard({ stop, ordinal, count, scale, onMove, onClose }) {
     const { colors } = useTheme();
-    const { rows, pending, banner, demo, refresh } = useBoard(stop);
+    const { rows, pending, banner, demo } = useBoard(stop);
     const [box, setBox] = useState({ width: 0, height: 0 });
     const arrow = name => count > 1 && <Glyph name={name} color={colors.mutedText} size={56 * scale} />;
 
@@ -21,13 +22,17 @@ export default function TvBoard({ stop, place, count, scale, onMove, onClose }) 
     return (
         <>
             {/* A TV sends the remote's presses only to a screen on which something has the focus. */}
-            <Pressable {...useRemoteFocus(true)} onPress={refresh} style={[styles.header, { gap: 8 * scale }]}>
+            <Pressable
+                {...useRemoteFocus(true)}
+                onPress={() => refreshRegion(stop.regionId)}
+                style={[styles.header, { gap: 8 * scale }]}
+            >
                 <TvText heavy role="heading" aria-level={1} size={64 * scale} numberOfLines={1} style={styles.fill}>
                     {stopTitle(stop)}
                 </TvText>
                 {arrow('chevron-left')}
                 <TvText size={34 * scale} color="mutedText">
-                    {detailLine(demo && t('common.demo'), count > 1 && t('tv.place', { place, count }))}
+                    {detailLine(demo && t('common.demo'), count > 1 && t('tv.position', { ordinal, count }))}
                 </TvText>
                 {arrow('chevron-right')}
             </Pressable>
@@ -36,7 +41,11 @@ export default function TvBoard({ stop, place, count, scale, onMove, onClose }) 
                     {detailLine(banner.title, banner.detail)}
                 </TvText>
             )}
-            <View style={[styles.fill, styles.middle]} onLayout={event => setBox(event.nativeEvent.layout)}>
+            <View
+                testID="tv-rows"
+                style={[styles.fill, styles.middle]}
+                onLayout={event => setBox(event.nativeEvent.layout)}
+            >
                 <View style={StyleSheet.absoluteFill}>
                     <WallRows rows={rows} width={box.width} height={box.height} />
                 </View>

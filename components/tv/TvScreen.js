@@ -17,7 +17,7 @@ export default function TvScreen({ navigation, route }) {
     const { width, height } = useScreenSize();
     const scale = Math.min(width / FULL_HD.width, height / FULL_HD.height);
     const [lastId, setLastId] = useState(null);
-    const place = stops.findIndex(stop => stop.id === route.params?.saved);
+    const index = stops.findIndex(stop => stop.id === route.params?.saved);
     const open = stop => navigation.setParams({ saved: stop.id });
 
     useEffect(() => {
@@ -25,7 +25,7 @@ export default function TvScreen({ navigation, route }) {
     }, []);
 
     function close() {
-        setLastId(stops[place].id);
+        setLastId(stops[index].id);
         navigation.setParams({ saved: undefined });
     }
 
@@ -34,15 +34,15 @@ export default function TvScreen({ navigation, route }) {
             role="main"
             style={[styles.screen, { paddingHorizontal: MARGIN.across * scale, paddingVertical: MARGIN.down * scale }]}
         >
-            {place === -1 ? (
+            {index === -1 ? (
                 <TvStopList stops={stops} focusId={lastId} scale={scale} onOpen={open} />
             ) : (
                 <TvBoard
-                    stop={stops[place]}
-                    place={place + 1}
+                    stop={stops[index]}
+                    ordinal={index + 1}
                     count={stops.length}
                     scale={scale}
-                    onMove={by => open(stops.at((place + by) % stops.length))}
+                    onMove={by => open(stops.at((index + by) % stops.length))}
                     onClose={close}
                 />
             )}

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { figureText } from '../../lib/arrivals/wording';
+import { figureText } from '../../lib/board/wording';
 import { syncNow, useSync } from '../../lib/state/sync';
 import { useBoard } from '../../lib/state/useBoard';
 import { stopTitle } from '../../lib/stops/savedStop';
@@ -44,7 +44,7 @@ function StopButton({ stop, scale, ...props }) {
                 ) : null}
             </View>
             {rows?.map(row => (
-                <NextBus key={row.line.id} row={row} scale={scale} />
+                <NextBus key={row.key} row={row} scale={scale} />
             ))}
         </TvButton>
     );

@@ -5,7 +5,10 @@ import Glyph from './Glyph';
 import Tappable from './Tappable';
 import { RADIUS, SPACE, TOUCH_TARGET } from './theme';
 
-/** A rounded, tappable row of a list. `children` go under the title and detail. */
+/**
+ * A rounded, tappable row of a list. `children` go under the title and detail. Paper's List.Item has no room for them, and
+ * as a checkbox it ignores the space bar.
+ */
 export default function ListRow({ icon, title, detail, selected = false, trailing, children, style, ...props }) {
     const { colors } = useTheme();
     const backgroundColor = selected ? colors.softAccent : colors.mutedSurface;

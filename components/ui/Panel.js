@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Surface, Text, useTheme } from 'react-native-paper';
 
 import { FONT, RADIUS, SPACE } from './theme';
 
@@ -8,17 +8,14 @@ export default function Panel({ title, style, children, ...props }) {
     const { colors } = useTheme();
 
     return (
-        <View
-            style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outline }, style]}
-            {...props}
-        >
+        <Surface mode="flat" style={[styles.panel, { borderColor: colors.outline }, style]} {...props}>
             {title && (
                 <Text variant="titleMedium" role="heading" aria-level={2} style={styles.title}>
                     {title}
                 </Text>
             )}
             {children}
-        </View>
+        </Surface>
     );
 }
 

@@ -4,7 +4,10 @@ import { Text, useTheme } from 'react-native-paper';
 import Panel from './Panel';
 import { SPACE } from './theme';
 
-/** A card over the screen, for a question, a menu or an explanation. Escape, back and a tap outside dismiss it. */
+/**
+ * A card over the screen, for a question, a menu or an explanation. Escape, back and a tap outside dismiss it.
+ * Paper's Dialog neither holds the keyboard's focus in a browser nor closes on Escape.
+ */
 export default function Sheet({ title, onDismiss, children }) {
     const { colors } = useTheme();
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { noticePlace } from '../../lib/wall/shift';
+import { noticeSpot } from '../../lib/wall/shift';
 import { SPACE, WALL_COLORS } from '../ui/theme';
 
 /** A small notice on black, somewhere new at each `step`. */
 export default function PausedNotice({ text, warning, step }) {
-    const { x, y } = noticePlace(step);
+    const { x, y } = noticeSpot(step);
 
     return (
         <View style={styles.screen}>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { checkForNewBuild } from '../../lib/device/offlineShell';
 import { useStopOrSelected } from '../../lib/state/savedStops';
 import { syncNow } from '../../lib/state/sync';
-import { useTimetable } from '../../lib/state/timetables';
+import { useTimetable } from '../../lib/state/feeds';
 import { useBoard } from '../../lib/state/useBoard';
 import { stopTitle } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { usePercentDone } from '../../lib/state/timetableProgress';
+import { usePercentDone } from '../../lib/state/feeds';
 import { fitText } from '../../lib/text/fitText';
 import { FONT, WALL_COLORS } from '../ui/theme';
 import FittedText from './FittedText';

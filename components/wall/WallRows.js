@@ -128,7 +128,7 @@ function WallRows({ rows, width, height }) {
                     const Row = layouts[index].shape === 'wide' ? WideRow : StackedRow;
                     return (
                         <View
-                            key={row.line.id}
+                            key={row.key}
                             testID="line-row"
                             role="listitem"
                             accessible

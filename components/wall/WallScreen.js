@@ -7,6 +7,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { enterFullScreen, leaveFullScreen } from '../../lib/device/fullScreen';
+import { logged } from '../../lib/device/log';
 import { forgetWall, rememberWall, useWall } from '../../lib/state/wall';
 import { useScreenAwake } from '../../lib/state/screenAwake';
 import { useShiftStep, useWallClock } from '../../lib/state/wallClock';
@@ -71,7 +72,7 @@ function Wall({ params }) {
         >
             <StatusBar hidden style="light" />
             <SafeAreaView style={styles.fill}>
-                <ErrorBoundary FallbackComponent={Restarting}>
+                <ErrorBoundary FallbackComponent={Restarting} onError={logged('wall')}>
                     {pause && isSound ? (
                         <PausedNotice text={describePause(pause, zone)} warning={warning} step={step} />
                     ) : (

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { figureText } from '../../lib/arrivals/wording';
+import { figureText } from '../../lib/board/wording';
 import { DEMO_REGION } from '../../lib/demo/region';
 import { useSelectedStop } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';
@@ -75,7 +75,7 @@ function StopBoard({ stop, onStops }) {
             )}
             {pending && <WatchNote role="status">{detailLine(pending.title, pending.message)}</WatchNote>}
             {rows?.map(row => (
-                <LineRow key={row.line.id} row={row} />
+                <LineRow key={row.key} row={row} />
             ))}
             {demo && <WatchNote>{t('common.demo')}</WatchNote>}
             <WatchButton label={t('saved.title')} onPress={onStops} />

@@ -1,3 +1,4 @@
+import { entryOf } from '../../lib/dictionary';
 import { directionChoices, towards, towardsFrom } from '../../lib/stops/describeStop';
 import { t } from '../../lib/text';
 import useLineChoice from '../stops/useLineChoice';
@@ -12,7 +13,7 @@ function LineButtons({ timetable, regionId, stop }) {
     function lineButtons(lineId) {
         const ticked = choice.lineIds.includes(lineId);
         const ways = ticked ? directionChoices(timetable, stop.stopKey, lineId) : [];
-        const isChosen = way => choice.directions[lineId] === way.direction;
+        const isChosen = way => entryOf(choice.directions, lineId) === way.direction;
 
         return [
             <WatchButton

@@ -1,7 +1,6 @@
-import { describePending } from '../../lib/arrivals/board';
+import { describePending } from '../../lib/board/board';
 import { regionById } from '../../lib/state/regions';
-import { usePercentDone } from '../../lib/state/timetableProgress';
-import { cancelTimetable, downloadTimetable, useTimetable } from '../../lib/state/timetables';
+import { cancelTimetable, downloadTimetable, usePercentDone, useTimetable } from '../../lib/state/feeds';
 import { detailLine, t } from '../../lib/text';
 import WatchButton from './WatchButton';
 import WatchNote from './WatchNote';

@@ -51,7 +51,7 @@ function StopSummary({ stop, onOpen }) {
                 </Text>
             )}
             {rows?.map(row => (
-                <LineRow key={row.line.id} row={row} />
+                <LineRow key={row.key} row={row} />
             ))}
         </Tappable>
     );

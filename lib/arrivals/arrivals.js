@@ -1,23 +1,26 @@
+import { entryOf } from '../dictionary.js';
 import { memoByObject } from '../memo.js';
+import { Run } from '../realtime/Run.js';
 import { dayAt, HOUR, isoInstant, serviceDayStart } from '../time.js';
 import { callAt, LEAVES_AFTER, shownCall } from './call.js';
-import { keyOf, Run } from './Run.js';
-import { earliestDay, indexTrips, liveRunsOf, runsOfDay } from './scheduledRuns.js';
+import { earliestDay, firstUntaken, indexTrips, knownRunsOf, runsOfDay } from './scheduledRuns.js';
 
 export const LOOK_AHEAD = 12 * HOUR;
 const SHOWN_PER_LINE = 2;
 const NEXT_BUS_WITHIN_DAYS = 56;
 
-const goes = (pattern, direction) => direction === undefined || [null, direction].includes(pattern.direction);
+/** A trip with no direction_id is in either direction, and with no `direction` asked for, every trip is. */
+export const runsInDirection = (pattern, direction) =>
+    direction === undefined || [null, direction].includes(pattern.direction);
 
 const byTime = (a, b) => a.at - b.at;
 
-const placesAt = memoByObject((pattern, stopKey) => pattern.timetable.callsAt(pattern, stopKey));
+export const placesAt = memoByObject((pattern, stopKey) => pattern.timetable.callsAt(pattern, stopKey));
 
 const tripsCalling = memoByObject((timetable, stopKey, lineId, direction) => {
     const patterns = timetable
         .patternsAt(stopKey)
-        .filter(pattern => pattern.lineId === lineId && goes(pattern, direction));
+        .filter(pattern => pattern.lineId === lineId && runsInDirection(pattern, direction));
 
     return indexTrips(timetable, patterns, (pattern, times) =>
         placesAt(pattern, stopKey).map(place => ({
@@ -38,11 +41,8 @@ function scheduledCalls(index, taken, now, until, limit) {
         const enough = found[limit - 1] ?? found.find(({ at }) => at > until);
         if (enough && enough.at < serviceDayStart(day, timetable.timezone)) break;
 
-        found = [...found, ...runsOfDay(index, day, now - LEAVES_AFTER, Infinity, limit + taken.size)]
-            .sort(byTime)
-            .slice(0, limit + taken.size * 2)
-            .filter(run => !taken.has(keyOf(run)))
-            .slice(0, limit);
+        const more = runsOfDay(index, day, now - LEAVES_AFTER, enough?.at ?? Infinity, limit + taken.size);
+        found = firstUntaken(timetable, [...found, ...more], taken, limit);
     }
     return found.map(({ trip, day, start, span }) => callAt(new Run(timetable, { trip, day, start }), span.place, now));
 }
@@ -59,11 +59,11 @@ export function lineArrivals({ timetable, realtime, selection, now, limit = SHOW
     const until = now + horizon;
 
     return lineIds.map(lineId => {
-        const direction = directions && Object.hasOwn(directions, lineId) ? directions[lineId] : undefined;
+        const direction = entryOf(directions, lineId);
         const index = tripsCalling(timetable, stopKey, lineId, direction);
-        const { runs, taken } = liveRunsOf(timetable, realtime, lineId);
+        const { runs, taken } = knownRunsOf(timetable, realtime, lineId);
         const liveCalls = runs
-            .filter(run => goes(run.pattern, direction))
+            .filter(run => runsInDirection(run.pattern, direction))
             .flatMap(run => placesAt(run.pattern, stopKey).map(place => callAt(run, place, now)));
         const all = [...liveCalls, ...scheduledCalls(index, taken, now, until, limit)].filter(Boolean).sort(byTime);
 
@@ -85,11 +85,11 @@ export function lineArrivals({ timetable, realtime, selection, now, limit = SHOW
 
 /** A call as an Arrival record. */
 export function toArrival(
-    { lineId, tripId, headsign, scheduledAt, estimatedAt, stopsAway, vehicleProgress },
+    { routeId, tripId, headsign, scheduledAt, estimatedAt, stopsAway, vehicleProgress },
     fetchedAt,
 ) {
     return {
-        lineId,
+        lineId: routeId,
         tripId,
         headsign,
         scheduledAt: isoInstant(scheduledAt),

@@ -1,75 +1,72 @@
+import { callOfLeg } from '../realtime/Run.js';
 import { SECOND } from '../time.js';
+
+/**
+ * A Call is one bus's visit to one stop, as it stands at a moment.
+ * - `status` is 'running', 'cancelled' or 'skipped'.
+ * - `at` is the time shown: `estimatedAt`, which may be null, else `scheduledAt`. The estimate is muted after `liveUntil`.
+ * - `leavesAt` is when it leaves the board, unless its vehicle holds it there.
+ * - `callAt` gives it with its `run` and its `place` in that. `shownCall` swaps those for `runKey`, `lineId`, `routeId`,
+ *   `tripId` and `headsign`, and for where the bus is: `stopsAway`, `vehicleProgress`, `atStop` and `placedBy`.
+ */
 
 export const LEAVES_AFTER = 30 * SECOND;
 
-const isPast = ({ nextStop, standing }, place) => nextStop - (standing ? 1 : 0) > place;
-
 /** Whether the bus has been and gone, by what its vehicle and the feed's earlier replies said. */
-function isBehindBus(run, place, prediction, now) {
-    const { vehicle, update, behind = 0 } = run.live;
+function isBehindBus(run, place, now) {
+    const { vehicle, update, behind = 0 } = run.record;
     if (place < behind) return true;
-    if (!vehicle?.place || !vehicle.begun || !isPast(vehicle.place, place)) return false;
-    return !(prediction?.at > now && now <= update.liveUntil && update.direct.includes(place));
-}
-
-/** Where the bus is, as seen from one of its calls. */
-function whereabouts(run, place, prediction, now) {
-    const vehicle = run.vehicleAt(now);
-    const reported = vehicle?.place && (vehicle.begun || !isPast(vehicle.place, place)) ? vehicle.place : null;
-    const at = reported ?? run.placeByTime(now);
-    if (!at) return { stopsAway: null, vehicleProgress: null, atStop: false, placedBy: null };
-
-    return {
-        stopsAway: Math.max(0, place - at.nextStop),
-        vehicleProgress: at.progress,
-        atStop: at.standing && at.nextStop === place + 1,
-        placedBy: reported ? 'vehicle' : prediction ? 'prediction' : 'timetable',
-    };
+    if (!vehicle?.leg || !vehicle.begun || callOfLeg(vehicle.leg) <= place) return false;
+    return !(update?.direct.includes(place) && run.predicted(place).at > now && now <= update.liveUntil);
 }
 
 /** Whether the vehicle is at the stop, or on the last leg to it. */
 function isHeld(run, place, now) {
-    const at = run.vehicleAt(now)?.place;
-    return Boolean(at) && (at.nextStop === place || (at.standing && at.nextStop === place + 1));
+    const leg = run.sightingAt(now)?.leg;
+    return Boolean(leg) && (leg.nextStop === place || callOfLeg(leg) === place);
 }
 
-/**
- * A run's call at one place as it stands at `now`, or null once it has left the board.
- * Its `status` is 'running', 'cancelled' or 'skipped'.
- */
+/** A run's Call at one place at `now`, or null once it has left the board. */
 export function callAt(run, place, now) {
-    const { update, trip } = run.live;
+    const { update, extraId } = run.record;
     const status =
         update?.status === 'running' && update.skipped.includes(place) ? 'skipped' : (update?.status ?? 'running');
-    const prediction = status === 'running' ? run.prediction(place, now) : null;
-    // A trip that the timetable lacks has nothing to fall back on.
-    if (status === 'deleted' || (trip === 0 && now > update.liveUntil)) return null;
+    // A bus that the timetable lacks has nothing to fall back on.
+    if (status === 'deleted' || (extraId && now > update.liveUntil)) return null;
 
+    const estimate = status === 'running' ? run.estimate(place, now) : null;
     const scheduled = run.scheduled(place);
-    const { at, departure } = prediction ?? scheduled;
+    const { at, departure, liveUntil } = estimate ?? scheduled;
     const leavesAt = departure + LEAVES_AFTER;
     if (now > leavesAt && !(status === 'running' && isHeld(run, place, now))) return null;
-    if (isBehindBus(run, place, prediction, now)) return null;
+    if (isBehindBus(run, place, now)) return null;
 
     return {
         run,
         place,
         status,
         scheduledAt: scheduled.at,
-        estimatedAt: prediction?.at ?? null,
+        estimatedAt: estimate?.at ?? null,
         at,
         leavesAt,
-        liveUntil: prediction ? update.liveUntil : null,
+        liveUntil,
     };
 }
 
 /** Fills in what is worked out only for the calls that are shown. */
 export function shownCall({ run, place, ...call }, now) {
+    const { leg, placedBy = null } = run.whereabouts(now) ?? {};
+
     return {
         ...call,
+        runKey: run.key,
         lineId: run.pattern.lineId,
+        routeId: run.pattern.routeId,
         tripId: run.tripId,
         headsign: run.pattern.headsignAt(place),
-        ...whereabouts(run, place, call.estimatedAt, now),
+        stopsAway: leg ? Math.max(0, place - leg.nextStop) : null,
+        vehicleProgress: leg?.progress ?? null,
+        atStop: Boolean(leg?.standing) && callOfLeg(leg) === place,
+        placedBy,
     };
 }

@@ -1,5 +1,6 @@
+import { memoByObject } from '../memo.js';
+import { busKeyOf, lineOf, Run } from '../realtime/Run.js';
 import { DAY, dayAt, SECOND, serviceDayStart } from '../time.js';
-import { keyOf, lineOf, Run } from './Run.js';
 
 /**
  * The trips of some patterns, ready to search by day. `spans(pattern, times)` lists the parts of a trip that matter, as
@@ -62,12 +63,37 @@ export function runsOfDay({ timetable, byService }, day, from, to, most) {
     return found;
 }
 
-/** A line's runs that realtime knows of, and the keys of the timetable's runs that they stand for. */
-export function liveRunsOf(timetable, realtime, lineId) {
-    if (realtime?.timetableId !== timetable.id) return { runs: [], taken: new Set() };
+/** The first `most` of `runs`, soonest first, each bus once, and none that realtime has `taken`. */
+export function firstUntaken(timetable, runs, taken, most) {
+    const seen = new Set();
+    const kept = [];
+    for (const run of runs.sort((a, b) => a.at - b.at || a.trip - b.trip)) {
+        if (kept.length === most) break;
+        const bus = busKeyOf(timetable, run);
+        const visit = `${bus} ${run.span.place}`;
+        if (!taken.has(bus) && !seen.has(visit)) kept.push(run);
+        seen.add(visit);
+    }
+    return kept;
+}
 
-    const runs = Object.values(realtime.runs)
-        .filter(live => lineOf(timetable, live) === lineId)
-        .map(live => new Run(timetable, live));
-    return { runs, taken: new Set(runs.map(({ live }) => keyOf({ ...live, start: live.replaces ?? live.start }))) };
+const NOTHING_LIVE = { runs: [], taken: new Set() };
+
+const runsByLine = memoByObject(() => new Map());
+
+/** A line's runs that realtime knows of, and the bus keys of the timetable's runs that they stand for. */
+export function knownRunsOf(timetable, realtime, lineId) {
+    if (realtime?.timetableId !== timetable.id) return NOTHING_LIVE;
+
+    const known = runsByLine(realtime);
+    if (!known.has(lineId)) {
+        const records = realtime.runs.filter(record => lineOf(timetable, record) === lineId);
+        const isDropped = record => Boolean(record.update?.dropped);
+        const busesOf = some => new Set(some.map(record => busKeyOf(timetable, record)));
+        // A feed may move from one copy of a trip to another.
+        const tracked = busesOf(records.filter(record => !isDropped(record)));
+        const current = records.filter(record => !isDropped(record) || !tracked.has(busKeyOf(timetable, record)));
+        known.set(lineId, { runs: current.map(record => new Run(timetable, record)), taken: busesOf(records) });
+    }
+    return known.get(lineId);
 }

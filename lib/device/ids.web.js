@@ -2,7 +2,7 @@
 export function newId() {
     const digits = crypto.getRandomValues(new Uint8Array(36));
 
-    return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (kind, place) =>
-        (kind === 'x' ? digits[place] % 16 : 8 + (digits[place] % 4)).toString(16),
+    return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (kind, index) =>
+        (kind === 'x' ? digits[index] % 16 : 8 + (digits[index] % 4)).toString(16),
     );
 }

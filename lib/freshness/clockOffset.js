@@ -1,22 +1,30 @@
 import { MINUTE, SECOND } from '../time.js';
 
 const TOLERATED = MINUTE;
-// Smaller changes are the network's delay, and following them would make minutes flicker.
-const JITTER = 10 * SECOND;
 
-export const TRUSTED_CLOCK = { offset: 0, lastReply: null };
+/** Smaller differences are the network's delay, and following them would make minutes flicker. */
+export const JITTER = 10 * SECOND;
+
+/** `offset` is added to the device's clock. `lastCorrection` outlives it. While `inDoubt`, another reply will tell. */
+export const TRUSTED_CLOCK = { offset: 0, lastCorrection: 0, lastReply: null, inDoubt: false };
 
 const agrees = ({ serverAt, headerAt }) => headerAt !== null && Math.abs(serverAt - headerAt) <= MINUTE;
 
 /**
- * What to add to the device's clock, after a reply `{ deviceAt, serverAt, headerAt }`. A frozen feed or one wrong
- * server must not move the board, so it takes two replies whose HTTP date and feed header agree and both advance.
+ * The clock after a reply `{ deviceAt, serverAt, headerAt }`. A frozen feed or one wrong server must not move the board,
+ * so it takes two replies whose HTTP date and feed header agree and both advance, or one that repeats the last correction.
  */
-export function observeClock({ offset, lastReply }, reply) {
+export function observeClock(clock, reply) {
+    const { offset, lastCorrection, lastReply } = clock;
     const error = reply.serverAt - reply.deviceAt;
-    if (Math.abs(error) <= TOLERATED) return { offset: 0, lastReply: null };
-    if (!agrees(reply)) return { offset, lastReply: null };
+    if (Math.abs(error) <= TOLERATED) return TRUSTED_CLOCK;
+    if (!agrees(reply)) return { ...clock, lastReply: null, inDoubt: false };
 
-    const advanced = lastReply && reply.serverAt > lastReply.serverAt && reply.headerAt > lastReply.headerAt;
-    return { offset: advanced && Math.abs(error - offset) > JITTER ? error : offset, lastReply: reply };
+    const isNear = other => Math.abs(error - other) <= JITTER;
+    const ticking = !lastReply || reply.serverAt > lastReply.serverAt;
+    const proven = (lastReply && ticking && reply.headerAt > lastReply.headerAt) || isNear(lastCorrection);
+
+    if (isNear(offset)) return { ...clock, lastReply: reply, inDoubt: false };
+    if (proven) return { offset: error, lastCorrection: error, lastReply: reply, inDoubt: false };
+    return { ...clock, lastReply: reply, inDoubt: ticking && Math.abs(error - offset) > TOLERATED };
 }

@@ -14,8 +14,8 @@ export function readSnapshot(text) {
 }
 
 /** What a stop, by default the selected one, shows at `now`. Swift picks a `Face` in the same way. */
-export function faceAt(snapshot, now, place = snapshot.selected) {
-    const { title, url, buses, entries } = snapshot.stops[place];
+export function faceAt(snapshot, now, index = snapshot.selected) {
+    const { title, url, buses, entries } = snapshot.stops[index];
     const [entry] = entriesFrom(entries, now);
     return { title, url, buses: entry.buses.map(bus => buses[bus]), note: entry.note };
 }

@@ -4,7 +4,7 @@
  */
 import { LOOK_AHEAD } from '../arrivals/arrivals.js';
 import { memoByObject } from '../memo.js';
-import { refindSelection } from '../stops/refind.js';
+import { resolveTarget } from '../stops/refind.js';
 import { stopTitle } from '../stops/savedStop.js';
 import { language, t } from '../text/index.js';
 import { dayAt, serviceDayStart } from '../time.js';
@@ -24,7 +24,7 @@ const weeksOf = memoByObject(() => new WeakMap());
 /** The costly part. It is kept until the saved stop, the timetable, the day or the language changes, or half of it is used up. */
 function* weekOf(savedStop, { timetable, from, ...query }) {
     const today = dayAt(from, timetable.timezone);
-    const key = `${today} ${query.most} ${query.perLine} ${language()}`;
+    const key = `${today} ${query.most} ${query.perLine} ${language()} ${query.selection.lineIds}`;
     const kept = weeksOf(timetable).get(savedStop);
     if (kept?.key === key && kept.from <= from && from < kept.halfway) return kept.week;
 
@@ -41,7 +41,7 @@ function* weekOf(savedStop, { timetable, from, ...query }) {
 
 function* timelineOf(savedStop, { timetable, realtime, ...rest }) {
     if (!timetable) return onlyNote(t('glance.openApp'));
-    const { selection, stopLost } = refindSelection(timetable, savedStop);
+    const { selection, stopLost } = resolveTarget(timetable, savedStop, rest.from);
     if (stopLost || selection.lineIds.length === 0) return onlyNote(t('glance.stopChanged'));
 
     const query = { ...rest, timetable, selection };

@@ -1,13 +1,13 @@
 /**
- * A timeline is `{ buses, entries }`. An entry `{ from, buses, note }` holds until the next one begins, and lists places
+ * A timeline is `{ buses, entries }`. An entry `{ from, buses, note }` holds until the next one begins, and lists indexes
  * in `buses`, soonest first. Times are clock times, which stay true however late a surface is redrawn.
  */
 import { lineArrivals, LOOK_AHEAD } from '../arrivals/arrivals.js';
-import { destinationOf } from '../arrivals/destination.js';
-import { Run } from '../arrivals/Run.js';
-import { describeCall } from '../arrivals/wording.js';
+import { destinationOf } from '../timetable/destination.js';
+import { describeCall } from '../board/wording.js';
 import { textColorOn } from '../lineColors.js';
 import { memoByObject } from '../memo.js';
+import { keyOf } from '../realtime/Run.js';
 import { t } from '../text/index.js';
 import { clockTime, SECOND } from '../time.js';
 
@@ -25,8 +25,8 @@ const earliestAfter = (now, times) =>
  */
 function expiries(calls, now, { limit, perLine, heard }) {
     const lastTrue = calls
-        .filter(call => heard.has(call.tripId))
-        .flatMap(call => [call.liveUntil, call.scheduledAt, call.leavesAt, heard.get(call.tripId).vehicle?.liveUntil]);
+        .filter(call => heard.has(call.runKey))
+        .flatMap(call => [call.liveUntil, call.scheduledAt, call.leavesAt, heard.get(call.runKey).vehicle?.liveUntil]);
     const runsShort = calls.length === limit ? [Math.max(calls[limit - perLine].at, now + SECOND)] : [];
     return [...lastTrue.filter(Boolean).map(time => time + 1), ...runsShort];
 }
@@ -34,7 +34,7 @@ function expiries(calls, now, { limit, perLine, heard }) {
 /** Yields `{ from, calls }` each time the board's calls may have changed. */
 function* moments({ timetable, realtime, selection, from, until, perLine }) {
     const limit = realtime ? BATCH.realtime : BATCH.timetable;
-    const heard = new Map(Object.values(realtime?.runs ?? {}).map(live => [new Run(timetable, live).tripId, live]));
+    const heard = new Map(realtime?.runs.map(record => [keyOf(record), record]));
 
     for (let now = from; now < until;) {
         const asked = now;
@@ -80,16 +80,16 @@ export const noteEntry = (from, note) => ({ from, buses: [], note });
 export function* buildTimeline({ most, ...query }) {
     const buses = [];
     const entries = [];
-    const places = new Map();
+    const indexes = new Map();
     let end = Math.max(query.from, query.until);
     let shown;
 
     // The same clock time on another day is the same bus to draw.
-    const placeOf = memoByObject((call, now) => {
+    const indexOfBus = memoByObject((call, now) => {
         const time = clockTime(call.at, query.timetable.timezone);
         const key = [call.lineId, call.headsign, time, call.liveUntil && now > call.liveUntil].join('\n');
-        if (!places.has(key)) places.set(key, buses.push(describeBus(call, time, query.timetable, now)) - 1);
-        return places.get(key);
+        if (!indexes.has(key)) indexes.set(key, buses.push(describeBus(call, time, query.timetable, now)) - 1);
+        return indexes.get(key);
     });
 
     for (const { from, calls } of moments(query)) {
@@ -98,7 +98,7 @@ export function* buildTimeline({ most, ...query }) {
             break;
         }
         yield;
-        const listed = calls.map(call => placeOf(call, from));
+        const listed = calls.map(call => indexOfBus(call, from));
         if (listed.join() === shown) continue;
         shown = listed.join();
         entries.push(listed.length > 0 ? { from, buses: listed } : noteEntry(from, t('row.noBuses')));
@@ -116,7 +116,7 @@ export function entriesFrom(entries, now) {
 export function joinTimelines(head, tail) {
     const seam = head.entries.at(-1).from;
     const [first, ...rest] = entriesFrom(tail.entries, seam);
-    const renumbered = entry => ({ ...entry, buses: entry.buses.map(place => place + tail.buses.length) });
+    const renumbered = entry => ({ ...entry, buses: entry.buses.map(index => index + tail.buses.length) });
 
     return {
         buses: [...tail.buses, ...head.buses],

@@ -4,8 +4,8 @@ import { pathOf } from './paths.js';
 import { project } from './projection.js';
 
 /**
- * A basemap is `{ shores, places }`. `shores` holds lists of rings that are painted in turn as water, land, water and
- * so on: the sea, its coasts and islands, their lakes, and the lakes' islands. A place is `{ name, x, y }`.
+ * A basemap is `{ shores, towns }`. `shores` holds lists of rings that are painted in turn as water, land, water and
+ * so on: the sea, its coasts and islands, their lakes, and the lakes' islands. A town is `{ name, x, y }`.
  *
  * It is stored as one zipped JSON file, with each point a step from the last in ten-thousandths of a degree.
  */
@@ -16,7 +16,7 @@ const STEPS_PER_DEGREE = 1e4;
 // Fixed, so that the same data gives the same bytes.
 const FILE_DATE = '2000-01-01T12:00';
 
-export const NO_BASEMAP = { shores: [], places: [] };
+export const NO_BASEMAP = { shores: [], towns: [] };
 
 function packPoints(points) {
     const steps = points.flat().map(degrees => Math.round(degrees * STEPS_PER_DEGREE));
@@ -33,13 +33,13 @@ function unpackPoints(steps) {
     return points;
 }
 
-/** Takes rings as `[lat, lon][]` and places as `{ name, lat, lon }`. */
-export function packBasemap({ shores, places }) {
+/** Takes rings as `[lat, lon][]` and towns as `{ name, lat, lon }`. */
+export function packBasemap({ shores, towns }) {
     const stored = {
         version: VERSION,
         shores: shores.map(rings => rings.map(packPoints)),
-        names: places.map(place => place.name),
-        positions: packPoints(places.map(({ lat, lon }) => [lat, lon])),
+        names: towns.map(town => town.name),
+        positions: packPoints(towns.map(({ lat, lon }) => [lat, lon])),
     };
     return zipSync({ [FILE_NAME]: strToU8(JSON.stringify(stored)) }, { level: 9, mtime: FILE_DATE });
 }
@@ -50,7 +50,7 @@ export function unpackBasemap(bytes) {
 
     return {
         shores: shores.map(rings => rings.map(steps => pathOf(unpackPoints(steps)))),
-        places: unpackPoints(positions).map((point, i) => ({ ...point, name: names[i] })),
+        towns: unpackPoints(positions).map((point, i) => ({ ...point, name: names[i] })),
     };
 }
 

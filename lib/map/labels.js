@@ -13,7 +13,7 @@ const ONE_ROW_LETTERS = 20;
 const MOST_LETTERS = 24;
 const PADDING = 10;
 const GAP = 2;
-const PLACE_ROOM = 14;
+const TOWN_ROOM = 14;
 
 /** Where a mark's patch lies, in pixels from the plane's origin. */
 export function pixelBox({ x, y }, scale, { width, height, dx, dy }) {
@@ -37,7 +37,7 @@ function measure(text, textScale) {
     };
 }
 
-function placesAround({ kind, dot }, label) {
+function spotsAround({ kind, dot }, label) {
     const [across, down] = [(dot.width + label.width) / 2 + GAP, (dot.height + label.height) / 2 + 2 * GAP];
     const beside = [
         { ...label, dx: across, dy: dot.dy, align: 'left' },
@@ -62,8 +62,8 @@ export function labeller(dots, scale, textScale) {
         if (texts.has(text)) return undefined;
 
         const size = measure(text, textScale);
-        const choices = mark.dot ? placesAround(mark, size) : [{ ...size, dx: 0, dy: 0, align: 'center' }];
-        const label = choices.find(choice => isFree(widened(pixelBox(mark, scale, choice), mark.dot ? 0 : PLACE_ROOM)));
+        const choices = mark.dot ? spotsAround(mark, size) : [{ ...size, dx: 0, dy: 0, align: 'center' }];
+        const label = choices.find(choice => isFree(widened(pixelBox(mark, scale, choice), mark.dot ? 0 : TOWN_ROOM)));
         if (label) {
             taken.push(pixelBox(mark, scale, label));
             texts.add(text);

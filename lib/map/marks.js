@@ -2,7 +2,7 @@ import { labeller } from './labels.js';
 import { boxHolds, distance, nearest } from './plane.js';
 
 /**
- * The stops and names that fit on a map. A mark is `{ key, kind, x, y }`, where `kind` is 'place', 'stop' or 'focus'.
+ * The stops and names that fit on a map. A mark is `{ key, kind, x, y }`, where `kind` is 'town', 'stop' or 'focus'.
  * A stop's mark has its `stop` and a `dot`, and a mark with room for its name has a `label`. Both are patches, which
  * labels.js describes.
  */
@@ -42,7 +42,7 @@ function thinned(points, spacing) {
 }
 
 /** `stops` are `{ x, y, stop }`. The stop with `focusStopKey` always shows. Marks come bottom first. */
-export function marksIn({ stops, places, focusStopKey, textScale }, box, scale) {
+export function marksIn({ stops, towns, focusStopKey, textScale }, box, scale) {
     const closeUp = scale >= CLOSE_UP_SCALE;
     const { spacing, dot } = closeUp ? STOP_LOOKS.close : STOP_LOOKS.far;
     const inBox = stops.filter(point => boxHolds(box, point));
@@ -55,12 +55,12 @@ export function marksIn({ stops, places, focusStopKey, textScale }, box, scale) 
     const labelFor = labeller(dots, scale, textScale);
 
     const stopMarks = closeUp ? dots.map(mark => ({ ...mark, label: labelFor(mark, mark.stop.name) })) : dots;
-    const placeMarks = places
-        .filter(place => boxHolds(box, place))
-        .map(place => ({ ...place, key: `place-${place.name}`, kind: 'place', label: labelFor(place, place.name) }))
+    const townMarks = towns
+        .filter(town => boxHolds(box, town))
+        .map(town => ({ ...town, key: `town-${town.name}`, kind: 'town', label: labelFor(town, town.name) }))
         .filter(mark => mark.label);
 
-    return [...placeMarks, ...stopMarks.reverse()];
+    return [...townMarks, ...stopMarks.reverse()];
 }
 
 /** The stop nearest to a tap at `point`, if a thumb there would cover it. */

@@ -1,9 +1,10 @@
-import { keyOf, Run } from '../arrivals/Run.js';
 import { leastBy } from '../leastBy.js';
 import { dayAt, HOUR, parseDay, SECOND, serviceDayStart } from '../time.js';
-import { instantOf, sent, STOP, TRIP } from './decode.js';
+import { NO_TRIP } from '../timetable/Timetable.js';
+import { instantOf, sentField, STOP, TRIP } from './decode.js';
 import { matchRun, parseStartTime } from './matchRun.js';
 import { placesOfUpdate } from './matchStops.js';
+import { keyOf, Run } from './Run.js';
 
 const NO_BOARDING = 1;
 
@@ -28,7 +29,7 @@ function ownJourney(timetable, { trip, stopTimeUpdate, tripProperties }, replace
         const listed =
             place === undefined ? null : [replaced.scheduledArrival(place), replaced.scheduledDeparture(place)];
         const closed = i === served.length - 1 || update.stopTimeProperties?.pickupType === NO_BOARDING;
-        calls.push(stop, sent(update, 'stopSequence') ?? i, closed ? NO_BOARDING : 0);
+        calls.push(stop, sentField(update, 'stopSequence') ?? i, closed ? NO_BOARDING : 0);
         times.push(...(planned ?? listed ?? predicted));
     });
     if (calls.length === 0) return null;
@@ -37,7 +38,7 @@ function ownJourney(timetable, { trip, stopTimeUpdate, tripProperties }, replace
         calls,
         origin: times[0],
         times: times.map(at => Math.round((at - times[0]) / SECOND)),
-        direction: sent(trip, 'directionId') ?? replaced?.pattern.direction ?? null,
+        direction: sentField(trip, 'directionId') ?? replaced?.pattern.direction ?? null,
         headsign: tripProperties?.tripHeadsign || '',
     };
 }
@@ -53,19 +54,18 @@ function duplicate(timetable, trip, { tripId, startDate, startTime }, sentAt) {
 }
 
 /**
- * Which run a trip update is about, as the plain data that a Run is made from, or null when that cannot be told.
- * Besides `matchRun`'s fields: `extraId` names a trip that the timetable lacks, and `journey` holds stops of its own.
+ * Which run a trip update is about, as the start of a RunRecord, or null when that cannot be told.
  */
 export function identifyRun(timetable, tripUpdate, sentAt) {
     const { trip: descriptor, tripProperties, stopTimeUpdate, vehicle } = tripUpdate;
     const relationship = descriptor.scheduleRelationship;
     const trip = timetable.tripNumber(descriptor.tripId);
 
-    if (trip !== 0 && relationship === TRIP.DUPLICATED) {
+    if (trip !== NO_TRIP && relationship === TRIP.DUPLICATED) {
         const copy = tripProperties ?? descriptor;
         return duplicate(timetable, trip, { ...copy, tripId: copy.tripId || descriptor.tripId }, sentAt);
     }
-    if (trip !== 0 && relationship === TRIP.ADDED && !timetable.calendar.frequenciesOf(trip)) {
+    if (trip !== NO_TRIP && relationship === TRIP.ADDED && !timetable.calendar.frequenciesOf(trip)) {
         // Before DUPLICATED existed, a copy was sent as ADDED with the original's id and another start time.
         const copy = duplicate(timetable, trip, descriptor, sentAt);
         if (copy && copy.start !== timetable.startOfTrip(trip)) return copy;
@@ -81,28 +81,63 @@ export function identifyRun(timetable, tripUpdate, sentAt) {
     const journey = extra && timetable.line(descriptor.routeId) && ownJourney(timetable, tripUpdate, null);
     const extraId =
         tripProperties?.tripId || descriptor.tripId || `${descriptor.routeId} ${descriptor.startTime || vehicle?.id}`;
-    return journey ? { trip: 0, lineId: descriptor.routeId, extraId, journey } : null;
+    return journey ? { trip: NO_TRIP, routeId: descriptor.routeId, extraId, journey } : null;
 }
 
-/** Which run a vehicle serves, as one of `runs` or as `matchRun` gives it. Undefined when that cannot be told. */
-export function runOfVehicle(timetable, runs, { trip: descriptor, vehicle }, sentAt) {
-    const known = Object.values(runs);
-    const tripId = descriptor?.tripId ?? '';
-    const trip = timetable.tripNumber(tripId);
-    const extra = trip === 0 && known.find(run => run.extraId === tripId);
-    if (extra) return extra;
+/**
+ * A feed's `{ message }`s that name a run, each with its `identity`. A bus that is added under the id of a run which
+ * another vehicle serves, in this feed or by `before`, is an extra one.
+ */
+export function identifyRuns(timetable, updates, before, sentAt) {
+    const isAdded = ({ trip }) => [TRIP.ADDED, TRIP.NEW, TRIP.DUPLICATED].includes(trip.scheduleRelationship);
+    const found = updates
+        .map(update => ({ ...update, identity: identifyRun(timetable, update.message, sentAt) }))
+        .filter(({ identity }) => identity);
+    const vehicleOn = new Map([...before].map(([key, record]) => [key, record.update?.vehicleId]));
+    for (const { message, identity } of found)
+        if (!isAdded(message)) vehicleOn.set(keyOf(identity), message.vehicle?.id);
 
-    // Its trip updates have times, which say better than a bare descriptor which run of a trip this is.
-    const assigned = known
-        .filter(live => live.update?.status === 'running' && live.update.vehicleId === vehicle?.id)
-        .map(live => new Run(timetable, live));
-    const nearest = candidates =>
-        leastBy(candidates, run => Math.max(run.origin - sentAt, sentAt - run.lastKnownEnd()))?.live;
-    const ofTrip = trip !== 0 && nearest(assigned.filter(run => run.live.trip === trip));
-    if (ofTrip) return ofTrip;
+    return found.map(update => {
+        const { message, identity } = update;
+        const [own, other] = [message.vehicle?.id, vehicleOn.get(keyOf(identity))];
+        if (!isAdded(message) || !own || !other || own === other) return update;
+        return {
+            ...update,
+            identity: { ...identity, extraId: identity.extraId ?? message.trip.tripId, extraVehicle: own },
+        };
+    });
+}
 
-    const anyRun = trip !== 0 && timetable.calendar.frequenciesOf(trip) && !descriptor.startTime;
-    const named = descriptor && !anyRun && matchRun(timetable, descriptor, [], sentAt);
-    if (named) return runs[keyOf(named)] ?? named;
-    return tripId ? undefined : nearest(assigned);
+function groupedBy(records, keyFor) {
+    const groups = new Map();
+    for (const record of records) {
+        if (!groups.has(keyFor(record))) groups.set(keyFor(record), []);
+        groups.get(keyFor(record)).push(record);
+    }
+    return groups;
+}
+
+/** Returns a function that says which run a vehicle serves: one of the Map `runs`, one from `matchRun`, or undefined. */
+export function runFinder(timetable, runs) {
+    const running = [...runs.values()].filter(({ update }) => update?.status === 'running');
+    const byVehicle = groupedBy(running, record => record.update.vehicleId);
+    const byExtraId = groupedBy(running, record => record.extraId);
+
+    return function runOf({ trip: descriptor, vehicle }, sentAt) {
+        const tripId = descriptor?.tripId ?? '';
+        const trip = timetable.tripNumber(tripId);
+        const extras = (trip === NO_TRIP && byExtraId.get(tripId)) || [];
+        if (extras.length > 0) return extras.find(record => record.update.vehicleId === vehicle?.id) ?? extras[0];
+
+        // Its trip updates have times, which say better than a bare descriptor which run of a trip this is.
+        const assigned = byVehicle.get(vehicle?.id) ?? [];
+        const gapTo = run => Math.max(run.origin - sentAt, sentAt - run.lastKnownEnd());
+        const nearest = records => leastBy(records, record => gapTo(new Run(timetable, record)));
+        const ofTrip = trip !== NO_TRIP && nearest(assigned.filter(record => record.trip === trip));
+        if (ofTrip) return ofTrip;
+
+        const anyRun = trip !== NO_TRIP && timetable.calendar.frequenciesOf(trip) && !descriptor.startTime;
+        const named = descriptor && !anyRun && matchRun(timetable, descriptor, [], sentAt);
+        return named || (tripId ? undefined : nearest(assigned));
+    };
 }

@@ -1,6 +1,7 @@
 import { memoByObject } from '../memo.js';
 import { leastBy } from '../leastBy.js';
 import { DAY_SECONDS, dayAt, HOUR, parseDay, SECOND, serviceDayStart } from '../time.js';
+import { NO_TRIP } from '../timetable/Timetable.js';
 import { instantOf, TRIP } from './decode.js';
 import { placesOfUpdate } from './matchStops.js';
 
@@ -28,7 +29,7 @@ const tripsByStart = memoByObject((timetable, lineId) => {
 /** The trips that a descriptor can mean: by its id, else by line, direction and start time. */
 function tripsNamed(timetable, descriptor) {
     const trip = timetable.tripNumber(descriptor.tripId);
-    if (trip !== 0) return [trip];
+    if (trip !== NO_TRIP) return [trip];
 
     const start = parseStartTime(descriptor.startTime);
     const extra = [TRIP.ADDED, TRIP.NEW].includes(descriptor.scheduleRelationship);
@@ -116,7 +117,7 @@ function matchDay(timetable, trip, descriptor, stopUpdates, sentAt) {
  */
 export function matchRun(timetable, descriptor, stopUpdates, sentAt) {
     const trips = tripsNamed(timetable, descriptor);
-    const byId = timetable.tripNumber(descriptor.tripId) !== 0;
+    const byId = timetable.tripNumber(descriptor.tripId) !== NO_TRIP;
     const matches = trips
         .map(trip => matchDay(timetable, trip, descriptor, stopUpdates, sentAt))
         .filter(match => match && (byId || match.listed));

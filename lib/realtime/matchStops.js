@@ -1,9 +1,13 @@
 import { memoByObject } from '../memo.js';
-import { sent } from './decode.js';
+import { sentField } from './decode.js';
 
-const placesByStop = memoByObject(pattern => {
+const placesByStopId = memoByObject(pattern => {
     const places = new Map();
-    pattern.stopKeys.forEach((stopKey, place) => places.set(stopKey, [...(places.get(stopKey) ?? []), place]));
+    for (let place = 0; place < pattern.length; place++) {
+        const stopId = pattern.stopIdAt(place);
+        if (!places.has(stopId)) places.set(stopId, []);
+        places.get(stopId).push(place);
+    }
     return places;
 });
 
@@ -11,16 +15,26 @@ const placesBySequence = memoByObject(
     pattern => new Map(Array.from({ length: pattern.length }, (_, place) => [pattern.sequenceAt(place), [place]])),
 );
 
-/** The places in a pattern that a stop id or, failing one, a sequence number can mean. */
-export function placesNamed(pattern, stopId, sequence) {
-    if (!stopId) return placesBySequence(pattern).get(sequence) ?? [];
-
-    const visits = placesByStop(pattern).get(stopId) ?? [];
-    const numbered = visits.length > 1 ? visits.filter(place => pattern.sequenceAt(place) === sequence) : visits;
-    return numbered.length > 0 ? numbered : visits;
+/** Whether a bus that is sent to `stopId` still makes its call at `place`: at the same pole, or in the same station. */
+function isSameCall(pattern, place, stopId) {
+    const { timetable } = pattern;
+    const [listed, named] = [pattern.stopAt(place), timetable.stopNumber(stopId)];
+    return named === listed || timetable.isAt(named, timetable.stationOf(listed));
 }
 
-export const placesOfUpdate = (pattern, update) => placesNamed(pattern, update.stopId, sent(update, 'stopSequence'));
+/** The places in a pattern that a stop id and a sequence number can mean. The id comes first. */
+export function placesNamed(pattern, stopId, sequence, assignedStopId) {
+    const visits = placesByStopId(pattern).get(stopId);
+    if (visits?.length === 1 && !assignedStopId) return visits;
+
+    const numbered = placesBySequence(pattern).get(sequence) ?? [];
+    if (!stopId || (stopId === assignedStopId && numbered.length > 0)) return numbered;
+    if (!visits) return numbered.filter(place => isSameCall(pattern, place, stopId));
+    return visits.includes(numbered[0]) ? numbered : visits;
+}
+
+export const placesOfUpdate = (pattern, update) =>
+    placesNamed(pattern, update.stopId, sentField(update, 'stopSequence'), update.stopTimeProperties?.assignedStopId);
 
 /**
  * Pairs each stop update with the places that it can mean, given the updates around it. An update for a stop that the

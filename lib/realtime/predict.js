@@ -1,19 +1,24 @@
 import { leastBy } from '../leastBy.js';
-import { DAY, SECOND } from '../time.js';
-import { instantOf, sent, STOP } from './decode.js';
+import { DAY, MINUTE, SECOND } from '../time.js';
+import { instantOf, sentField, STOP } from './decode.js';
 import { matchStops } from './matchStops.js';
+
+const RUNS_BACK_AT_MOST = 30 * MINUTE;
 
 const believable = seconds => (Math.abs(seconds) * SECOND <= DAY ? seconds : null);
 
 function delayOf(event, scheduledAt) {
     const at = instantOf(event, 'time');
-    return believable(at === undefined ? sent(event, 'delay') : Math.round((at - scheduledAt) / SECOND));
+    return believable(at === undefined ? sentField(event, 'delay') : Math.round((at - scheduledAt) / SECOND));
 }
 
 function delaysAt(run, place, update) {
     const arrival = delayOf(update.arrival, run.scheduledArrival(place));
     const departure = delayOf(update.departure, run.scheduledDeparture(place));
-    return (arrival ?? departure) === null ? null : [arrival ?? departure, departure ?? arrival];
+    if ((arrival ?? departure) === null) return null;
+
+    // A bus that is early at its first stop is waiting there to leave on time.
+    return [arrival ?? departure, departure ?? (place === 0 ? Math.max(0, arrival) : arrival)];
 }
 
 /** Each stop update by its place in the run. Where a loop leaves two places open, the delay so far settles it. */
@@ -33,6 +38,18 @@ function updatesByPlace(run, updates) {
     return placed;
 }
 
+/** An early bus is early too at the calls before its first prediction that would otherwise come after that. */
+function runBack(run, { delays, direct: [first] }) {
+    const delay = delays[first * 2];
+    if (!(delay < 0 && -delay * SECOND <= RUNS_BACK_AT_MOST)) return;
+
+    const reached = run.shifted(first, delay, delay).at;
+    for (let place = 0; place < first; place++) {
+        const shown = run.shifted(place, delays[place * 2] ?? 0, delays[place * 2 + 1] ?? 0).at;
+        if (shown > reached) delays[place * 2] = delays[place * 2 + 1] = delay;
+    }
+}
+
 /**
  * What a trip update says of each call of a run.
  * - `delays`: `arrival, departure` for each call in seconds, null where there is no prediction.
@@ -41,7 +58,7 @@ function updatesByPlace(run, updates) {
 export function predict(run, tripUpdate) {
     const placed = updatesByPlace(run, tripUpdate.stopTimeUpdate);
     const prediction = { delays: [], direct: [], skipped: [] };
-    let carried = believable(sent(tripUpdate, 'delay'));
+    let carried = believable(sentField(tripUpdate, 'delay'));
 
     for (let place = 0; place < run.pattern.length; place++) {
         const { relationship, delays } = placed.get(place) ?? {};
@@ -57,5 +74,6 @@ export function predict(run, tripUpdate) {
         }
         prediction.delays.push(arrival, carried);
     }
+    runBack(run, prediction);
     return prediction;
 }

@@ -1,27 +1,35 @@
-import { keyOf, Run } from '../arrivals/Run.js';
+import { checkLimit } from '../limits.js';
 import { MINUTE } from '../time.js';
+import { NO_TRIP } from '../timetable/Timetable.js';
 import { decodeFeed, instantOf, TRIP } from './decode.js';
-import { identifyRun, runOfVehicle } from './identify.js';
+import { identifyRuns, runFinder } from './identify.js';
 import { placeVehicle, positionOf } from './placeVehicle.js';
 import { predict } from './predict.js';
-import { isOver, remembered, withMemory } from './remember.js';
+import { hasPredictions, isOver, remembered, withMemory } from './remember.js';
+import { keyOf, Run } from './Run.js';
 
 /**
- * Realtime is plain data, matched to one timetable on receipt:
- * `{ timetableId, lineIds, fetchedAt, headerAt, mismatched, runs: { key: run }, strays }`.
- * A run is what `identifyRun` gives, with its last `update`, its last `vehicle`, and `behind`: the number of its calls
- * that came due. Strays are vehicles that name a line but no run.
+ * Realtime is plain data, matched to one timetable on receipt: `{ timetableId, lineIds, stamps, mismatched, runs, strays }`.
+ * `runs` lists RunRecords. Strays are vehicles that name a line but no run. `stamps` is the last reply's
+ * `{ headerAt, tripsAt }`, and `mismatched` says that the feed seems to be for another timetable.
  */
 
 const PREDICTIONS_COUNT_FOR = 10 * MINUTE;
 const VEHICLES_COUNT_FOR = 3 * MINUTE;
-const NOT_RUNNING = { [TRIP.CANCELED]: 'cancelled', [TRIP.DELETED]: 'deleted' };
+const VEHICLE_FEED_SILENT_FOR = MINUTE;
+const NOT_RUNNING = new Map([
+    [TRIP.CANCELED, 'cancelled'],
+    [TRIP.DELETED, 'deleted'],
+]);
 
 /** The timetable's word on a trip's line comes first: some feeds' route ids are not the timetable's. */
-const lineNamed = (timetable, trip, named) => (trip === 0 ? named.routeId : timetable.patternOfTrip(trip).lineId);
+const lineNamed = (timetable, trip, named) =>
+    trip === NO_TRIP ? timetable.lineIdOf(named.routeId) : timetable.patternOfTrip(trip).lineId;
 
 const lineOfIds = (timetable, ids) =>
     lineNamed(timetable, timetable.tripNumberIn(ids.bytes, ids.tripFrom, ids.tripTo), ids);
+
+const byKey = records => new Map(records.map(record => [keyOf(record), record]));
 
 /** A feed's messages with the instant of each, oldest first, so that the newer of two for one run wins. */
 function oldestFirst(messages, headerAt, now) {
@@ -31,92 +39,124 @@ function oldestFirst(messages, headerAt, now) {
         .map(({ message, sentAt }) => ({ message, sentAt: Math.min(sentAt, now) }));
 }
 
-function readTripUpdates(timetable, { lineIds, runs: before }, bytes, now) {
-    const lines = new Set(lineIds);
-    const heardLines = new Set();
-    const { headerAt = null, updates } = decodeFeed(bytes, {
-        wantsUpdate(ids) {
-            const lineId = lineOfIds(timetable, ids);
-            heardLines.add(lineId);
-            return lines.has(lineId);
-        },
-    });
-    const runs = {};
-    let matched = 0;
+function takeUpdates(timetable, realtime, { updates, headerAt }, now) {
+    const before = byKey(realtime.runs);
+    const runs = new Map();
+    const identified = identifyRuns(
+        timetable,
+        oldestFirst(updates, headerAt, now),
+        before,
+        Math.min(headerAt ?? now, now),
+    );
+    let calls = 0;
 
-    for (const { message, sentAt } of oldestFirst(updates, headerAt, now)) {
-        const identity = identifyRun(timetable, message, Math.min(headerAt ?? now, now));
-        if (!identity) continue;
+    for (const { message, sentAt, identity } of identified) {
+        const run = new Run(timetable, identity);
+        checkLimit('predictions', (calls += run.pattern.length));
 
+        const liveUntil = sentAt + PREDICTIONS_COUNT_FOR;
+        const { delays, direct, skipped } = predict(run, message);
         const update = {
-            ...predict(new Run(timetable, identity), message),
-            status: NOT_RUNNING[message.trip.scheduleRelationship] ?? 'running',
+            delays: now > liveUntil ? [] : delays,
+            direct: now > liveUntil ? [] : direct,
+            skipped,
+            status: NOT_RUNNING.get(message.trip.scheduleRelationship) ?? 'running',
             vehicleId: message.vehicle?.id || null,
-            fetchedAt: now,
-            liveUntil: sentAt + PREDICTIONS_COUNT_FOR,
+            sentAt,
+            receivedAt: now,
+            liveUntil,
         };
-        const key = keyOf(identity);
-        runs[key] = withMemory(timetable, { ...identity, update }, before[key], now);
-        matched++;
+        const saysNothing = update.status === 'running' && update.skipped.length === 0 && !hasPredictions(update);
+        if (now > liveUntil && (saysNothing || identity.extraId)) continue;
+        runs.set(run.key, withMemory(timetable, { ...identity, update }, before.get(run.key), now));
     }
-    for (const [key, run] of Object.entries(before)) {
-        const kept = runs[key] ?? remembered(timetable, run, now);
-        if (kept) runs[key] = kept;
+    for (const [key, record] of before) {
+        const kept = runs.get(key) ?? remembered(timetable, record, now);
+        if (kept) runs.set(key, kept);
     }
-
-    const allStrange = heardLines.size > 0 && ![...heardLines].some(lineId => timetable.line(lineId));
-    return { fetchedAt: now, headerAt, mismatched: matched * 2 < updates.length || allStrange, runs };
+    return { runs: [...runs.values()], mismatched: identified.length * 2 < updates.length };
 }
 
-function readVehicles(timetable, { lineIds, runs: before }, bytes, now) {
-    const lines = new Set(lineIds);
-    const extraIds = new Set(Object.values(before).flatMap(run => run.extraId ?? []));
-    const { headerAt = null, vehicles } = decodeFeed(bytes, {
-        wantsVehicle(ids) {
-            const lineId = lineOfIds(timetable, ids);
-            // A vehicle that names no trip may be named by a trip update.
-            return lines.has(lineId) || !(lineId || ids.tripId) || (extraIds.size > 0 && extraIds.has(ids.tripId));
-        },
-    });
-    const runs = Object.fromEntries(
-        Object.entries(before).filter(([, run]) => run.update || !isOver(timetable, run, now)),
-    );
+function takeVehicles(timetable, realtime, { vehicles, headerAt }, now) {
+    const runs = byKey(realtime.runs.filter(record => record.update || !isOver(timetable, record, now)));
+    const runOf = runFinder(timetable, runs);
     const strays = [];
 
     for (const { message, sentAt } of oldestFirst(vehicles, headerAt, now)) {
-        const seen = { position: positionOf(message), liveUntil: sentAt + VEHICLES_COUNT_FOR };
-        if (now > seen.liveUntil || message.trip?.scheduleRelationship in NOT_RUNNING) continue;
+        const liveUntil = Math.min(sentAt + VEHICLES_COUNT_FOR, now + VEHICLE_FEED_SILENT_FOR);
+        const seen = { position: positionOf(message), sentAt, liveUntil };
+        if (now > liveUntil || NOT_RUNNING.has(message.trip?.scheduleRelationship)) continue;
 
-        const live = runOfVehicle(timetable, runs, message, sentAt);
-        if (live) {
-            const run = new Run(timetable, live);
-            const vehicle = { ...seen, place: placeVehicle(run, message, sentAt), begun: run.hasBegun(sentAt) };
-            runs[run.key] = { ...live, vehicle };
+        const found = runOf(message, sentAt);
+        if (found) {
+            const { vehicle: last, ...record } = runs.get(keyOf(found)) ?? found;
+            if (last?.sentAt > sentAt) continue;
+
+            const run = new Run(timetable, record);
+            const receivedAt = last?.sentAt === sentAt ? last.receivedAt : now;
+            const vehicle = { ...seen, ...placeVehicle(run, message, sentAt), begun: run.hasBegun(sentAt), receivedAt };
+            runs.set(run.key, { ...record, vehicle });
         } else if (seen.position && message.trip) {
             const id = message.vehicle?.id || String(strays.length);
             const lineId = lineNamed(timetable, timetable.tripNumber(message.trip.tripId), message.trip);
             strays.push({ ...seen, id, lineId });
         }
     }
-    return { vehiclesHeaderAt: headerAt, runs, strays };
+    return { runs: [...runs.values()], strays };
+}
+
+function takeFeed(timetable, realtime, bytes, { isUpdates, isVehicles, onlyAsNamed }, now) {
+    const lines = new Set(realtime.lineIds);
+    const extraIds = new Set(realtime.runs.flatMap(record => record.extraId ?? []));
+    const heardLines = new Set();
+
+    function wantsUpdate(ids) {
+        const lineId = lineOfIds(timetable, ids);
+        heardLines.add(lineId);
+        return lines.has(lineId);
+    }
+    function wantsVehicle(ids) {
+        const lineId = lineOfIds(timetable, ids);
+        // A vehicle that names no trip may be named by a trip update.
+        return lines.has(lineId) || !(lineId || ids.tripId) || (extraIds.size > 0 && extraIds.has(ids.tripId));
+    }
+
+    const feed = decodeFeed(bytes, { wantsUpdate: isUpdates ? wantsUpdate : null, wantsVehicle });
+    const taken = { ...realtime, stamps: { headerAt: feed.headerAt, tripsAt: feed.tripsAt } };
+    if (isUpdates) {
+        Object.assign(taken, takeUpdates(timetable, taken, feed, now));
+        taken.mismatched ||= heardLines.size > 0 && ![...heardLines].some(lineId => timetable.line(lineId));
+    }
+    if (isVehicles || (feed.holds.vehicles && !onlyAsNamed))
+        Object.assign(taken, takeVehicles(timetable, taken, feed, now));
+    return taken;
 }
 
 /**
- * Takes in the bytes of either feed or both, for the given lines only. `previous` is the last result, whose memory
- * keeps buses from vanishing or returning between fetches. Throws a Fault when a feed does not decode.
+ * Takes in the bytes of either feed or both, for the given lines only. Vehicles count in whichever feed has them,
+ * unless `onlyAsNamed`. `previous` is the last result, and the only memory. Throws a Fault when a feed does not decode.
  */
-export function receiveRealtime({ timetable, lineIds, tripUpdates, vehiclePositions, previous, now }) {
-    const empty = {
-        timetableId: timetable.id,
-        fetchedAt: now,
-        headerAt: null,
-        mismatched: false,
-        runs: {},
-        strays: [],
-    };
-    const realtime = { ...(previous?.timetableId === timetable.id ? previous : empty), lineIds };
+export function receiveRealtime({
+    timetable,
+    lineIds,
+    tripUpdates,
+    vehiclePositions,
+    previous,
+    now,
+    onlyAsNamed = false,
+}) {
+    const empty = { timetableId: timetable.id, stamps: null, mismatched: false, runs: [], strays: [] };
+    const known = previous?.timetableId === timetable.id ? previous : empty;
 
-    if (tripUpdates) Object.assign(realtime, readTripUpdates(timetable, realtime, tripUpdates, now));
-    if (vehiclePositions) Object.assign(realtime, readVehicles(timetable, realtime, vehiclePositions, now));
+    let realtime = { ...known, lineIds };
+    for (const bytes of new Set([tripUpdates, vehiclePositions].filter(Boolean))) {
+        realtime = takeFeed(
+            timetable,
+            realtime,
+            bytes,
+            { isUpdates: bytes === tripUpdates, isVehicles: bytes === vehiclePositions, onlyAsNamed },
+            now,
+        );
+    }
     return realtime;
 }

@@ -6,5 +6,5 @@ export function surveyRealtime(timetable, bytes, now) {
     const { headerAt, updates, vehicles } = decodeFeed(bytes, { wantsUpdate: () => true, wantsVehicle: () => true });
     const matched = updates.filter(update => identifyRun(timetable, update, Math.min(headerAt ?? now, now)));
 
-    return { headerAt: headerAt ?? null, trips: updates.length, matched: matched.length, vehicles: vehicles.length };
+    return { headerAt, trips: updates.length, matched: matched.length, vehicles: vehicles.length };
 }

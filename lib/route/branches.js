@@ -1,38 +1,38 @@
-import { refindSelection } from '../stops/refind.js';
+import { placesAt, runsInDirection } from '../arrivals/arrivals.js';
+import { entryOf } from '../dictionary.js';
+import { memoByObject } from '../memo.js';
+import { resolveTarget } from '../stops/refind.js';
 import { MAX_LINES } from '../stops/selection.js';
 
 const STOPS_PER_SHADE = 3;
 const SHADES_PAST_STOP = [0.68, 0.6, 0.53, 0.46, 0.4];
 
+const branchOf = memoByObject((pattern, stopKey) => {
+    const calls = placesAt(pattern, stopKey);
+    const stopKeys = pattern.stopKeys.map((key, place) => (calls.includes(place) ? stopKey : key));
+    return { lineId: pattern.lineId, pattern, calls, stopKeys };
+});
+
 /**
- * The patterns of a selection's lines that serve its stop in the watched direction: by line, then busiest first.
+ * The patterns of a Selection's lines that serve its stop in the watched direction: by line, then busiest first.
  * Each comes as `{ lineId, pattern, calls, stopKeys }`. `calls` are its places at the user's stop, and at those
  * `stopKeys` names the user's stop even when that is a station and the pattern calls at a platform.
  */
 export function branchesAt(timetable, { stopKey, lineIds, directions }) {
     const patterns = timetable.patternsAt(stopKey);
-    const isWatched = ({ lineId, direction }) => (directions?.[lineId] ?? direction) === direction;
+    const isWatched = lineId => pattern =>
+        pattern.lineId === lineId && runsInDirection(pattern, entryOf(directions, lineId));
 
-    return lineIds
-        .flatMap(lineId => patterns.filter(pattern => pattern.lineId === lineId && isWatched(pattern)))
-        .map(pattern => {
-            const calls = timetable.callsAt(pattern, stopKey);
-            const stopKeys = pattern.stopKeys.map((key, place) => (calls.includes(place) ? stopKey : key));
-            return { lineId: pattern.lineId, pattern, calls, stopKeys };
-        });
+    return lineIds.flatMap(lineId => patterns.filter(isWatched(lineId))).map(pattern => branchOf(pattern, stopKey));
 }
 
-/**
- * What to draw for a selection taken from an address: `{ selection, branches }` in this timetable's ids, or null when
- * none of its lines calls at its stop. An address has only ids, so a saved stop with the same ones supplies the name
- * and position by which changed ids are found again.
- */
-export function routeOf(timetable, asked, savedStops) {
-    if (asked.stopKey === undefined) return null;
-
-    const saved = savedStops.find(stop => stop.regionId === asked.regionId && stop.stopKey === asked.stopKey);
-    const wanted = { ...saved, ...asked, lineIds: asked.lineIds.slice(0, MAX_LINES) };
-    const { selection, stopLost } = refindSelection(timetable, wanted);
+/** What to draw for the ids in an address: `{ selection, branches }`, or null when none of its lines calls at its stop. */
+export function routeOf(timetable, asked, now) {
+    const { selection, stopLost } = resolveTarget(
+        timetable,
+        { ...asked, lineIds: asked.lineIds.slice(0, MAX_LINES) },
+        now,
+    );
     const branches = stopLost ? [] : branchesAt(timetable, selection);
     const lineIds = [...new Set(branches.map(branch => branch.lineId))];
 

@@ -1,4 +1,4 @@
-import { pointAlong, routePath } from '../arrivals/routePath.js';
+import { pointAlong, routePath } from '../timetable/routePath.js';
 import { pathOf } from '../map/paths.js';
 import { project } from '../map/projection.js';
 import { opacityAt } from './branches.js';

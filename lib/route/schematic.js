@@ -149,7 +149,7 @@ function placeBus({ rows, tracks, courses }, { branch, nextStop, progress }) {
     return { ...pointOnTrack(track, start.y + (end.y - start.y) * share), upward: step < 0 };
 }
 
-/** Adds `x`, `y` and `upward` to busesInTurn's buses, top first. Bunched buses are moved down until each shows. */
+/** Adds `x`, `y` and `upward` to each Bus, top first. Bunched buses are moved down until each shows. */
 export function placeBuses(layout, buses) {
     let clear = -Infinity;
 

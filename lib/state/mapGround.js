@@ -4,6 +4,7 @@ import { useEffect, useReducer } from 'react';
 import bundled from '../../assets/basemap';
 import { readAsset } from '../device/basemapFile';
 import { inSlices } from '../device/inSlices';
+import { logError } from '../device/log';
 import { basemapAround, NO_BASEMAP, unpackBasemap } from '../map/basemap';
 import { streetSteps } from '../map/streets';
 
@@ -21,7 +22,10 @@ function loadedHook(load, meanwhile) {
             const keep = value => results.set(timetable, value);
             if (!loads.has(timetable)) loads.set(timetable, load(timetable).then(keep));
             // The other parts make a map on their own. The next map to open tries again.
-            loads.get(timetable).then(redraw, () => loads.delete(timetable));
+            loads.get(timetable).then(redraw, error => {
+                logError('map', error);
+                loads.delete(timetable);
+            });
         }, [timetable, result]);
 
         return result ?? meanwhile;

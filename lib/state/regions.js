@@ -14,7 +14,6 @@ const Regions = v.array(
 /** The list is stored so that a browser can reopen a board while the launcher is down. */
 export const useRegions = createStoredStore({
     name: 'regions',
-    version: 1,
     schema: v.object({ regions: Regions, currentRegionId: v.nullable(v.string()) }),
     initial: { regions: [], currentRegionId: null },
 });

@@ -3,18 +3,16 @@ import * as v from 'valibot';
 
 import { isSameJson } from '../compare';
 import { newId } from '../device/ids';
-import { watchedFields } from '../stops/savedStop';
 import { selectionToParams } from '../stops/selection';
 import { withStopAdded, withStopChanged, withStopDeleted, withStopMoved } from '../sync/edits';
 import { EMPTY_LIST, mergeLists, retireOldTombstones, stopListSchema } from '../sync/stopList';
 import { createStoredStore } from './stored';
 
-const useList = createStoredStore({ name: 'saved-stops', version: 1, schema: stopListSchema, initial: EMPTY_LIST });
+const useList = createStoredStore({ name: 'saved-stops', schema: stopListSchema, initial: EMPTY_LIST });
 
 // Apart from the list, because each device has its own.
 const useSelection = createStoredStore({
     name: 'selected-stop',
-    version: 1,
     schema: v.object({ id: v.nullable(v.string()) }),
     initial: { id: null },
 });
@@ -63,8 +61,8 @@ export const onSavedStopsChanged = listener => useList.subscribe(list => listene
 export const selectStop = id => useSelection.setState({ id });
 
 /** Saves a stop and selects it. The same stop with the same lines is saved once. Throws a Fault when the list is full. */
-export function addStop({ regionId, ...choice }) {
-    const fields = { id: newId(), regionId, ...watchedFields(choice) };
+export function addStop(watched) {
+    const fields = { id: newId(), ...watched };
     const twin = savedStops().find(stop => addressOf(stop) === addressOf(fields) && stop.name === fields.name);
 
     if (!twin) edit((list, now) => withStopAdded(list, fields, now));

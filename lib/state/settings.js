@@ -6,7 +6,6 @@ export const APPEARANCES = ['system', 'light', 'dark'];
 
 export const useSettings = createStoredStore({
     name: 'settings',
-    version: 1,
     schema: v.object({ appearance: v.picklist(APPEARANCES) }),
     initial: { appearance: 'system' },
 });

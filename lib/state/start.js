@@ -1,6 +1,6 @@
+import { startFeeds } from './feeds';
 import { startGlance } from './glance';
 import { startLanguage } from './language';
-import { startPolling } from './poller';
 import { loadRegions } from './regions';
 import { loadStoredState } from './stored';
 import { startSync } from './sync';
@@ -11,7 +11,7 @@ export async function startApp() {
     startLanguage();
     await loadStoredState();
     await loadRegions();
-    startPolling();
+    startFeeds();
     startWall();
     startSync();
     startGlance();

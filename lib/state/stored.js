@@ -1,54 +1,60 @@
-import * as v from 'valibot';
 import { create } from 'zustand';
 
-import { onValueChangedElsewhere, readValue, writeValue } from '../device/keyValue';
+import { listValues, onValueChangedElsewhere, readValue, writeValue } from '../device/keyValue';
+import { logError } from '../device/log';
+import { storedFormat } from '../storedFormat';
 import { t } from '../text';
 import { showToast } from './toast';
 
-const loads = [];
-let loading = false;
+/** Every stored text by name, once read. A store that is made later, by a screen that loads late, starts from here. */
+const useTexts = create(() => ({ texts: null }));
+
+const reporting = key => error => {
+    logError('storage', error);
+    showToast(t(key));
+    return null;
+};
+const readOrReport = name => readValue(name).catch(reporting('storage.unreadable'));
 
 /** Resolves once every stored store holds what the device had. */
-export function loadStoredState() {
-    loading = true;
-    return Promise.all(loads.map(load => load()));
+export async function loadStoredState() {
+    const names = (await listValues().catch(reporting('storage.unreadable'))) ?? [];
+    useTexts.setState({ texts: new Map(await Promise.all(names.map(async name => [name, await readOrReport(name)]))) });
+}
+
+async function keepUnreadable(name, text, error) {
+    if (text === useTexts.getState().texts?.get(`${name}.unreadable`)) return;
+    reporting('storage.unreadable')(error);
+    await writeValue(`${name}.unreadable`, text).catch(reporting('storage.unwritable'));
 }
 
 /**
- * A zustand store whose whole state is kept on the device as `{ version, state }`.
- * A value that is damaged or of another version is copied to `<name>.unreadable` before anything can replace it.
+ * A zustand store whose whole state is kept on the device, in a `storedFormat`. A value that cannot be read is copied to
+ * `<name>.unreadable` before anything can replace it.
  */
-export function createStoredStore({ name, version, schema, initial }) {
-    // Screens load late, and a store that only they import would start empty and overwrite what the device has.
-    if (loading) throw new Error(`The store ${name} must be imported before the app starts.`);
-
+export function createStoredStore({ name, initial, ...formatOptions }) {
+    const format = storedFormat(formatOptions);
     const useStore = create(() => initial);
-    const envelope = v.pipe(v.string(), v.parseJson(), v.object({ version: v.literal(version), state: schema }));
     let onDevice = initial;
 
-    async function load() {
-        const text = await readValue(name);
-        if (text === null) return;
-
-        const parsed = v.safeParse(envelope, text);
-        if (parsed.success) {
-            onDevice = parsed.output.state;
-            useStore.setState(onDevice, true);
-        } else if (text !== (await readValue(`${name}.unreadable`))) {
-            await writeValue(`${name}.unreadable`, text);
-            showToast(t('storage.unreadable'));
+    function take(text) {
+        if (typeof text !== 'string') return;
+        try {
+            onDevice = format.decode(text);
+        } catch (error) {
+            return void keepUnreadable(name, text, error);
         }
+        useStore.setState(onDevice, true);
     }
-
-    const loadOrReport = () => load().catch(() => showToast(t('storage.unreadable')));
 
     useStore.subscribe(state => {
         if (state === onDevice) return;
         onDevice = state;
-        writeValue(name, JSON.stringify({ version, state })).catch(() => showToast(t('storage.unwritable')));
+        writeValue(name, format.encode(state)).catch(reporting('storage.unwritable'));
     });
-    onValueChangedElsewhere(name, loadOrReport);
-    loads.push(loadOrReport);
+    take(useTexts.getState().texts?.get(name));
+    useTexts.subscribe(({ texts }) => take(texts.get(name)));
+    onValueChangedElsewhere(name, async () => take(await readOrReport(name)));
 
     return useStore;
 }

@@ -4,7 +4,9 @@ import { create } from 'zustand';
 import { onAppVisibility } from '../device/appVisibility';
 import { onCloudChanged, openCloud, pickFolder } from '../device/cloud';
 import { newId } from '../device/ids';
+import { logError } from '../device/log';
 import { Fault } from '../Fault';
+import { createQueue } from '../queue';
 import { EMPTY_LIST } from '../sync/stopList';
 import { SyncStore } from '../sync/SyncStore';
 import { mergeSyncedList, onSavedStopsChanged } from './savedStops';
@@ -14,13 +16,13 @@ import { showToast } from './toast';
 /** `deviceId` is random, and only names this device's file in the user's own storage. `folder` is Android's. */
 const useSyncSettings = createStoredStore({
     name: 'sync',
-    version: 1,
     schema: v.object({ deviceId: v.nullable(v.string()), folder: v.nullable(v.string()) }),
     initial: { deviceId: null, folder: null },
 });
 
-/** `status` is 'starting', 'off', 'synced' or 'failed', with a `fault`. `skipped` lists the files that were left out. */
-export const useSync = create(() => ({ status: 'starting', skipped: [], fault: null }));
+/** `status` is 'starting', 'off', 'synced' or 'failed', with a `fault`. `skipped` lists the files that were left out, and
+ * `waiting` is the sync that has yet to begin. */
+export const useSync = create(() => ({ status: 'starting', skipped: [], fault: null, waiting: null }));
 
 async function exchangeLists() {
     if (!useSyncSettings.getState().deviceId) useSyncSettings.setState({ deviceId: newId() });
@@ -35,21 +37,21 @@ async function exchangeLists() {
     return { status: 'synced', skipped: synced.skipped };
 }
 
-const failure = error => ({ status: 'failed', fault: error instanceof Fault ? error : new Fault('syncFailed') });
+function failure(error) {
+    logError('sync', error);
+    return { status: 'failed', fault: error instanceof Fault ? error : new Fault('syncFailed') };
+}
 
-let latest = Promise.resolve();
-let waiting = false;
+const inTurn = createQueue();
 
 /** Syncs after any sync that is under way, so that an edit made meanwhile goes out too. Never rejects. */
 export function syncNow() {
-    if (!waiting) {
-        waiting = true;
-        latest = latest.then(async () => {
-            waiting = false;
-            useSync.setState({ skipped: [], fault: null, ...(await exchangeLists().catch(failure)) });
-        });
+    async function sync() {
+        useSync.setState({ waiting: null });
+        useSync.setState({ skipped: [], fault: null, ...(await exchangeLists().catch(failure)) });
     }
-    return latest;
+    if (!useSync.getState().waiting) useSync.setState({ waiting: inTurn(sync) });
+    return useSync.getState().waiting;
 }
 
 export function startSync() {

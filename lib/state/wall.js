@@ -8,7 +8,6 @@ import { giveBrightnessBack } from './wallBrightness';
 /** While `settings.enabled`, the app opens on the wall board, with the route params in `address`. */
 export const useWall = createStoredStore({
     name: 'wall',
-    version: 1,
     schema: v.object({ settings: wallSettingsSchema, address: v.record(v.string(), v.string()) }),
     initial: { settings: DEFAULT_WALL_SETTINGS, address: {} },
 });

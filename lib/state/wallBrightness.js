@@ -1,23 +1,21 @@
 import * as v from 'valibot';
 
 import { readOwnBrightness, restoreBrightness, setBrightness } from '../device/backlight';
+import { logged } from '../device/log';
+import { createQueue } from '../queue';
 import { createStoredStore } from './stored';
 
 /** The user's own brightness while the wall has the backlight, else null. Stored, since on iOS a dim outlives a crash. */
 const useBorrowed = createStoredStore({
     name: 'wall-brightness',
-    version: 1,
     schema: v.object({ own: v.nullable(v.number()) }),
     initial: { own: null },
 });
 
-let queue = Promise.resolve();
+const queue = createQueue();
 
 /** Runs tasks one after another, so that a late step of a fade cannot undo a restore. A failed one gives undefined. */
-function inTurn(task) {
-    queue = queue.then(() => task(useBorrowed.getState().own)).catch(() => {});
-    return queue;
-}
+const inTurn = task => queue(() => task(useBorrowed.getState().own)).catch(logged('brightness'));
 
 /** Notes the user's brightness before a dim. Resolves to true if the backlight can be used. */
 export const borrowBrightness = () =>

@@ -4,7 +4,7 @@ import { onAppVisibility } from '../device/appVisibility';
 import { deviceTimeZone } from '../device/timeZone';
 import { MINUTE } from '../time';
 import { SHIFT_EVERY_MS } from '../wall/shift';
-import { boardNow } from './clock';
+import { boardNow } from './feeds';
 
 const readClock = () => ({ now: boardNow(), zone: deviceTimeZone() });
 

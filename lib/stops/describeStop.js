@@ -1,4 +1,4 @@
-import { destinationOf } from '../arrivals/destination.js';
+import { destinationOf } from '../timetable/destination.js';
 import { t } from '../text/index.js';
 import { foldText } from './foldText.js';
 
@@ -9,14 +9,14 @@ const BADGE_PADDING = 3;
 
 /** "towards A, B", or null without a headsign. */
 export function towards(headsigns) {
-    const places = [...new Set(headsigns.filter(Boolean))];
-    if (places.length === 0) return null;
+    const destinations = [...new Set(headsigns.filter(Boolean))];
+    if (destinations.length === 0) return null;
 
-    const more = places.length > MAX_HEADSIGNS ? '…' : '';
-    return t('stop.towards', { places: places.slice(0, MAX_HEADSIGNS).join(', ') + more });
+    const more = destinations.length > MAX_HEADSIGNS ? '…' : '';
+    return t('stop.towards', { destinations: destinations.slice(0, MAX_HEADSIGNS).join(', ') + more });
 }
 
-function directionsOf(timetable, stopKey, lineId) {
+export function directionsOf(timetable, stopKey, lineId) {
     const shown = headsign => destinationOf(timetable.line(lineId), headsign);
     return timetable.directionsAt(stopKey, lineId).map(way => ({ ...way, headsigns: way.headsigns.map(shown) }));
 }
@@ -46,13 +46,13 @@ export function badgeLines(timetable, stop) {
 
 export const codeLabel = stop => (stop.code ? t('stop.code', { code: stop.code }) : null);
 
-/** GTFS has no addresses: the stop's description serves where it says more than the name and code, else the place. */
-export function stopAddress(stop, placeName) {
+/** GTFS has no addresses: the stop's description serves where it says more than the name and code, else the town. */
+export function stopAddress(stop, town) {
     const known = new Set(foldText(`${stop.name} ${stop.code ?? ''} ${stop.stopKey}`).split(' '));
     const adds = foldText(stop.description ?? '')
         .split(' ')
         .some(word => word !== '' && !known.has(word));
 
     if (adds) return stop.description;
-    return placeName ? t('stop.near', { place: placeName }) : null;
+    return town ? t('stop.near', { town }) : null;
 }

@@ -1,14 +1,15 @@
 /** A choice of lines at one stop is `{ lineIds, directions }`, with the lines in the order they were ticked. */
+import { dictionaryOf, entriesOf, withEntry } from '../dictionary.js';
 import { directionChoices } from './describeStop.js';
 import { MAX_LINES } from './selection.js';
 
 export const NO_LINES = { lineIds: [], directions: {} };
 
 /** A `direction` of null is both. */
-export function withDirection(choice, lineId, direction) {
-    const { [lineId]: previous, ...others } = choice.directions;
-    return { ...choice, directions: direction === null ? others : { ...others, [lineId]: direction } };
-}
+export const withDirection = (choice, lineId, direction) => ({
+    ...choice,
+    directions: withEntry(choice.directions, lineId, direction ?? undefined),
+});
 
 /** Ticks or unticks a line. Null when a tick would pass the limit. */
 export function withLineToggled(choice, lineId) {
@@ -21,11 +22,8 @@ export function withLineToggled(choice, lineId) {
 /** The part of a saved choice that the stop still offers, since the rest could not be unticked. */
 export function choiceStillOffered(timetable, stop, selection) {
     const lineIds = selection.lineIds.filter(lineId => stop.lineIds.includes(lineId));
-    const directions = Object.entries(selection.directions ?? {}).filter(
+    const directions = entriesOf(selection.directions).filter(
         ([lineId]) => lineIds.includes(lineId) && directionChoices(timetable, stop.stopKey, lineId).length > 0,
     );
-    return { lineIds, directions: Object.fromEntries(directions) };
+    return { lineIds, directions: dictionaryOf(directions) };
 }
-
-export const lineNamesOf = (timetable, lineIds) =>
-    Object.fromEntries(lineIds.map(lineId => [lineId, timetable.line(lineId).shortName]));

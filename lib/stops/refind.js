@@ -1,6 +1,13 @@
-/** Finds a saved stop and its lines in a timetable whose ids may have changed since it was saved. */
+/**
+ * A target is what a board is asked for: a SavedStop, or bare ids from an address. This is the one place where a target
+ * becomes a Selection. A SavedStop's name, code and position find it again in a timetable whose ids have changed.
+ */
 import { getDistance } from 'geolib';
 
+import { dictionaryOf, entriesOf, entryOf } from '../dictionary.js';
+import { leastBy } from '../leastBy.js';
+import { MINUTE } from '../time.js';
+import { lastCallAt } from '../timetable/serviceSpan.js';
 import { foldText } from './foldText.js';
 import { nearbyStops } from './nearby.js';
 
@@ -9,6 +16,7 @@ const SAME_SPOT_METRES = 3;
 const SAME_KERB_METRES = 12;
 const SAME_CORNER_METRES = 50;
 const FURTHEST_MOVE_METRES = 500;
+const LAST_BUS_LATE_BY = 20 * MINUTE;
 
 // What makes a stop near the saved position the saved stop, surest first. An id alone never does: feeds reuse them.
 const PROOFS = [
@@ -21,10 +29,12 @@ const PROOFS = [
 ];
 const TIE_BREAKS = [match => match.lines, match => match.id];
 
+const narrow = (items, test) => (items.some(test) ? items.filter(test) : items);
+
 const only = items => (items.length === 1 ? items[0] : undefined);
 
 function compareStop(timetable, stop, saved) {
-    const id = stop.stopKey === saved.stopKey;
+    const id = stop.stopKey === timetable.stop(saved.stopKey)?.stopKey;
     const lineNames = stop.lineIds.map(lineId => timetable.line(lineId).shortName);
 
     return {
@@ -34,7 +44,7 @@ function compareStop(timetable, stop, saved) {
         code: Boolean(saved.code) && stop.code === saved.code && !(id && saved.code === saved.stopKey),
         name: foldText(stop.name) === foldText(saved.name),
         metres: getDistance(stop, saved),
-        lines: Object.values(saved.lineNames ?? {}).every(name => lineNames.includes(name)),
+        lines: entriesOf(saved.lineNames).every(([, name]) => lineNames.includes(name)),
     };
 }
 
@@ -54,54 +64,80 @@ function refindStop(timetable, saved) {
     const proof = PROOFS.find(each => matches.some(each));
     if (!proof) return undefined;
 
-    const narrow = (left, test) => (left.some(test) ? left.filter(test) : left);
     return only(TIE_BREAKS.reduce(narrow, matches.filter(proof)))?.stop;
 }
 
-function refindLineId(timetable, stop, saved, lineId) {
-    const name = saved.lineNames?.[lineId];
-    if (name === undefined) return timetable.line(lineId)?.id;
+function refindLine(timetable, stop, saved, lineId) {
+    const byId = timetable.line(lineId);
+    const name = entryOf(saved.lineNames, lineId);
+    if (name === undefined) return byId;
 
-    const callsHere = id => stop.lineIds.includes(id);
-    const namesakes = timetable.lines.filter(line => line.shortName === name).map(line => line.id);
+    const type = entryOf(saved.lineTypes, lineId);
+    const callsHere = line => stop.lineIds.includes(line?.id);
+    const namesakes = timetable.lines.filter(line => line.shortName === name);
     if (namesakes.length === 0) {
-        const idsHeld = stop.stopKey === saved.stopKey && callsHere(lineId);
-        const renamed = idsHeld && !Object.values(saved.lineNames).includes(timetable.line(lineId).shortName);
-        return renamed ? lineId : undefined;
+        const idsHeld = stop === timetable.stop(saved.stopKey) && callsHere(byId);
+        return idsHeld && !entriesOf(saved.lineNames).some(([, each]) => each === byId.shortName) ? byId : undefined;
     }
 
-    const candidates = namesakes.some(callsHere) ? namesakes.filter(callsHere) : namesakes;
-    return candidates.includes(lineId) ? lineId : only(candidates);
+    // Bus 3 and trolleybus 3 are different lines.
+    const isAlike = line => type === undefined || line.type === type;
+    const candidates = narrow(
+        namesakes.includes(byId) ? narrow(namesakes, isAlike) : namesakes.filter(isAlike),
+        callsHere,
+    );
+    if (candidates.includes(byId)) return byId;
+    return candidates.every(line => callsHere(line) && line.type === candidates[0].type)
+        ? candidates[0]
+        : only(candidates);
 }
 
-const withNewKeys = (byLine = {}, found) =>
-    Object.fromEntries(
-        found.filter(({ from }) => Object.hasOwn(byLine, from)).map(({ from, to }) => [to, byLine[from]]),
+/** A line with no service left at a stop gives way to the line there of the same type and short name that has some. */
+function inService(timetable, stop, line, now) {
+    const isHeir = other => other !== line && other.shortName === line.shortName && other.type === line.type;
+    const heirs = stop.lineIds.map(id => timetable.line(id)).filter(isHeir);
+    const lastCall = ({ id }) => lastCallAt(timetable, stop.stopKey, id);
+    if (heirs.length === 0 || lastCall(line) + LAST_BUS_LATE_BY >= now) return line;
+
+    return (
+        leastBy(
+            heirs.filter(heir => lastCall(heir) >= now),
+            lastCall,
+        ) ?? line
     );
+}
 
 /**
- * Returns `{ selection, stopLost, lostLineIds }`. `selection` is the one given when its ids still hold, or when the
- * stop is lost. Otherwise it has this timetable's ids and leaves out the lost lines, whose ids may now mean others.
+ * Returns `{ selection, stopLost, lostLines }`. The Selection leaves out the lost lines, whose ids may now mean others.
+ * Each of those is `{ id, name }` as the target has it.
  */
-export function refindSelection(timetable, selection) {
-    const stop = refindStop(timetable, selection);
-    if (!stop) return { selection, stopLost: true, lostLineIds: [] };
+export function resolveTarget(timetable, target, now) {
+    const { regionId, stopKey } = target;
+    const stop = refindStop(timetable, target);
+    if (!stop) return { selection: { regionId, stopKey, lineIds: [], directions: {} }, stopLost: true, lostLines: [] };
 
-    const lines = selection.lineIds.map(from => ({ from, to: refindLineId(timetable, stop, selection, from) }));
-    if (stop.stopKey === selection.stopKey && lines.every(({ from, to }) => from === to)) {
-        return { selection, stopLost: false, lostLineIds: [] };
-    }
+    const lines = target.lineIds.map(id => {
+        const line = refindLine(timetable, stop, target, id);
+        return {
+            id,
+            found: line && inService(timetable, stop, line, now).id,
+            direction: entryOf(target.directions, id),
+        };
+    });
+    const kept = lines.filter(({ found }) => found !== undefined);
 
-    const found = lines.filter(({ to }) => to !== undefined);
     return {
         selection: {
-            ...selection,
+            regionId,
             stopKey: stop.stopKey,
-            lineIds: [...new Set(found.map(({ to }) => to))],
-            lineNames: withNewKeys(selection.lineNames, found),
-            directions: withNewKeys(selection.directions, found),
+            lineIds: [...new Set(kept.map(({ found }) => found))],
+            directions: dictionaryOf(
+                kept.filter(line => line.direction !== undefined).map(line => [line.found, line.direction]),
+            ),
         },
         stopLost: false,
-        lostLineIds: lines.filter(({ to }) => to === undefined).map(({ from }) => from),
+        lostLines: lines
+            .filter(line => !kept.includes(line))
+            .map(({ id }) => ({ id, name: entryOf(target.lineNames, id) ?? id })),
     };
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { dictionaryOf, dictionarySchema, entryOf } from '../dictionary.js';
 import { MAX_LINES } from './selection.js';
 
 export const MAX_SAVED_STOPS = 50;
@@ -18,7 +19,11 @@ export const stampSchema = v.pipe(
 
 const degrees = limit => v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
 
-export const savedStopSchema = v.object({
+/**
+ * A SavedStop is a Selection as it was when saved, with what it takes to find it again when the ids change. Fields that
+ * only a later version knows are kept.
+ */
+export const savedStopSchema = v.looseObject({
     id: idSchema,
     regionId: idSchema,
     stopKey: idSchema,
@@ -28,8 +33,9 @@ export const savedStopSchema = v.object({
     lat: degrees(90),
     lon: degrees(180),
     lineIds: v.pipe(v.array(v.string()), v.minLength(1), v.maxLength(MAX_LINES)),
-    lineNames: v.optional(v.record(v.string(), v.string())),
-    directions: v.optional(v.record(v.string(), v.picklist([0, 1]))),
+    lineNames: v.optional(dictionarySchema(v.string())),
+    lineTypes: v.optional(dictionarySchema(v.nullable(v.number()))),
+    directions: v.optional(dictionarySchema(v.picklist([0, 1]))),
     order: v.pipe(v.number(), v.safeInteger()),
     createdAt: stampSchema,
     updatedAt: stampSchema,
@@ -38,7 +44,7 @@ export const savedStopSchema = v.object({
 export const stopTitle = savedStop => savedStop.customName ?? savedStop.name;
 
 /** A saved stop's line by the name that it had when saved. */
-export const savedLineName = (savedStop, lineId) => savedStop.lineNames?.[lineId] ?? lineId;
+export const savedLineName = (savedStop, lineId) => entryOf(savedStop.lineNames, lineId) ?? lineId;
 
 /** The address of Choose Lines for a saved stop. */
 export const editParams = ({ regionId, stopKey, id }) => ({ region: regionId, stop: stopKey, saved: id });
@@ -50,7 +56,18 @@ export function customNameFrom(text, savedStop) {
 }
 
 /** What a saved stop takes from a timetable: the ids, and what it takes to find them again when they change. */
-export function watchedFields({ stop, lineIds, lineNames, directions = {} }) {
-    const { stopKey, name, code, lat, lon } = stop;
-    return { stopKey, name, code: code || null, lat, lon, lineIds, lineNames, directions };
+export function watchedFields(timetable, { stopKey, lineIds, directions = {} }) {
+    const { name, code, lat, lon } = timetable.stop(stopKey);
+    const ofLines = field => dictionaryOf(lineIds.map(id => [id, timetable.line(id)[field]]));
+    return {
+        stopKey,
+        name,
+        code,
+        lat,
+        lon,
+        lineIds,
+        lineNames: ofLines('shortName'),
+        lineTypes: ofLines('type'),
+        directions,
+    };
 }

@@ -1,5 +1,5 @@
 import { compareText } from '../compare.js';
-import { finish, inBlocks, sharedSteps } from '../steps.js';
+import { runToEnd, inBlocks, sharedSteps } from '../steps.js';
 import { foldText } from './foldText.js';
 
 const MIN_QUERY_LENGTH = 2;
@@ -90,7 +90,7 @@ export function searchStops(timetable, query) {
     const phrase = foldText(query.slice(0, MAX_QUERY_LENGTH));
     if (!isSearchable(query) || phrase === '') return { lines: [], similarLines: [], stops: [] };
 
-    const index = finish(searchIndexSteps(timetable));
+    const index = runToEnd(searchIndexSteps(timetable));
     const lineName = phrase.replace(LINE_WORD, '');
     const named = index.lines.filter(({ name }) => name === phrase || name === lineName).map(({ line }) => line);
     const similar = index.lines.filter(({ text }) => text.includes(` ${lineName}`)).map(({ line }) => line);

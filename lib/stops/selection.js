@@ -1,17 +1,23 @@
 /**
- * A selection is what one board shows: `{ regionId, stopKey, lineIds, directions }`. A SavedStop is one.
- * These two functions carry it in a screen's address: `region=ID&stop=STOP_ID&lines=A,B&directions=A:0`.
+ * A Selection is what one board shows, as ids of the current timetable: `{ regionId, stopKey, lineIds, directions }`.
+ * `directions` is a dictionary of 0 or 1 for the lines that are watched one way only. An address carries one as
+ * `region=ID&stop=STOP_ID&lines=A,B&directions=A:0`.
  */
+import { dictionaryOf, entriesOf } from '../dictionary.js';
 
 export const MAX_LINES = 3;
 
 // An id may hold the comma that separates ids.
 const escapeId = id => id.replaceAll('%', '%25').replaceAll(',', '%2C');
 const unescapeId = text => text.replaceAll('%2C', ',').replaceAll('%25', '%');
-const splitList = text => (text ?? '').split(',').filter(Boolean).map(unescapeId);
+const splitList = text =>
+    String(text ?? '')
+        .split(',')
+        .filter(Boolean)
+        .map(unescapeId);
 
 export function selectionToParams({ regionId, stopKey, lineIds, directions }) {
-    const pairs = Object.entries(directions ?? {}).map(([lineId, direction]) => `${escapeId(lineId)}:${direction}`);
+    const pairs = entriesOf(directions).map(([lineId, direction]) => `${escapeId(lineId)}:${direction}`);
 
     return {
         region: regionId,
@@ -21,16 +27,16 @@ export function selectionToParams({ regionId, stopKey, lineIds, directions }) {
     };
 }
 
-/** Does not validate: a direction that is not `LINE:0` or `LINE:1` comes back as NaN. */
+/** Does not validate: a direction that is not `LINE:0` or `LINE:1` comes back as NaN. A repeated parameter is a list. */
 export function selectionFromParams({ region, stop, lines, directions } = {}) {
     const pairs = splitList(directions).map(pair =>
         /:[01]$/.test(pair) ? [pair.slice(0, -2), Number(pair.at(-1))] : [pair, NaN],
     );
 
     return {
-        regionId: region,
-        stopKey: stop,
+        regionId: String(region ?? ''),
+        stopKey: String(stop ?? ''),
         lineIds: [...new Set(splitList(lines))],
-        directions: Object.fromEntries(pairs),
+        directions: dictionaryOf(pairs),
     };
 }

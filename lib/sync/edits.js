@@ -38,8 +38,8 @@ export function withStopMoved(list, id, by, now) {
 
     // Stops added on two devices at once can share an order.
     let order = -Infinity;
-    const versions = moved.flatMap((stop, place) => {
-        order = Math.max(list.stops[place].order, order + 1);
+    const versions = moved.flatMap((stop, index) => {
+        order = Math.max(list.stops[index].order, order + 1);
         return stop.order === order ? [] : [changed(stop, { order }, now)];
     });
     return withVersions(list, versions);

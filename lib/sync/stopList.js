@@ -23,10 +23,12 @@ export const stopListSchema = v.object({
 const isStop = entry => 'stopKey' in entry;
 const byUserOrder = (a, b) => a.order - b.order || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
 
-// The last two terms only make every device settle a tie the same way.
+// A version that does not know a field strips it from its copy, so of two with one stamp the fuller wins. The last term
+// only makes every device settle a tie the same way.
 const byRecency = (a, b) =>
     Date.parse(a.updatedAt) - Date.parse(b.updatedAt) ||
     isStop(b) - isStop(a) ||
+    JSON.stringify(a).length - JSON.stringify(b).length ||
     compareText(JSON.stringify(a), JSON.stringify(b));
 
 /** The latest version of each stop, in the user's order. Neither the order nor the grouping of merges matters. */

@@ -5,6 +5,10 @@ import es from './es.js';
 
 const i18n = new I18n({ en, es }, { defaultLocale: 'en', locale: 'en' });
 
+// In one pass, so that a name from a feed which itself reads `%{time}` stays as it is.
+i18n.interpolate = (_, text, values) =>
+    text.replace(/%\{(\w+)\}/g, (__, name) => String(values[name] ?? `[missing ${name}]`));
+
 /** The text for a key, with `%{name}` filled from `values`. A `count` picks between `one` and `other`. */
 export const t = (key, values) => i18n.t(key, values);
 

@@ -27,8 +27,8 @@ export class Calendar {
     }
 
     findServices(day) {
-        const { serviceCount, weeks, changedDays, changesByDay } = this.data;
-        const running = new Uint8Array(serviceCount);
+        const { lastDays, weeks, changedDays, changesByDay } = this.data;
+        const running = new Uint8Array(lastDays.length);
         const weekday = 1 << weekdayOf(day);
 
         weeks.service.forEach((service, row) => {

@@ -1,10 +1,11 @@
-/** The trips of a line that make the same calls under the same headsign. A place counts calls from 0. */
+/** The trips of a route that make the same calls under the same headsign. A place counts calls from 0. */
 export class Pattern {
     /** `calls` holds `stop, sequence, boarding` for each call. A pattern that only realtime knows has no index. */
-    constructor(timetable, { index = -1, lineId, direction, shape = -1, headsign, calls, trips = [] }) {
+    constructor(timetable, { index = -1, routeId, direction, shape = -1, headsign, calls, trips = [] }) {
         this.timetable = timetable;
         this.index = index;
-        this.lineId = lineId;
+        this.routeId = routeId;
+        this.lineId = timetable.lineIdOf(routeId);
         this.direction = direction === 0 || direction === 1 ? direction : null;
         this.shape = shape;
         this.calls = calls;
@@ -23,7 +24,12 @@ export class Pattern {
     }
 
     stopAt(place) {
-        return this.calls[place * 3];
+        return this.timetable.data.stops.pole[this.calls[place * 3]];
+    }
+
+    /** The feed's own id for a call's stop, which may be another of its pole's than `stopKeys` has. */
+    stopIdAt(place) {
+        return this.timetable.stopKeyOf(this.calls[place * 3]);
     }
 
     sequenceAt(place) {

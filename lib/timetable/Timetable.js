@@ -5,6 +5,9 @@ import { DEGREE, NO_POSITION } from './gtfs/Draft.js';
 import { Pattern } from './Pattern.js';
 import { findSlice, findText, textOf } from './SliceSet.js';
 
+/** The number of a trip that the timetable lacks. */
+export const NO_TRIP = 0;
+
 /** The distinct results of `keysOf(pattern)`, those with most trips first. */
 function rankByTrips(patterns, keysOf) {
     const counts = new Map();
@@ -16,17 +19,19 @@ function rankByTrips(patterns, keysOf) {
 
 /**
  * A stored timetable, read in place. Objects are made only for the stops, lines and patterns that are asked for.
- * Stops, trips and patterns have numbers that hold for this timetable alone; 0 means none.
+ * Stops, trips and patterns have numbers that hold for this timetable alone; 0 means none. A line may have several
+ * route ids and a stop several stop ids. Any of them finds it, and it goes by the first.
  */
 class Timetable {
     constructor({ checksum, data }) {
         this.id = checksum;
         this.data = data;
         this.timezone = data.timezone;
+        this.problems = data.problems;
         this.firstDay = data.calendar.firstDay;
         this.lastDay = data.calendar.lastDay;
         this.calendar = new Calendar(data.calendar);
-        this.lineNumbers = new Map(data.lines.map(({ id }, number) => [id, number]));
+        this.lineNumbers = new Map(data.lines.map(({ id, line }) => [id, line]));
         this.made = { texts: [], stopKeys: [], stops: [], patterns: [], lines: [] };
     }
 
@@ -37,7 +42,7 @@ class Timetable {
     /** Every line's id, in the natural order of their names. */
     get lineIds() {
         return this.data.lines
-            .slice(1)
+            .filter(({ line }, number) => number > 0 && line === number)
             .sort((a, b) => a.rank - b.rank)
             .map(({ id }) => id);
     }
@@ -49,14 +54,19 @@ class Timetable {
             .map(id => this.line(id)));
     }
 
+    /** The id of a route's line. An unknown id is given back. */
+    lineIdOf(routeId) {
+        return this.data.lines[this.lineNumbers.get(routeId)]?.id ?? routeId;
+    }
+
     line(lineId) {
         const number = this.lineNumbers.get(lineId);
         return number ? (this.made.lines[number] ??= this.makeLine(number)) : undefined;
     }
 
     makeLine(number) {
-        const { rank, ...line } = this.data.lines[number];
-        return { ...line, headsigns: rankByTrips(this.patternsOf(line.id), pattern => [pattern.headsign]) };
+        const { rank, line, ...fields } = this.data.lines[number];
+        return { ...fields, headsigns: rankByTrips(this.patternsOf(fields.id), pattern => [pattern.headsign]) };
     }
 
     /** `{ number, lat, lon }` for every stop and station that has a position and a bus to board. Far cheaper than `stops`. */
@@ -80,7 +90,7 @@ class Timetable {
     }
 
     stopNumber(stopKey) {
-        return findText(this.data.stopIds, stopKey);
+        return this.data.stops.pole[findText(this.data.stopIds, stopKey)];
     }
 
     stopKeyOf(number) {
@@ -112,7 +122,7 @@ class Timetable {
         const [lat, lon] = this.stopPosition(number) ?? [null, null];
         const served = new Set();
         for (const pattern of groupOf(patternsByStop, number))
-            served.add(lines[patterns.members[patterns.starts[pattern]]]);
+            served.add(lines[lines[patterns.members[patterns.starts[pattern]]].line]);
 
         return {
             stopKey: this.stopKeyOf(number),
@@ -131,11 +141,11 @@ class Timetable {
 
     makePattern(index) {
         const { patterns, lines, callLists, tripsByPattern } = this.data;
-        const [line, direction, shape, headsign, callList] = groupOf(patterns, index);
+        const [route, direction, shape, headsign, callList] = groupOf(patterns, index);
 
         return new Pattern(this, {
             index,
-            lineId: lines[line].id,
+            routeId: lines[route].id,
             direction,
             shape: shape - 1,
             headsign: this.text(headsign),
@@ -167,12 +177,17 @@ class Timetable {
         return wanted !== 0 && (number === wanted || this.stationOf(number) === wanted);
     }
 
-    /** The places in a pattern at which one can board at a stop or station. */
+    /** The places in a pattern at which one can board at a stop or station. Of several platforms in a row, the first. */
     callsAt(pattern, stopKey) {
         const wanted = this.stopNumber(stopKey);
         const places = [];
-        for (let place = 0; place < pattern.length; place++) {
-            if (this.isAt(pattern.stopAt(place), wanted) && pattern.canBoardAt(place)) places.push(place);
+        for (let place = 0, boardedAt = 0; place < pattern.length; place++) {
+            const stop = pattern.stopAt(place);
+            if (!this.isAt(stop, wanted)) boardedAt = 0;
+            else if (pattern.canBoardAt(place) && (boardedAt === 0 || boardedAt === stop)) {
+                places.push(place);
+                boardedAt = stop;
+            }
         }
         return places;
     }
@@ -189,7 +204,7 @@ class Timetable {
         }));
     }
 
-    /** The number of a trip that can run, or 0. */
+    /** The number of a trip that can run, or NO_TRIP. */
     tripNumber(tripId) {
         return this.ifRunnable(findText(this.data.tripIds, tripId));
     }
@@ -200,7 +215,7 @@ class Timetable {
     }
 
     ifRunnable(trip) {
-        return this.data.trips.pattern[trip] === 0 ? 0 : trip;
+        return this.data.trips.pattern[trip] === 0 ? NO_TRIP : trip;
     }
 
     tripIdOf(trip) {

@@ -56,7 +56,7 @@ export class Column {
     }
 }
 
-/** Sorts the places 0..n by `keys[place]`. Group k is `members[starts[k]]` up to `members[starts[k + 1]]`. */
+/** Sorts the indexes 0..n by `keys[index]`. Group k is `members[starts[k]]` up to `members[starts[k + 1]]`. */
 export function* groupBy(keys, groupCount) {
     const starts = new Int32Array(groupCount + 1);
     const members = new Int32Array(keys.length);
@@ -74,7 +74,7 @@ export function* groupBy(keys, groupCount) {
     return { starts, members };
 }
 
-/** As `groupBy`, but each group holds `values[place]`. */
+/** As `groupBy`, but each group holds `values[index]`. */
 export function* groupValuesBy(keys, values, groupCount) {
     const { starts, members } = yield* groupBy(keys, groupCount);
     yield* inBlocks(members.length, (from, to) => {

@@ -10,7 +10,7 @@ import { hashOf } from './columns.js';
  * in each array's place, so opening one copies nothing.
  */
 
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 
 const MAGIC = 0x54544242; // "BBTT"
 const CHECKED_FROM_WORD = 3;
@@ -31,23 +31,23 @@ function* narrowestType(array) {
 
 /** Turns JSON data that holds typed arrays of whole numbers into bytes. */
 export function* pack(data) {
-    const places = new Map();
-    JSON.stringify(data, (_, value) => (ArrayBuffer.isView(value) ? places.set(value, null).size : value));
+    const spans = new Map();
+    JSON.stringify(data, (_, value) => (ArrayBuffer.isView(value) ? spans.set(value, null).size : value));
 
     let size = 0;
-    for (const array of places.keys()) {
+    for (const array of spans.keys()) {
         const type = yield* narrowestType(array);
-        places.set(array, [type, size, array.length]);
+        spans.set(array, [type, size, array.length]);
         size += aligned(array.length * TYPES[type].BYTES_PER_ELEMENT);
     }
 
     const header = strToU8(
-        JSON.stringify(data, (_, value) => (places.has(value) ? { $array: places.get(value) } : value)),
+        JSON.stringify(data, (_, value) => (spans.has(value) ? { $array: spans.get(value) } : value)),
     );
     const base = PREFIX_SIZE + aligned(header.length);
     const bytes = new Uint8Array(base + size);
     bytes.set(header, PREFIX_SIZE);
-    for (const [array, [type, offset, length]] of places) {
+    for (const [array, [type, offset, length]] of spans) {
         const target = new TYPES[type](bytes.buffer, base + offset, length);
         yield* inBlocks(length, (from, to) => target.set(array.subarray(from, to), from));
     }

@@ -1,9 +1,11 @@
 import { Fault } from '../Fault.js';
-import { finishAwaiting } from '../steps.js';
+import { runAwaiting } from '../steps.js';
 import { buildCalendar } from './build/calendar.js';
-import { buildLines, buildStops, indexPatterns } from './build/network.js';
+import { buildLines, stopColumns, indexPatterns } from './build/network.js';
+import { findPoles } from './build/poles.js';
 import { buildShapes } from './build/shapes.js';
-import { buildTrips } from './build/trips.js';
+import { checkLosses, checkRuns } from './build/soundness.js';
+import { layOutTrips } from './build/trips.js';
 import { pack } from './format.js';
 import { readFeed } from './gtfs/readFeed.js';
 
@@ -22,16 +24,19 @@ export function* importSteps(source, { pieceSize = LONG_PIECE, gunzip = null } =
     const draft = yield* readFeed(source, { pieceSize, gunzip });
 
     const { shapes, shapeNumbers } = yield* buildShapes(draft);
-    const service = yield* buildTrips(draft, shapeNumbers);
+    const service = yield* layOutTrips(draft, shapeNumbers);
     const calendar = yield* buildCalendar(draft, service.trips);
+    checkLosses(draft, calendar);
+    checkRuns(draft, calendar);
     if (calendar.firstDay > calendar.lastDay) throw new Fault('noService');
 
-    const stops = buildStops(draft);
-    yield;
+    const listed = stopColumns(draft);
+    const stops = { ...listed, ...(yield* findPoles(listed, service)) };
     const lines = buildLines(draft);
 
     return yield* pack({
         timezone: draft.timezone,
+        problems: draft.problems,
         texts: draft.texts.toGroups(),
         stopIds: draft.stopIds.toIndex(),
         tripIds: draft.tripIds.toIndex(),
@@ -40,10 +45,10 @@ export function* importSteps(source, { pieceSize = LONG_PIECE, gunzip = null } =
         shapes,
         calendar,
         ...service,
-        ...(yield* indexPatterns(service, stops, lines.length)),
+        ...(yield* indexPatterns(service, stops, lines)),
     });
 }
 
 /** Resolves to the stored timetable's bytes, with the platform inflating where it can. `onProgress` hears every step. */
 export const importTimetable = (source, { onProgress, ...unpacking } = {}) =>
-    finishAwaiting(importSteps(source, { gunzip: platformGunzip, ...unpacking }), share => onProgress?.(share ?? 1));
+    runAwaiting(importSteps(source, { gunzip: platformGunzip, ...unpacking }), share => onProgress?.(share ?? 1));

@@ -1,5 +1,6 @@
 /** A wall board's address: `/wall?region=ID&stop=STOP_ID&lines=A,B`, with any of the settings as further parameters. */
 
+import { entriesOf } from '../dictionary.js';
 import { MAX_LINES, selectionFromParams, selectionToParams } from '../stops/selection.js';
 import { t } from '../text/index.js';
 import { isValidSetting } from './settings.js';
@@ -24,10 +25,10 @@ const SETTING_READERS = {
 // `saved` names a saved stop in place of a selection. An address opens its board whatever `enabled` says.
 const KNOWN_PARAMS = [...SELECTION_PARAMS, ...Object.keys(SETTING_READERS), 'saved', 'enabled'];
 
-const shorten = text => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
+export const shorten = text => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
 
 /** A sentence that names a parameter, quotes its value and says what it needs. */
-function describeBadParam(name, value) {
+export function describeBadParam(name, value) {
     const values = { name, value: shorten(String(value)), need: t(`wall.address.needs.${name}`, { max: MAX_LINES }) };
     return t(value ? 'wall.address.wrong' : 'wall.address.missing', values);
 }
@@ -39,7 +40,7 @@ function badSelectionParams({ regionId, stopKey, lineIds, directions }) {
         !regionId && 'region',
         !stopKey && 'stop',
         (lineIds.length === 0 || lineIds.length > MAX_LINES) && 'lines',
-        Object.entries(directions).some(isBadDirection) && 'directions',
+        entriesOf(directions).some(isBadDirection) && 'directions',
     ].filter(Boolean);
 }
 
@@ -90,7 +91,7 @@ export function checkAgainstTimetable({ regionId, stopKey, lineIds }, { timetabl
     const stop = timetable.stop(stopKey);
     if (!stop) return { fatal: true, problem: describeBadParam('stop', stopKey) };
 
-    const strangers = lineIds.filter(lineId => !stop.lineIds.includes(lineId));
+    const strangers = lineIds.filter(lineId => !stop.lineIds.includes(timetable.lineIdOf(lineId)));
     if (strangers.length === 0) return SOUND;
 
     return {

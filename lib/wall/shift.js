@@ -25,4 +25,4 @@ export const boardOffset = step => LOOP[(HOME + step) % LOOP.length];
 const SPREAD = { x: 0.7548776662, y: 0.569840291 };
 
 /** The paused notice's place, from 0 to 1 across and down the screen. */
-export const noticePlace = step => ({ x: (0.5 + step * SPREAD.x) % 1, y: (0.5 + step * SPREAD.y) % 1 });
+export const noticeSpot = step => ({ x: (0.5 + step * SPREAD.x) % 1, y: (0.5 + step * SPREAD.y) % 1 });

@@ -66,7 +66,7 @@ function basemapOf(bounds, levels) {
 
     return {
         shores: [[sea], ...levels.map(rings => clipRings(rings, bounds))],
-        places: cities
+        towns: cities
             .map(({ name, lat, lng }) => ({ name, lat: Number(lat), lon: Number(lng) }))
             .filter(({ lat, lon }) => lat >= minLat && lat <= maxLat && lon >= minLon && lon <= maxLon),
     };

@@ -45,5 +45,5 @@ const sea = [...coast, [FAR, FAR], [FAR, -FAR], [-FAR, -FAR]].map(([x, y]) => to
 
 export const DEMO_TOWN_MAP = {
     shores: [[sea.map(({ lat, lon }) => [lat, lon])]],
-    places: Object.entries(DISTRICTS).map(([name, [x, y]]) => ({ name, ...toLatLon({ x, y }) })),
+    towns: Object.entries(DISTRICTS).map(([name, [x, y]]) => ({ name, ...toLatLon({ x, y }) })),
 };

@@ -1,7 +1,9 @@
 /**
  * Makes a bare Hermes like a phone's. The Hermes on npm is older than the one that the app ships with, and gets only
- * what that one has built in. TextDecoder and the async iterator symbol come from Expo, as on a phone.
+ * what that one has built in. TextDecoder and the async iterator symbol come from Expo, and AbortController from
+ * React Native's choice of package, as on a phone.
  */
+import { AbortController } from 'abort-controller/dist/abort-controller.js';
 import { TextDecoder } from 'expo/src/winter/TextDecoder.ts';
 
 const utf8Of = text => unescape(encodeURIComponent(String(text).replace(/\p{Surrogate}/gu, '\ufffd')));
@@ -27,6 +29,16 @@ function at(index) {
 for (const prototype of [Array.prototype, String.prototype, Object.getPrototypeOf(Int8Array.prototype)]) {
     if (!prototype.at) Object.defineProperty(prototype, 'at', { value: at, writable: true, configurable: true });
 }
+Promise.allSettled ??= promises =>
+    Promise.all(
+        promises.map(each =>
+            Promise.resolve(each).then(
+                value => ({ status: 'fulfilled', value }),
+                reason => ({ status: 'rejected', reason }),
+            ),
+        ),
+    );
 globalThis.TextEncoder ??= TextEncoder;
+globalThis.AbortController = AbortController;
 globalThis.TextDecoder = TextDecoder;
 Symbol.asyncIterator ??= Symbol.for('Symbol.asyncIterator');

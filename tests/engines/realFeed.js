@@ -1,19 +1,19 @@
 /** A tour of the pure modules on one real feed, for scripts/checkHermes.js to record in each engine. */
-import { describeBoard } from '../../lib/arrivals/board.js';
-import { busesOn } from '../../lib/arrivals/buses.js';
+import { describeBoard } from '../../lib/board/board.js';
 import { NO_FEED } from '../../lib/freshness/status.js';
 import { buildSnapshot } from '../../lib/glance/snapshot.js';
 import { streetSteps } from '../../lib/map/streets.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
 import { branchesAt } from '../../lib/route/branches.js';
+import { describeBuses } from '../../lib/route/buses.js';
 import { inkLines } from '../../lib/route/inks.js';
 import { mapLines } from '../../lib/route/mapLines.js';
 import { layOutSchematic } from '../../lib/route/schematic.js';
-import { finish } from '../../lib/steps.js';
+import { runToEnd } from '../../lib/steps.js';
 import { towardsFrom } from '../../lib/stops/describeStop.js';
-import { lineNamesOf } from '../../lib/stops/lineChoice.js';
 import { nearbyStops } from '../../lib/stops/nearby.js';
-import { refindSelection } from '../../lib/stops/refind.js';
+import { resolveTarget } from '../../lib/stops/refind.js';
+import { watchedFields } from '../../lib/stops/savedStop.js';
 import { searchStops } from '../../lib/stops/search.js';
 import { chooseLanguage } from '../../lib/text/index.js';
 import { openTimetable } from '../../lib/timetable/Timetable.js';
@@ -37,20 +37,20 @@ const realtime = receiveRealtime({
 const selections = Array.from({ length: SAMPLES }, (_, i) => {
     const stop = timetable.stops[Math.floor((i * timetable.stops.length) / SAMPLES)];
     const lineIds = stop.lineIds.slice(0, 3);
-    return { ...stop, id: String(i), regionId: 'real', lineIds, lineNames: lineNamesOf(timetable, lineIds) };
+    return { ...watchedFields(timetable, { ...stop, lineIds }), id: String(i), regionId: 'real' };
 });
+const state = { region: {}, holding: { timetable }, feed: { ...NO_FEED, realtime }, clockOffset: 0, now };
 const keysOf = stops => stops.map(stop => stop.stopKey);
 const compare = (name, valueAt) =>
     test(name, () => selections.forEach(each => expect(valueAt(each)).toMatchSnapshot()));
 
 test('the stored bytes', () => expect(stored).toMatchSnapshot());
-test('streets', () => expect(finish(streetSteps(timetable)).map(path => path.points.length)).toMatchSnapshot());
+test('streets', () => expect(runToEnd(streetSteps(timetable)).map(path => path.points.length)).toMatchSnapshot());
 
 for (const language of ['es', 'en']) {
     compare(`the board and the wall in ${language}`, selection => {
         chooseLanguage([language]);
-        const feed = { ...NO_FEED, realtime };
-        const { board } = describeBoard({ selection, region: {}, stored: { timetable }, feed, clockOffset: 0, now });
+        const { board } = describeBoard({ ...state, target: selection });
         return [board, layoutRows(board.rows, { width: 1200, height: 700 }), towardsFrom(timetable, selection.stopKey)];
     });
 }
@@ -58,8 +58,8 @@ compare('search', ({ name, code }) =>
     [name, name.slice(0, 4).toUpperCase(), code ?? ''].map(query => keysOf(searchStops(timetable, query).stops)),
 );
 compare('nearby', stop => keysOf(nearbyStops(timetable, stop)));
-compare('finding a stop again', saved => refindSelection(timetable, { ...saved, stopKey: 'gone' }));
-compare('buses', ({ lineIds }) => busesOn({ timetable, realtime, lineIds, now }).map(({ pattern, ...bus }) => bus));
+compare('finding a stop again', saved => resolveTarget(timetable, { ...saved, stopKey: 'gone' }, now));
+compare('buses', selection => describeBuses({ ...state, selection }).map(({ branch, ...bus }) => bus));
 compare('the route', selection => {
     const branches = branchesAt(timetable, selection);
     const lines = inkLines(
@@ -71,5 +71,5 @@ compare('the route', selection => {
 test('the snapshot', () => {
     const savedStops = selections.slice(0, 2);
     const feeds = new Map([['real', { timetable, realtime }]]);
-    expect(finish(buildSnapshot({ savedStops, selected: savedStops[0], feeds, now, perLine: 2 }))).toMatchSnapshot();
+    expect(runToEnd(buildSnapshot({ savedStops, selected: savedStops[0], feeds, now, perLine: 2 }))).toMatchSnapshot();
 });

@@ -23,7 +23,7 @@ test('a fresh install is empty, then imports the demo town into a file and shows
     render(<App />);
     expect(await screen.findByText('Add your first stop', {}, PATIENT)).toBeOnTheScreen();
 
-    act(() => addStop({ regionId: 'demo', stop: MARKET_SQUARE, lineIds: MARKET_SQUARE.lineIds }));
+    act(() => addStop(MARKET_SQUARE));
 
     expect(await screen.findByLabelText(/^Line 104 to .*scheduled/, {}, PATIENT)).toBeOnTheScreen();
     expect(screen.getAllByTestId('line-row')).toHaveLength(3);

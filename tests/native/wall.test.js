@@ -36,8 +36,6 @@ jest.mock('expo-brightness', () => ({
         mockPhone[require('react-native').Platform.OS === 'ios' ? 'system' : 'override'] = level;
     },
 }));
-jest.mock('../../lib/device/files', () => require('../support/memoryDisk'));
-jest.mock('../../lib/device/zipFile', () => require('../support/memoryDisk'));
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,
     default: 'DateTimePicker',

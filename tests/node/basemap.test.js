@@ -6,7 +6,7 @@ import { isPointInPolygon } from 'geolib';
 import regions from '../../data/regions.json';
 import { STOPS } from '../../lib/demo/network.js';
 import { basemapAround, NO_BASEMAP, unpackBasemap } from '../../lib/map/basemap.js';
-import { nearestPlaceName } from '../../lib/map/places.js';
+import { nearestTownName } from '../../lib/map/towns.js';
 import { unproject } from '../../lib/map/projection.js';
 
 const bundled = id => unpackBasemap(new Uint8Array(readFileSync(`assets/basemap/${id}.zip`)));
@@ -18,11 +18,11 @@ function isWater({ shores }, position) {
     return level % 2 === 0;
 }
 
-test.each(regions.map(region => region.id))('%s has bundled land and place names', id => {
-    const { shores, places } = bundled(id);
+test.each(regions.map(region => region.id))('%s has bundled land and town names', id => {
+    const { shores, towns } = bundled(id);
 
     expect(shores[1].length).toBeGreaterThan(0);
-    expect(places.length).toBeGreaterThan(0);
+    expect(towns.length).toBeGreaterThan(0);
     expect(readFileSync('assets/basemap/index.js', 'utf8')).toContain(`'./${id}.zip'`);
 });
 
@@ -42,10 +42,10 @@ test('every stop of the demo town is on dry land', () => {
     expect(isWater(basemap, { lat: 34.97, lon: -39.98 })).toBe(true);
 });
 
-test('a stop takes the nearest place name, if one is near', () => {
-    expect(nearestPlaceName(bundled('halifax'), { lat: 44.672, lon: -63.575 })).toBe('Dartmouth');
-    expect(nearestPlaceName(bundled('halifax'), { lat: 44.2, lon: -63 })).toBeNull();
-    expect(nearestPlaceName(NO_BASEMAP, { lat: 44.672, lon: -63.575 })).toBeNull();
+test('a stop takes the nearest town name, if one is near', () => {
+    expect(nearestTownName(bundled('halifax'), { lat: 44.672, lon: -63.575 })).toBe('Dartmouth');
+    expect(nearestTownName(bundled('halifax'), { lat: 44.2, lon: -63 })).toBeNull();
+    expect(nearestTownName(NO_BASEMAP, { lat: 44.672, lon: -63.575 })).toBeNull();
 });
 
 test('a basemap of another version is refused', () => {

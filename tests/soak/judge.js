@@ -20,14 +20,14 @@ export function judgeRows(rows, { now, edition, predictedAt }) {
 
     for (const { line, arrivals } of rows) {
         const shown = arrivals.map(({ figure, tag }) => `${figure} ${tag}`);
-        const coming = runs.filter(run => run.lineId === line.id && run.scheduledAt < now + 12 * HOUR);
+        const coming = runs.filter(run => run.lineId === line.shortName && run.scheduledAt < now + 12 * HOUR);
         const exact = coming.slice(0, 2).map(run => (isPredicted(run, predictedAt) ? live : scheduled)(run, now));
         const possible = coming.slice(0, 3).flatMap(run => [scheduled(run, now), run.delay !== null && live(run, now)]);
         const isRight = predictedAt
             ? shown.join() === exact.join()
             : shown.length === 2 && shown.every(each => possible.includes(each));
 
-        if (!isRight) return `line ${line.id} shows [${shown}], not [${exact}]`;
+        if (!isRight) return `line ${line.shortName} shows [${shown}], not [${exact}]`;
     }
     return undefined;
 }

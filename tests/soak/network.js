@@ -1,25 +1,14 @@
-/** Stands in for lib/device/transport and lib/device/connection: the town's server, behind a network that fails. */
+/** The town's server, behind a network that fails. */
 import fc from 'fast-check';
 
 import { HOUR, MINUTE, SECOND } from '../../lib/time';
-import { realtimeFeed, timetableZip } from './town';
+import { realtimeFeed } from './town';
 
-// `drop` is never reported by the device, and the end of `misreported` is not.
-export const OUTAGE_KINDS = ['offline', 'drop', 'misreported', 'hang', '500', '429', 'frozen', 'page'];
+// `drop` is never reported by the device, and the end of `misreported` is not. In `unlisted` the launcher lacks the region.
+export const OUTAGE_KINDS = ['offline', 'drop', 'misreported', 'hang', '500', '429', 'frozen', 'page', 'unlisted'];
 const UNREACHABLE = ['offline', 'drop', 'misreported'];
 
-/** What the soak sets, and what the server has seen. */
-export const network = {
-    outage: null,
-    edition: 0,
-    editionServed: null,
-    zipServedAt: 0,
-    heldUntil: 0,
-    lastGoodReplyAt: 0,
-    requests: 0,
-    requestsWhileHeld: 0,
-    report: () => {},
-};
+export const PAGE = () => ({ bytes: Buffer.from('<html>Sign in to this network</html>') });
 
 /** Outages of every kind in turn, from 10 s to 90 minutes long, in whole steps of 10 s. */
 export function planOutages({ from, to, seed }) {
@@ -42,51 +31,32 @@ export function planOutages({ from, to, seed }) {
         .filter(({ end }) => end < to - HOUR);
 }
 
-export function setOutage(outage) {
-    if (network.outage?.kind === 'offline') network.report(true);
-    network.outage = outage;
-    if (['offline', 'misreported'].includes(outage?.kind)) network.report(false);
-}
-
-export function onConnection(listener) {
-    network.report = listener;
-}
-
-async function answer(url, sent, serve) {
-    const { kind, start, retryAfter } = network.outage ?? {};
-    const now = Date.now();
-    const reply = (status, bytes, headers) => ({
-        status,
-        bytes,
-        header: name => ({ date: new Date(now).toUTCString(), ...headers })[name] ?? null,
-    });
+/**
+ * Answers a request at `now`. The soak sets `world`'s `outage`, the `zip` on offer, the edition that is `running`, and
+ * `zipFaults` for the next requests of the zip. The rest of `world` is what the server has seen.
+ */
+export function answer(world, url, headers, now) {
+    const { kind, start, retryAfter } = world.outage ?? {};
     const isMainFeed = url === 'trip-updates';
 
-    network.requests += 1;
-    if (isMainFeed && now < network.heldUntil) network.requestsWhileHeld += 1;
+    world.requests += 1;
+    if (isMainFeed && now < world.heldUntil) world.requestsWhileHeld += 1;
 
     if (UNREACHABLE.includes(kind)) throw new TypeError('Network request failed');
     if (kind === 'hang') return new Promise(() => {});
-    if (kind === '500') return reply(500);
-    if (kind === 'page') return reply(200, Buffer.from('<html>Sign in to this network</html>'));
+    if (kind === '500') return { status: 500 };
+    if (kind === 'unlisted') return { status: 404 };
+    if (kind === 'page') return PAGE();
     if (kind === '429') {
-        if (isMainFeed) network.heldUntil = now + retryAfter;
-        return reply(429, undefined, { 'retry-after': String(retryAfter / SECOND) });
+        if (isMainFeed) world.heldUntil = now + retryAfter;
+        return { status: 429, headers: { 'retry-after': String(retryAfter / SECOND) } };
     }
 
-    const etag = `"${network.edition}"`;
-    if (sent?.['If-None-Match'] === etag) return reply(304);
-    if (isMainFeed && !kind) network.lastGoodReplyAt = now;
-    return reply(200, serve(kind === 'frozen' ? start : now), { etag });
-}
-
-export const getWhole = url => answer(url, null, time => realtimeFeed(url, time, network.edition));
-
-export async function getStream(url, { headers }) {
-    const { bytes, ...reply } = await answer(url, headers, () => {
-        Object.assign(network, { editionServed: network.edition, zipServedAt: Date.now() });
-        return timetableZip(network.edition);
-    });
-    const pieces = [bytes];
-    return { ...reply, read: async () => pieces.pop() };
+    if (url === 'static') {
+        const { bytes, etag } = world.zip;
+        if (world.zipFaults.length > 0) return world.zipFaults.shift()(bytes);
+        return headers['If-None-Match'] === etag ? { status: 304 } : { bytes, headers: { etag } };
+    }
+    if (isMainFeed && !kind) world.lastGoodReplyAt = now;
+    return { bytes: realtimeFeed(url, kind === 'frozen' ? start : now, world.running) };
 }

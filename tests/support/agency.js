@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 
-import { FEED_FIELDS } from '../../launcher/regions.js';
+import { FEED_KINDS } from '../../lib/feeds/kinds.js';
 
 /**
  * An agency's server on loopback. `feeds` maps `static`, `trip-updates` and `vehicle-positions` to a file's path, to
@@ -22,7 +22,7 @@ export async function startAgency(feeds, { now = Date.now, ...fields } = {}) {
     await once(server.listen(0, '127.0.0.1'), 'listening');
 
     const url = `http://127.0.0.1:${server.address().port}`;
-    const urls = Object.entries(FEED_FIELDS).map(([name, field]) => [field, feeds[name] ? `${url}/${name}` : null]);
+    const urls = FEED_KINDS.map(({ name, field }) => [field, feeds[name] ? `${url}/${name}` : null]);
     const region = {
         id: 'testville',
         name: 'Testville',

@@ -1,7 +1,9 @@
 import bindings from 'gtfs-realtime-bindings';
 
 import { lineArrivals } from '../../lib/arrivals/arrivals.js';
+import { NO_FEED } from '../../lib/freshness/status.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
+import { describeBuses } from '../../lib/route/buses.js';
 import { openZip } from './openZip.js';
 import { DAILY_CALENDAR, gtfsTime, zipOfTables } from './zipOfTables.js';
 
@@ -90,3 +92,16 @@ export const brief = ({ calls, notes }) =>
     ].join(', ');
 
 export const boardAt = (timetable, realtime, time, ...where) => brief(lineAt(timetable, realtime, at(time), ...where));
+
+/** A region's state with this timetable and realtime, whose data is fresh unless `feed` says otherwise. */
+export const stateOf = (timetable, realtime, now, feed) => ({
+    region: { tripUpdatesUrl: 'trip-updates' },
+    holding: { timetable, phase: 'idle', fault: null },
+    feed: { ...NO_FEED, realtime, dataAt: now, settled: true, ...feed },
+    offline: false,
+    clockOffset: 0,
+    now,
+});
+
+export const busesAt = (timetable, realtime, now, stopKey = 'C', directions) =>
+    describeBuses({ ...stateOf(timetable, realtime, now), selection: { stopKey, lineIds: ['R'], directions } });

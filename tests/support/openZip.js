@@ -1,4 +1,4 @@
-import { finish } from '../../lib/steps.js';
+import { runToEnd } from '../../lib/steps.js';
 import { importSteps } from '../../lib/timetable/import.js';
 import { openTimetable } from '../../lib/timetable/Timetable.js';
 
@@ -7,6 +7,6 @@ export const bytesSource = bytes => ({
     read: (offset, length) => bytes.subarray(offset, offset + length),
 });
 
-export const importZip = (zip, options) => finish(importSteps(bytesSource(zip), options));
+export const importZip = (zip, options) => runToEnd(importSteps(bytesSource(zip), options));
 
 export const openZip = zip => openTimetable(importZip(zip));

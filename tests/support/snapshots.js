@@ -2,7 +2,7 @@
 import { demoFeed } from '../../lib/demo/feeds.js';
 import { buildSnapshot } from '../../lib/glance/snapshot.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
-import { finish } from '../../lib/steps.js';
+import { runToEnd } from '../../lib/steps.js';
 import { openZip } from './openZip.js';
 import { FISH_MARKET, MARKET_SQUARE } from './demoTown.js';
 
@@ -28,7 +28,7 @@ export const demoRealtime = now =>
 export function demoSnapshot(savedStops, options = {}) {
     const { now = MORNING, timetable = demoTimetable, realtime = demoRealtime(now), ...rest } = options;
     const feeds = new Map([['demo', { timetable, realtime }]]);
-    return finish(buildSnapshot({ savedStops, selected: savedStops[0], feeds, now, perLine: 2, ...rest }));
+    return runToEnd(buildSnapshot({ savedStops, selected: savedStops[0], feeds, now, perLine: 2, ...rest }));
 }
 
 export const sampleSnapshots = () => [demoSnapshot([HOME, WORK]), demoSnapshot([])];

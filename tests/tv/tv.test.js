@@ -17,7 +17,6 @@ jest.mock('expo-navigation-bar', () => ({}));
 
 jest.mock('../../lib/device/ids', () => ({ newId: () => require('node:crypto').randomUUID() }));
 jest.mock('../../lib/state/glance', () => ({ startGlance() {} }));
-jest.mock('../../lib/state/useBoard', () => ({ useBoard: () => ({ rows: null }) }));
 
 test('a TV starts without the modules that it lacks, and follows the remote', async () => {
     const listeners = new Set();
@@ -30,10 +29,17 @@ test('a TV starts without the modules that it lacks, and follows the remote', as
 
     render(<App />);
     expect(await screen.findByText('No stops yet', {}, { timeout: 60_000 })).toBeOnTheScreen();
-    await act(async () => [MARKET_SQUARE, FISH_MARKET].forEach(stop => addStop({ ...stop, stop })));
+    await act(async () => [MARKET_SQUARE, FISH_MARKET].forEach(stop => addStop(stop)));
 
+    await screen.findAllByText(/^(LIVE|SCHEDULED)$/, {}, { timeout: 60_000 });
     fireEvent.press(screen.getByText('Market Square'));
-    expect(screen.getByText('Stop 1 of 2')).toBeOnTheScreen();
+    fireEvent(screen.getByTestId('tv-rows'), 'layout', { nativeEvent: { layout: { width: 1760, height: 800 } } });
+    expect(screen.getAllByTestId('line-row').map(row => row.props['aria-label'].slice(0, 8))).toEqual([
+        'Line 7 t',
+        'Line 22 ',
+        'Line 104',
+    ]);
+    expect(screen.getByText(/Stop 1 of 2/)).toBeOnTheScreen();
     press('swipeRight');
     expect(screen.getByText('Fish Market')).toBeOnTheScreen();
     press('left');

@@ -1,8 +1,8 @@
-import { finish, inBlocks, sharedSteps } from '../../lib/steps.js';
+import { runToEnd, inBlocks, sharedSteps } from '../../lib/steps.js';
 
 test('blocks cover a length once, in order', () => {
     const blocks = [];
-    finish(inBlocks(7, (...block) => blocks.push(block), 3));
+    runToEnd(inBlocks(7, (...block) => blocks.push(block), 3));
     expect(blocks).toEqual([
         [0, 3],
         [3, 6],
@@ -20,6 +20,10 @@ test('shared work that one caller began is finished by another, and done once', 
     const begun = stepsFor(owner);
     begun.next();
 
-    expect([finish(stepsFor(owner)), finish(begun), finish(stepsFor(owner))]).toEqual(['result', 'result', 'result']);
+    expect([runToEnd(stepsFor(owner)), runToEnd(begun), runToEnd(stepsFor(owner))]).toEqual([
+        'result',
+        'result',
+        'result',
+    ]);
     expect(taken).toEqual([0, 1, 2]);
 });

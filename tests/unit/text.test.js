@@ -16,3 +16,12 @@ test("About's licences cover the command's libraries, and name none that is gone
     expect(listed).toEqual(expect.arrayContaining(Object.keys(dependencies)));
     expect(Object.keys({ ...dependencies, ...devDependencies })).toEqual(expect.arrayContaining(listed));
 });
+
+test('each Spanish text has the same placeholders as the English', () => {
+    const placeholdersOf = texts =>
+        typeof texts === 'string'
+            ? [...new Set(texts.match(/%\{\w+\}/g))].sort()
+            : Object.fromEntries(Object.entries(texts).map(([key, text]) => [key, placeholdersOf(text)]));
+
+    expect(placeholdersOf(es)).toEqual(placeholdersOf(en));
+});

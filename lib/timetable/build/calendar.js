@@ -4,7 +4,8 @@ import { groupValuesBy } from '../columns.js';
 const toArrays = columns =>
     Object.fromEntries(Object.entries(columns).map(([name, column]) => [name, column.toArray()]));
 
-/** The weekly services, the changes to them by date, the frequency windows, and the span of days with any trip. */
+/** The weekly services, the changes to them by date, the frequency windows, the span of days with any trip, and each
+ * service's last day. */
 export function* buildCalendar(draft, trips) {
     const used = new Uint8Array(draft.serviceIds.size);
     yield* inBlocks(trips.service.length, (from, to) => {
@@ -13,14 +14,17 @@ export function* buildCalendar(draft, trips) {
 
     let firstDay = Infinity;
     let lastDay = -Infinity;
-    function cover(from, to) {
+    const lastDays = new Int32Array(used.length);
+    function cover(service, from, to) {
+        if (!used[service]) return;
         firstDay = Math.min(firstDay, from);
         lastDay = Math.max(lastDay, to);
+        lastDays[service] = Math.max(lastDays[service], to);
     }
 
     const weeks = toArrays(draft.weeks);
     weeks.service.forEach((service, row) => {
-        if (used[service] && weeks.weekdays[row] !== 0) cover(weeks.firstDay[row], weeks.lastDay[row]);
+        if (weeks.weekdays[row] !== 0) cover(service, weeks.firstDay[row], weeks.lastDay[row]);
     });
 
     const changedDays = new Int32Array([...draft.exceptions.dayNumbers.keys()]);
@@ -29,14 +33,14 @@ export function* buildCalendar(draft, trips) {
     yield* inBlocks(change.length, (from, to) => {
         for (let row = from; row < to; row++) {
             const day = changedDays[dayNumber[row]];
-            if (change[row] & 1 && used[change[row] >> 1]) cover(day, day);
+            if (change[row] & 1) cover(change[row] >> 1, day, day);
         }
     });
 
     return {
         firstDay,
         lastDay,
-        serviceCount: used.length,
+        lastDays,
         weeks,
         changedDays,
         changesByDay: yield* groupValuesBy(dayNumber, change, changedDays.length),

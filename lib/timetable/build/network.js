@@ -5,7 +5,7 @@ import { textOf } from '../SliceSet.js';
 
 const DEFAULT_COLOR = '#5d4039';
 
-export function buildStops({ stops, stopIds }) {
+export function stopColumns({ stops, stopIds }) {
     const { listed, ...columns } = Object.fromEntries(
         Object.entries(stops).map(([name, column]) => [name, column.toArray(stopIds.size)]),
     );
@@ -24,14 +24,22 @@ function colorOf(text) {
 
 const withPaddedNumbers = name => name.toLowerCase().replace(/\d+/g, digits => digits.padStart(12, '0'));
 
-/** Lines by number, each with its rank in natural order (2 before 10). A trip's line that routes.txt lacks goes by its id. */
+/**
+ * Routes by number, each with its `rank` in natural order (2 before 10), and as its `line` the number of the first with
+ * the same agency, type and names. A trip's route that routes.txt lacks goes by its id.
+ */
 export function buildLines({ lines, lineIds }) {
     const ids = lineIds.toGroups();
+    const firsts = new Map();
 
     const built = Array.from({ length: lineIds.size }, (_, number) => {
         const id = textOf(ids, number);
-        const { shortName, longName, color = '' } = lines[number] ?? {};
-        return { id, shortName: shortName || longName || id, longName: longName || null, color: colorOf(color) };
+        const { shortName, longName, color = '', agencyId = '', type = null } = lines[number] ?? {};
+        const key = JSON.stringify(shortName || longName ? [agencyId, type, shortName, longName] : number);
+        if (!firsts.has(key)) firsts.set(key, number);
+
+        const names = { shortName: shortName || longName || id, longName: longName || null };
+        return { id, ...names, color: colorOf(color), agencyId, type, line: firsts.get(key) };
     });
     built
         .map(line => [withPaddedNumbers(line.shortName), line])
@@ -41,7 +49,7 @@ export function buildLines({ lines, lineIds }) {
 }
 
 /** The patterns of each line, and those that can be boarded at each stop and at its station. */
-export function* indexPatterns({ patterns, callLists }, stops, lineCount) {
+export function* indexPatterns({ patterns, callLists }, stops, lines) {
     const count = patterns.starts.length - 1;
     const lineKeys = new Column();
     const linePatterns = new Column();
@@ -57,20 +65,20 @@ export function* indexPatterns({ patterns, callLists }, stops, lineCount) {
     }
 
     for (let pattern = 1; pattern < count; pattern++) {
-        const [line, , , , callList] = groupOf(patterns, pattern);
+        const [route, , , , callList] = groupOf(patterns, pattern);
         const calls = groupOf(callLists, callList);
-        lineKeys.push(line);
+        lineKeys.push(lines[route].line);
         linePatterns.push(pattern);
         for (let call = 0; call < calls.length; call += 3) {
             if (calls[call + 2] & 1) continue;
-            list(calls[call], pattern);
+            list(stops.pole[calls[call]], pattern);
             list(stops.parent[calls[call]], pattern);
         }
         yield;
     }
 
     return {
-        patternsByLine: yield* groupValuesBy(lineKeys.toArray(), linePatterns.toArray(), lineCount),
+        patternsByLine: yield* groupValuesBy(lineKeys.toArray(), linePatterns.toArray(), lines.length),
         patternsByStop: yield* groupValuesBy(stopKeys.toArray(), stopPatterns.toArray(), stops.parent.length),
     };
 }

@@ -10,7 +10,7 @@ const TOLERANCE = 2e-5 * DEGREE;
 const POINTS_PER_STEP = 512;
 
 /** Each distinct shape as `lat, lon` pairs, and for each shape id its number among them (0 for none). */
-export function* buildShapes({ shapePoints, shapeIds }) {
+export function* buildShapes({ shapePoints, shapeIds, lost }) {
     const [sequence, lat, lon] = ['sequence', 'lat', 'lon'].map(name => shapePoints[name].toArray());
     const rowsByShape = yield* groupBy(shapePoints.shape.toArray(), shapeIds.size);
     const shapes = new SliceSet(Int32Array);
@@ -18,7 +18,7 @@ export function* buildShapes({ shapePoints, shapeIds }) {
 
     for (let shape = 1; shape < shapeIds.size; shape++) {
         const rows = groupOf(rowsByShape, shape);
-        if (rows.length < 2) continue;
+        if (rows.length < 2 || lost.shapes.has(shape)) continue;
         if (rows.some((row, i) => i > 0 && sequence[row] < sequence[rows[i - 1]])) {
             rows.sort((a, b) => sequence[a] - sequence[b]);
         }

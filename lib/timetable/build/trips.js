@@ -11,7 +11,7 @@ const TRIPS_PER_STEP = 32;
  * - Running times hold `arrival, departure` for each call, in seconds from the trip's first arrival.
  * - A pattern is `line, direction, shape, headsign, call list`. Trips that cannot run get pattern 0.
  */
-export function* buildTrips(draft, shapeNumbers) {
+export function* layOutTrips(draft, shapeNumbers) {
     const count = draft.tripIds.size;
     const [line, service, headsign, direction, shape] = ['line', 'service', 'headsign', 'direction', 'shape'].map(
         name => draft.trips[name].toArray(count),
@@ -61,9 +61,9 @@ export function* buildTrips(draft, shapeNumbers) {
             : layout;
     }
 
-    function buildTrip(trip) {
+    function layOutTrip(trip) {
         const stretchNumbers = groupOf(stretchesByTrip, trip);
-        if (line[trip] === 0 || stretchNumbers.length === 0) return;
+        if (line[trip] === 0 || stretchNumbers.length === 0 || draft.lost.trips.has(trip)) return;
 
         const origin = draft.stretches.start.values[stretchNumbers[0]];
         const layout = (stretchNumbers.length === 1 ? sharedLayout : layOut)(stretchNumbers, origin);
@@ -79,7 +79,7 @@ export function* buildTrips(draft, shapeNumbers) {
     yield* inBlocks(
         count,
         (from, to) => {
-            for (let trip = from; trip < to; trip++) buildTrip(trip);
+            for (let trip = from; trip < to; trip++) layOutTrip(trip);
         },
         TRIPS_PER_STEP,
     );

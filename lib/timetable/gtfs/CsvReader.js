@@ -1,6 +1,6 @@
 import { Fault } from '../../Fault.js';
 import { Column, viewOf } from '../columns.js';
-import { CsvRow, MAX_COLUMNS } from './CsvRow.js';
+import { CsvRow, MAX_CELL, MAX_COLUMNS } from './CsvRow.js';
 import { sameBytes } from './sameBytes.js';
 
 const LF = 10;
@@ -10,6 +10,7 @@ const QUOTE = 34;
 const COMMA = 44;
 const MAX_ROW_BYTES = 1 << 20;
 const INCOMPLETE = -1;
+const UNCLOSED = -2;
 const NONE = -1;
 
 const endsCell = byte => byte === COMMA || byte === LF || byte === CR;
@@ -17,9 +18,12 @@ const endsCell = byte => byte === COMMA || byte === LF || byte === CR;
 /**
  * Splits a stream of CSV bytes into rows without making a string or an array for any cell, which is what CSV libraries
  * spend their time on. `begin(row)` is called with the header, and returns the function to call with each later row.
+ * `onProblem(row)` follows for a row that could not be read in full.
  */
 export class CsvReader {
-    constructor(file, begin) {
+    constructor(file, begin, onProblem) {
+        this.onProblem = onProblem;
+        this.ending = false;
         this.row = new CsvRow(file);
         this.pending = new Column(Uint8Array);
         this.escapedCells = [];
@@ -50,16 +54,12 @@ export class CsvReader {
         const read = limit > 0 ? this.readRows(bytes, this.skipByteOrderMark(bytes), limit) : 0;
         bytes.copyWithin(0, read);
         pending.length -= read;
-        if (pending.length > MAX_ROW_BYTES) throw this.unclosed();
+        if (pending.length > MAX_ROW_BYTES) throw new Fault('longRow', { file: this.row.file, line: this.row.line });
     }
 
     end() {
+        this.ending = true;
         this.push(Uint8Array.of(LF));
-        if (this.pending.length > 0) throw this.unclosed();
-    }
-
-    unclosed() {
-        return new Fault('unclosedRow', { file: this.row.file, line: this.row.line });
     }
 
     skipByteOrderMark(bytes) {
@@ -86,6 +86,8 @@ export class CsvReader {
 
             while (escapedCells.length > 0) row.undoubleQuotes(escapedCells.pop());
             if (row.filled) this.onRow(row);
+            if (row.problem !== null) this.onProblem(row);
+            row.problem = null;
             row.line += 1 + this.quotedLines;
             this.quotedLines = 0;
             at = next;
@@ -140,27 +142,29 @@ export class CsvReader {
         return at;
     }
 
-    /** Whether the row so far has no line break or doubled quote inside a cell, which skipping it would miss. */
+    /** Whether the row so far has no line break or odd quote inside a cell, which skipping it would miss. */
     isPlain() {
-        return this.quotedLines === 0 && this.escapedCells.length === 0;
+        return this.quotedLines === 0 && this.escapedCells.length === 0 && this.row.problem === null;
     }
 
     putOff(rowStart) {
+        this.row.problem = null;
         this.escapedCells.length = 0;
         this.quotedLines = 0;
         return rowStart;
     }
 
     /** Reads a cell with padding, quotes or punctuation. Returns the place of the comma or line end after it. */
-    readUntidyCell(bytes, from, limit, column) {
+    readUntidyCell(bytes, from, limit, column, mayBeQuoted = true) {
         let start = from;
         while (bytes[start] <= SPACE && !endsCell(bytes[start])) start++;
 
-        const quoted = bytes[start] === QUOTE;
+        const linesBefore = this.quotedLines;
+        const quoted = mayBeQuoted && bytes[start] === QUOTE;
         const closing = quoted ? this.closingQuote(bytes, start, limit, column) : start;
         if (closing === INCOMPLETE) return INCOMPLETE;
 
-        let after = closing;
+        let after = closing === UNCLOSED ? start : closing;
         while (bytes[after] > COMMA || !endsCell(bytes[after])) after++;
         let end = after;
         while (end > start && bytes[end - 1] <= SPACE) end--;
@@ -170,9 +174,12 @@ export class CsvReader {
             end--;
             while (start < end && bytes[start] <= SPACE) start++;
             while (end > start && bytes[end - 1] <= SPACE) end--;
-        } else if (quoted && this.quotedLines > 0) {
-            // A quote that was never closed has run into a later row's opening one.
-            throw this.unclosed();
+        } else if (closing === UNCLOSED || this.quotedLines > linesBefore) {
+            // A quote that was never closed, or that has run into a later row's opening one, spoils only its own row.
+            this.quotedLines = linesBefore;
+            if (this.escapedCells.at(-1) === column) this.escapedCells.pop();
+            this.row.problem = { kind: 'quote' };
+            return this.readUntidyCell(bytes, from, limit, column, false);
         }
         this.row.starts[column] = start;
         this.row.ends[column] = end;
@@ -180,7 +187,8 @@ export class CsvReader {
     }
 
     closingQuote(bytes, opening, limit, column) {
-        for (let at = opening + 1; at < limit; at++) {
+        const last = Math.min(limit, opening + MAX_CELL);
+        for (let at = opening + 1; at < last; at++) {
             const byte = bytes[at];
             if (byte > QUOTE) continue;
 
@@ -189,6 +197,6 @@ export class CsvReader {
             if (bytes[++at] !== QUOTE) return at - 1;
             if (this.escapedCells.at(-1) !== column) this.escapedCells.push(column);
         }
-        return INCOMPLETE;
+        return last === limit && !this.ending ? INCOMPLETE : UNCLOSED;
     }
 }

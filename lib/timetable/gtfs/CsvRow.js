@@ -3,10 +3,11 @@ import { strFromU8 } from 'fflate';
 import { Fault } from '../../Fault.js';
 import { parseDay } from '../../time.js';
 import { viewOf } from '../columns.js';
+import { GARBLED } from './problems.js';
 import { RowEndings } from './RowEndings.js';
-import { sameBytes } from './sameBytes.js';
 
 export const MAX_COLUMNS = 512;
+export const MAX_CELL = 1 << 16;
 export const BLANK = -1;
 export const MAX_WHOLE = 0x7fffffff;
 
@@ -20,19 +21,10 @@ const COLON = 58;
 const MAX_HOURS = 24 * 14;
 const MAX_SHOWN = 40;
 
-/** The seconds in eight bytes that read `HH:MM:SS`, taken four at a time, or BLANK for any others. */
-function usualTime(view, at) {
-    const high = view.getInt32(at) ^ 0x30303a30;
-    const low = view.getInt32(at + 4) ^ 0x303a3030;
-    // Each byte now holds its digit, or 0 for a colon. Adding its room below 128 sets the top bit of one that is too large.
-    if ((high | low | (high + 0x76767f7a) | (low + 0x767f7a76)) & 0x80808080) return BLANK;
-
-    const hours = (high >> 24) * 10 + ((high >> 16) & 15);
-    const minutes = (high & 15) * 10 + (low >> 24);
-    return hours * 3600 + minutes * 60 + ((low >> 8) & 15) * 10 + (low & 15);
-}
-
-/** The current row of a `CsvReader`. Its cells are places in `bytes`, read as the type that GTFS gives them. */
+/**
+ * The current row of a `CsvReader`. Its cells are places in `bytes`, read as the type that GTFS gives them.
+ * A cell that cannot be read gives NaN, and leaves the row with a `problem`.
+ */
 export class CsvRow {
     constructor(file) {
         this.file = file;
@@ -47,6 +39,7 @@ export class CsvRow {
         this.filled = false;
         this.sameLead = false;
         this.endings = null;
+        this.problem = null;
     }
 
     /** A row that is shorter than the header reads as blank in the rest. */
@@ -80,13 +73,30 @@ export class CsvRow {
 
         const endings = (this.endings = new RowEndings(first));
         const results = [];
-        return row => (endings.latest === 0 ? read(row) : (results[endings.latest] ??= read(row)));
+        const problems = [];
+
+        function readFirst(row) {
+            const result = read(row);
+            if (endings.latest !== 0) [results[endings.latest], problems[endings.latest]] = [result, row.problem];
+            return result;
+        }
+        return row => {
+            const result = results[endings.latest];
+            if (result === undefined) return readFirst(row);
+            row.problem ??= problems[endings.latest];
+            return result;
+        };
+    }
+
+    get isSpoiled() {
+        return this.problem !== null && this.problem.kind !== GARBLED;
     }
 
     invalid(column, kind) {
-        const { file, line, names } = this;
-        const value = this.text(column).slice(0, MAX_SHOWN);
-        return new Fault(`badValue.${kind}`, { file, line, column: names[column], value });
+        const start = this.starts[column];
+        const shown = this.bytes.subarray(start, Math.min(this.ends[column], start + MAX_SHOWN));
+        if (!this.isSpoiled) this.problem = { kind, column: this.names[column], value: strFromU8(shown) };
+        return NaN;
     }
 
     undoubleQuotes(column) {
@@ -103,13 +113,6 @@ export class CsvRow {
         return this.starts[column] === this.ends[column];
     }
 
-    areSame(column, other) {
-        const { starts, ends, view } = this;
-        const start = starts[column];
-        const length = ends[column] - start;
-        return ends[other] - starts[other] === length && sameBytes(view, start, view, starts[other], length);
-    }
-
     text(column) {
         return strFromU8(this.bytes.subarray(this.starts[column], this.ends[column]));
     }
@@ -118,7 +121,17 @@ export class CsvRow {
     numberIn(texts, column) {
         const start = this.starts[column];
         const end = this.ends[column];
-        return start === end ? 0 : texts.add(this.bytes, start, end);
+        if (end - start > MAX_CELL) this.invalid(column, 'cell');
+        return start === end || end - start > MAX_CELL ? 0 : texts.add(this.bytes, start, end);
+    }
+
+    /** As `numberIn` the draft's texts, for words that riders read. */
+    wordsIn({ texts, garbledTexts }, column) {
+        const known = texts.size;
+        const number = this.numberIn(texts, column);
+        if (number === known && this.text(column).includes('\ufffd')) garbledTexts.add(number);
+        if (garbledTexts.has(number) && this.problem === null) this.invalid(column, GARBLED);
+        return number;
     }
 
     /** As `numberIn`, for an id that is likely the same as the row before's, whose number was `last`. */
@@ -154,34 +167,25 @@ export class CsvRow {
 
     scientific(column) {
         const value = Number(this.text(column));
-        if (!Number.isFinite(value)) throw this.invalid(column, 'number');
-        return value;
+        return Number.isFinite(value) ? value : this.invalid(column, 'number');
     }
 
-    /** A whole number from 0 to `max`, or `ifBlank`. Without `ifBlank`, a blank is an error. */
+    /** A whole number from 0 to `max`, or `ifBlank`. Without `ifBlank`, a blank is a problem. */
     whole(column, max, ifBlank) {
         if (ifBlank !== undefined && this.starts[column] === this.ends[column]) return ifBlank;
 
         const value = this.decimal(column);
-        if (!(value >= 0 && value <= max && value % 1 === 0)) throw this.invalid(column, 'number');
-        return value;
+        return value >= 0 && value <= max && value % 1 === 0 ? value : this.invalid(column, 'number');
     }
 
     /** Degrees within ±`max`, or NaN when blank. */
     degrees(column, max) {
         const value = this.decimal(column);
-        if (Math.abs(value) > max) throw this.invalid(column, 'position');
-        return value;
+        return Math.abs(value) > max ? this.invalid(column, 'position') : value;
     }
 
     /** The seconds in `H:MM:SS` or `H:MM`, or BLANK. */
     time(column) {
-        const start = this.starts[column];
-        const seconds = this.ends[column] - start === 8 ? usualTime(this.view, start) : BLANK;
-        return seconds === BLANK ? this.anyTime(column) : seconds;
-    }
-
-    anyTime(column) {
         const { bytes } = this;
         const start = this.starts[column];
         const end = this.ends[column];
@@ -199,16 +203,14 @@ export class CsvRow {
                 part = 0;
                 colons++;
             } else {
-                throw this.invalid(column, 'time');
+                return this.invalid(column, 'time');
             }
         }
-        if (colons < 1 || colons > 2 || part >= 60 || bytes[end - 1] === COLON) throw this.invalid(column, 'time');
+        if (colons < 1 || colons > 2 || part >= 60 || bytes[end - 1] === COLON) return this.invalid(column, 'time');
         return colons === 2 ? seconds + part : (seconds + part) * 60;
     }
 
     day(column) {
-        const day = parseDay(this.text(column));
-        if (day === null) throw this.invalid(column, 'date');
-        return day;
+        return parseDay(this.text(column)) ?? this.invalid(column, 'date');
     }
 }

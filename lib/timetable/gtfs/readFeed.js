@@ -4,6 +4,7 @@ import { listZip } from '../zip/directory.js';
 import { unzip } from '../zip/unzip.js';
 import { CsvReader } from './CsvReader.js';
 import { Draft } from './Draft.js';
+import { faultOf, noteProblem } from './problems.js';
 import { readStopTimes } from './stopTimes.js';
 import * as tables from './tables.js';
 
@@ -31,6 +32,9 @@ function findFiles(entries) {
     const [home, rival] = placed.filter(({ name }) => name === REQUIRED[0]).sort((a, b) => a.depth - b.depth);
     if (rival && rival.depth === home.depth) throw new Fault('severalFeeds');
 
+    const inner = !home && placed.find(({ name, folder }) => name.endsWith('.zip') && !folder.startsWith('__macosx'));
+    if (inner) throw new Fault('zipInZip', { file: inner.entry.path });
+
     const files = new Map(
         placed.filter(({ folder }) => folder === home?.folder).map(({ name, entry }) => [name, entry]),
     );
@@ -42,23 +46,30 @@ function findFiles(entries) {
     return files;
 }
 
-/** A damaged zip unpacks to nonsense, so a bad row counts only once the CRC has held. */
+/** A damaged zip unpacks to nonsense, so a bad header counts only once the CRC has held. */
 function* readFile(name, draft, unpack) {
     let readRow;
     let rowFault;
-    const csv = new CsvReader(name, header => (readRow = READERS[name](draft, header)));
+    const csv = new CsvReader(
+        name,
+        header => (readRow = READERS[name](draft, header)),
+        row => noteProblem(draft.problems, row),
+    );
 
     yield* unpack(piece => {
         try {
             if (!rowFault) csv.push(piece);
         } catch (error) {
+            if (error.code?.startsWith('tooLarge')) throw error;
             rowFault = error;
         }
+        draft.checkLimits();
     });
     if (rowFault) throw rowFault;
     csv.end();
     if (!csv.hasRows && NEED_ROWS.includes(name)) throw new Fault('emptyFile', { file: name });
     readRow?.end?.();
+    if (draft.timezone === null) throw faultOf(draft.problems[0].examples[0]);
 }
 
 /** Reads a GTFS zip into a Draft, and yields the share of it that is done. `unpacking` is `unzip`'s. */

@@ -1,3 +1,4 @@
+import { checkLimit } from '../../limits.js';
 import { BLANK, MAX_WHOLE } from './CsvRow.js';
 
 /** The numbers that make a call. `boarding` is `headsign * 2`, plus 1 where nobody may board. */
@@ -11,7 +12,8 @@ const MAX_CALLS = 1024;
 const NO_PICKUP = 1;
 
 /** Returns a function that gives a row's number among the draft's calls, or 0 for a row with no stop to call at. */
-function callReader({ calls, stopIds, texts }, header, varying) {
+function callReader(draft, header, varying) {
+    const { calls, stopIds } = draft;
     const stopId = header.required('stop_id');
     const sequence = header.required('stop_sequence');
     const headsign = header.optional('stop_headsign');
@@ -28,7 +30,7 @@ function callReader({ calls, stopIds, texts }, header, varying) {
         call[CALL.stop] = row.numberIn(stopIds, stopId);
         call[CALL.sequence] = row.whole(sequence, MAX_WHOLE);
         call[CALL.boarding] =
-            row.numberIn(texts, headsign) * 2 + (row.whole(pickup, MAX_WHOLE, 0) === NO_PICKUP ? 1 : 0);
+            row.wordsIn(draft, headsign) * 2 + (row.whole(pickup, MAX_WHOLE, 0) === NO_PICKUP ? 1 : 0);
         asFloats[CALL.distance] = row.isBlank(distance) ? BLANK : row.decimal(distance);
         return calls.add(call);
     });
@@ -39,7 +41,7 @@ function callReader({ calls, stopIds, texts }, header, varying) {
  * a list of calls and a list of running times, which most trips share with others.
  */
 export function readStopTimes(draft, header) {
-    const { stretches, stretchCalls, stretchTimes, tripIds } = draft;
+    const { stretches, stretchCalls, stretchTimes, tripIds, callCounts } = draft;
     const tripId = header.required('trip_id');
     const arrivalTime = header.optional('arrival_time');
     const departureTime = header.optional('departure_time');
@@ -54,6 +56,8 @@ export function readStopTimes(draft, header) {
 
     function endStretch() {
         if (count === 0) return;
+        callCounts.set(trip, (callCounts.values[trip] ?? 0) + count);
+        checkLimit('calls', callCounts.values[trip]);
         stretches.trip.push(trip);
         stretches.calls.push(stretchCalls.add(calls, 0, count));
         stretches.times.push(stretchTimes.add(times, 0, count * 2));
@@ -68,10 +72,12 @@ export function readStopTimes(draft, header) {
         trip = rowTrip;
 
         const call = callOf(row);
-        if (call === 0) return;
+        if (call === 0 && row.problem === null) return;
 
         let arrival = row.time(arrivalTime);
-        let departure = row.areSame(departureTime, arrivalTime) ? arrival : row.time(departureTime);
+        let departure = row.time(departureTime);
+        if (row.isSpoiled) return void draft.lost.trips.add(trip);
+
         if (arrival === BLANK) arrival = departure;
         if (departure === BLANK) departure = arrival;
         if (start === BLANK) start = arrival;

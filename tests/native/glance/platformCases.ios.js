@@ -22,7 +22,7 @@ describe.each(FAMILIES)('%s', family => {
     test('aged, the departed bus and LIVE are gone', () => {
         const { words } = draw(family, faceAt(snapshot, MORNING + 11 * MINUTE));
 
-        ['08:15', 'SCHEDULED'].forEach(word => expect(words).toContain(word));
+        ['08:15', 'ESTIMATE'].forEach(word => expect(words).toContain(word));
         expect(words).not.toMatch(/08:06|LIVE|min/);
     });
 

@@ -1,9 +1,8 @@
 import { AppState } from 'react-native';
 
+import { feeds } from '../../../lib/state/feeds';
 import { startGlance } from '../../../lib/state/glance';
-import { updateFeed } from '../../../lib/state/live';
 import { addStop, deleteStop, savedStops, selectedStop } from '../../../lib/state/savedStops';
-import { useTimetables } from '../../../lib/state/timetables';
 import { MINUTE, SECOND } from '../../../lib/time';
 import { FISH_MARKET, MARKET_SQUARE } from '../../support/demoTown';
 import { demoRealtime, demoTimetable, MORNING } from '../../support/snapshots';
@@ -12,8 +11,8 @@ jest.mock('../../../lib/device/files', () => ({ readFile: async () => null }));
 jest.mock('../../../lib/device/ids', () => ({ newId: () => require('node:crypto').randomUUID() }));
 
 const wait = jest.advanceTimersByTimeAsync;
-const save = stop => addStop({ regionId: 'demo', stop, lineIds: stop.lineIds });
-const poll = () => updateFeed('demo', { realtime: demoRealtime(Date.now()), lastSuccessAt: Date.now() });
+const save = addStop;
+const poll = () => feeds.of('demo').poller.update({ realtime: demoRealtime(Date.now()), dataAt: Date.now() });
 
 /** The tests of the running app's hold on a platform's widget. */
 export function describeSharing(widget) {
@@ -24,7 +23,7 @@ export function describeSharing(widget) {
             jest.useFakeTimers({ now: MORNING });
             startGlance();
             changeAppState = AppState.addEventListener.mock.calls.at(-1)[1];
-            useTimetables.setState({ demo: { timetable: demoTimetable } });
+            feeds.of('demo').keeper.update({ timetable: demoTimetable });
         });
         beforeEach(() => savedStops().forEach(stop => deleteStop(stop.id)));
         afterAll(() => jest.useRealTimers());

@@ -25,11 +25,11 @@ jest.mock('../../../components/map/RegionMap', () => () => null);
 jest.mock('../../../lib/device/location', () => ({
     locate: async () => ({ status: 'found', position: require('../../support/streetFeed').north(100) }),
 }));
-jest.mock('../../../lib/state/timetables', () => {
+jest.mock('../../../lib/state/feeds', () => {
     const timetable = require('../../support/streetFeed').streetTimetable([
         { id: 'a', name: 'Mill Lane', code: '100' },
     ]);
-    return { useTimetable: () => ({ timetable }) };
+    return { boardNow: () => 0, useTimetable: () => ({ timetable }) };
 });
 
 const Stack = createNativeStackNavigator();

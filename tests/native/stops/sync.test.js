@@ -17,7 +17,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 
 const OTHER = 'bus-board-other.json';
 
-const save = stop => addStop({ regionId: 'demo', stop, lineIds: stop.lineIds });
+const save = addStop;
 const names = stops => stops.map(stop => stop.name);
 const ownFiles = () => [...cloud.files].filter(([name]) => name !== OTHER).map(([, text]) => decodeSyncFile(text).list);
 

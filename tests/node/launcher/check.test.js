@@ -28,6 +28,7 @@ describe('findings', () => {
     test('a timetable must cover today and lie in the box', () => {
         expect(timetableFindings(timetable, DEMO_REGION, NOW)).toEqual({
             facts: ['runs 2000-01-01 to 2099-12-31', '6 lines', '75 stops'],
+            notes: [],
             problems: [],
         });
         expect(timetableFindings(timetable, { bbox: [34, -41, 36, -39] }, Date.parse('2100-01-01')).problems).toEqual([

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 
 import { toArrival } from '../../../lib/arrivals/arrivals.js';
-import { busesOn } from '../../../lib/arrivals/buses.js';
-import { describeRows } from '../../../lib/arrivals/wording.js';
+import { describeRows } from '../../../lib/board/wording.js';
 import { Fault } from '../../../lib/Fault.js';
 import {
     afterFetches,
     along,
     at,
     boardAt,
+    busesAt,
     due,
     feedOf,
     late,
@@ -52,7 +52,7 @@ function expectBoard(timetable, realtime) {
     if (!timetable.line('R')) return;
     const line = lineAt(timetable, realtime, NOW);
     const rows = describeRows({ timetable, selection: { stopKey: 'C' }, lines: [line], now: NOW });
-    const buses = busesOn({ timetable, realtime, lineIds: ['R'], now: NOW });
+    const buses = busesAt(timetable, realtime, NOW);
     const arrivals = line.calls.map(call => toArrival(call, NOW));
 
     expect(rows[0].spoken).not.toMatch(/NaN|undefined|missing/);

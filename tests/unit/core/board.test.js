@@ -1,4 +1,4 @@
-import { minutesUntil, describeRows } from '../../../lib/arrivals/wording.js';
+import { wholeMinutesLeft, describeRows } from '../../../lib/board/wording.js';
 import {
     afterFetches,
     along,
@@ -20,10 +20,10 @@ const bus = fields => vehicle('t1', fields);
 const standing = stopId => bus({ stopId, currentStatus: 'STOPPED_AT' });
 const near = (stops, speed) => bus({ position: { ...along(stops), speed } });
 
-function rowAt(timetable, time, entities = [], stopKey = 'C', stale = false) {
+function rowAt(timetable, time, entities = [], stopKey = 'C', muted = false) {
     const now = at(time);
     const lines = [lineAt(timetable, afterFetches(timetable, [time, ...entities]), now, stopKey)];
-    return describeRows({ timetable, selection: { stopKey }, lines, now, stale })[0];
+    return describeRows({ timetable, selection: { stopKey }, lines, now, muted })[0];
 }
 
 describe('where the bus is, seen from Dock', () => {
@@ -88,9 +88,15 @@ describe('leaving the board', () => {
     const GONE = 't2 08:30, t3 08:50';
 
     test.each([
-        ['held while at the stop', '08:13', [standing('C')], STAYS],
-        ['held on the last leg', '08:13', [bus({ stopId: 'C' })], STAYS],
-        ['not held further back', '08:13', [bus({ stopId: 'B' })], GONE],
+        ['held while at the stop', '08:11:30', [standing('C')], STAYS],
+        ['held on the last leg', '08:11:30', [bus({ stopId: 'C' })], STAYS],
+        ['late by its position, further back', '08:13', [bus({ stopId: 'B' })], 't1 08:18 live, t2 08:30'],
+        [
+            'not by a position that a prediction still ahead outranks',
+            '08:13',
+            [bus({ stopId: 'B' }), update('t1', [due('C', '08:14')])],
+            't1 08:14 live, t2 08:30',
+        ],
         ['at once when past', '08:08', [bus({ stopId: 'D' })], GONE],
         ['at once when past by position', '08:08', [near(2.3)], GONE],
         ['not before the run begins', '07:58', [bus({ stopId: 'E' })], STAYS],
@@ -115,7 +121,7 @@ describe('wording', () => {
         [59999, 0],
         [60e3, 1],
         [179e3, 2],
-    ])('%d ms is %d minutes', (ms, minutes) => expect(minutesUntil(ms, 0)).toBe(minutes));
+    ])('%d ms is %d minutes', (ms, minutes) => expect(wholeMinutesLeft(ms, 0)).toBe(minutes));
 
     test.each([
         ['08:09:01', 'Now', null],
@@ -137,7 +143,7 @@ describe('wording', () => {
     test.each([
         [cancelled('t1'), ['08:10 cancelled']],
         [cancelled('t1', 't2', 't3'), ['08:10 cancelled', '2 more cancelled']],
-        [[update('t1', [{ stopId: 'C', scheduleRelationship: 'SKIPPED' }])], ['08:10 cancelled at this stop']],
+        [[update('t1', [{ stopId: 'C', scheduleRelationship: 'SKIPPED' }])], ['08:10 not stopping here']],
     ])('notes %#', (entities, notes) => expect(rowAt(town, '08:00', entities).notes).toEqual(notes));
 
     test.each([

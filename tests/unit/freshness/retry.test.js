@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { backoff, nextPollAt, retryAfter } from '../../../lib/freshness/retry.js';
+import { backoff, pollDelay, retryAfter } from '../../../lib/freshness/retry.js';
 
 const NOON = Date.parse('2026-03-10T12:00:00Z');
 
@@ -9,12 +9,15 @@ test('failures wait 5, 10, 30 and then 60 s', () => {
 });
 
 test.each([
-    ['a success counts from its start', 0, 2000, 30_000],
-    ['a failure counts from its end', 1, 2000, 7000],
-    ['a third timeout waits in full', 3, 10_000, 40_000],
-    ['a fourth timeout still polls once a minute', 4, 10_000, 60_000],
-])('%s', (_, failures, endedAt, expected) => {
-    expect(nextPollAt({ startedAt: 0, endedAt, failures })).toBe(expected);
+    ['a success counts from its start', { took: 2000 }, 28_000],
+    ['a failure counts from its end', { failures: 1, took: 2000 }, 5000],
+    ['a third timeout waits in full', { failures: 3, took: 10_000 }, 30_000],
+    ['a fourth timeout still polls once a minute', { failures: 4, took: 10_000 }, 50_000],
+    ['a poll comes just before the data would be stale', { dataAge: 70_000 }, 16_000],
+    ['but only once', { dataAge: 86_000 }, 30_000],
+    ['a clock in doubt gets a second opinion soon', { clockInDoubt: true }, 10_000],
+])('%s', (_, facts, expected) => {
+    expect(pollDelay({ took: 0, failures: 0, dataAge: 0, ...facts })).toBe(expected);
 });
 
 test.each([

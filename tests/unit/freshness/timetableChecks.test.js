@@ -24,7 +24,8 @@ test.each([
     ['within a day, though realtime does not match', { age: DAY - 1, mismatched: true }, false],
     ['when the last was of another timetable', { timetableId: 2 }, true],
     ['on the eve of an awaited timetable', { awaitedDay: parseDay('2026-03-11') }, false],
-    ['on its first day', { awaitedDay: parseDay('2026-03-10') }, true],
+    ['not again when the agency says that it is still to come', { awaitedDay: parseDay('2026-03-10') }, false],
+    ['on its first day', { age: 23 * HOUR, awaitedDay: parseDay('2026-03-10') }, true],
     ['on that day, before its handover', { awaitedDay: parseDay('2026-03-10'), awaitedDelay: 23 * HOUR }, false],
 ])('whether a check is due %s', (_, { age = 0, last = 31, mismatched = false, ...facts }, expected) => {
     const check = { timetableId: 1, checkedAt: now - age, awaitedDay: null, ...facts };
@@ -41,7 +42,8 @@ test.each([
     ['one that covers today takes over, even if shorter', march(1, 10), march(1, 31), true],
     ['one that begins tomorrow waits', march(11, 31), march(1, 15), false],
     ['it waits behind an expired one too', march(11, 31), march(1, 5), false],
-    ['of two that have not begun, the new one is kept', march(12, 31), march(11, 31), true],
+    ['of two that have not begun, the earlier is kept', march(12, 31), march(11, 31), false],
+    ['unless the new one begins as soon', march(11, 31), march(11, 20), true],
     ['an expired one never displaces one in force', march(1, 9), march(1, 10), false],
     ['an expired one displaces one that ended sooner', march(1, 9), march(1, 5), true],
 ])('%s', (_, next, current, expected) => {
@@ -60,11 +62,12 @@ test.each([
 });
 
 test.each([
-    [{ failures: 1, bytes: 0, hasTimetable: false }, 5000],
-    [{ failures: 9, bytes: 0, hasTimetable: false }, 60_000],
-    [{ failures: 1, bytes: 0, hasTimetable: true }, 900_000],
-    [{ failures: 1, bytes: 50e6, hasTimetable: false }, 500_000],
-    [{ failures: 3, bytes: 50e6, hasTimetable: true }, 86_400_000],
+    [{ failures: 1, bytes: 0, stranded: true }, 5000],
+    [{ failures: 9, bytes: 9000, stranded: false }, 60_000],
+    [{ failures: 1, bytes: 16e6, stranded: true }, 5000],
+    [{ failures: 2, bytes: 16e6, stranded: true }, 160_000],
+    [{ failures: 9, bytes: 50e6, stranded: true }, 900_000],
+    [{ failures: 1, bytes: 50e6, stranded: false }, 86_400_000],
 ])('a failed download %j waits %p ms', (failure, expected) => {
     expect(retryDelay(failure)).toBe(expected);
 });

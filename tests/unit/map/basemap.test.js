@@ -1,5 +1,5 @@
 import { basemapAround, packBasemap, unpackBasemap } from '../../../lib/map/basemap.js';
-import { nearestPlaceName } from '../../../lib/map/places.js';
+import { nearestTownName } from '../../../lib/map/towns.js';
 import { unproject } from '../../../lib/map/projection.js';
 
 const ISLAND = [
@@ -8,17 +8,17 @@ const ISLAND = [
     [44.7, -63.5],
 ];
 const basemap = unpackBasemap(
-    packBasemap({ shores: [[], [ISLAND]], places: [{ name: 'Bédford', lat: 44.73, lon: -63.66 }] }),
+    packBasemap({ shores: [[], [ISLAND]], towns: [{ name: 'Bédford', lat: 44.73, lon: -63.66 }] }),
 );
 
-test('a packed basemap gives back its shores and places', () => {
+test('a packed basemap gives back its shores and towns', () => {
     const corners = basemap.shores[1][0].points
         .map(unproject)
         .map(({ lat, lon }) => [+lat.toFixed(4), +lon.toFixed(4)]);
 
     expect(corners).toEqual(ISLAND);
-    expect(nearestPlaceName(basemap, { lat: 44.7, lon: -63.66 })).toBe('Bédford');
-    expect(nearestPlaceName(basemap, { lat: 44.5, lon: -63.66 })).toBeNull();
+    expect(nearestTownName(basemap, { lat: 44.7, lon: -63.66 })).toBe('Bédford');
+    expect(nearestTownName(basemap, { lat: 44.5, lon: -63.66 })).toBeNull();
 });
 
 test('the basemap that holds most stops most squarely is taken', () => {

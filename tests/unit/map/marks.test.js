@@ -6,7 +6,7 @@ import { boxesMeet } from '../../../lib/map/plane.js';
 
 const BOX = { left: 0, top: 0, right: 2000, bottom: 2000 };
 const stopAt = (x, y, name) => ({ x, y, stop: { stopKey: `${x} ${y}`, name } });
-const sightsOf = (stops, more) => ({ stops, places: [], textScale: 1, ...more });
+const sightsOf = (stops, more) => ({ stops, towns: [], textScale: 1, ...more });
 
 test('no label covers another, or a stop', () => {
     const anyPoints = fc.uniqueArray(fc.tuple(fc.nat(2000), fc.nat(2000), fc.string({ minLength: 1, maxLength: 40 })), {
@@ -16,12 +16,12 @@ test('no label covers another, or a stop', () => {
     });
 
     fc.assert(
-        fc.property(anyPoints, anyPoints, fc.constantFrom(0.05, 0.2, 1), (stops, places, scale) => {
-            const sights = sightsOf(
+        fc.property(anyPoints, anyPoints, fc.constantFrom(0.05, 0.2, 1), (stops, towns, scale) => {
+            const landmarks = sightsOf(
                 stops.map(each => stopAt(...each)),
-                { places: places.map(([x, y, name]) => ({ x, y, name })) },
+                { towns: towns.map(([x, y, name]) => ({ x, y, name })) },
             );
-            const marks = marksIn(sights, BOX, scale);
+            const marks = marksIn(landmarks, BOX, scale);
             const labels = marks.filter(mark => mark.label).map(mark => pixelBox(mark, scale, mark.label));
             const dots = marks.filter(mark => mark.stop).map(mark => pixelBox(mark, scale, mark.dot));
 
@@ -49,8 +49,8 @@ test('stops are named only close up', () => {
 });
 
 test('a tap goes to the nearest stop under the thumb', () => {
-    const sights = sightsOf([stopAt(100, 100, 'North side'), stopAt(100, 114, 'South side')]);
-    const tap = (x, y) => stopUnderThumb(sights, { x, y }, 1)?.name;
+    const landmarks = sightsOf([stopAt(100, 100, 'North side'), stopAt(100, 114, 'South side')]);
+    const tap = (x, y) => stopUnderThumb(landmarks, { x, y }, 1)?.name;
 
     expect([tap(100, 105), tap(115, 120), tap(100, 140)]).toEqual(['North side', 'South side', undefined]);
 });

@@ -2,7 +2,7 @@ import { demoFeed } from '../../../lib/demo/feeds.js';
 import { nearest } from '../../../lib/map/plane.js';
 import { project } from '../../../lib/map/projection.js';
 import { streetSteps } from '../../../lib/map/streets.js';
-import { finish } from '../../../lib/steps.js';
+import { runToEnd } from '../../../lib/steps.js';
 import { timetableOf, tripTables } from '../../support/feeds.js';
 import { openZip } from '../../support/openZip.js';
 
@@ -13,7 +13,7 @@ const withoutShapes = (...patterns) =>
         stops: ['stop_id,stop_lat,stop_lon', ...Object.entries(POSITIONS).map(stop => stop.flat().join())],
         ...tripTables(...patterns.map(letters => [letters, '08:00', letters])),
     });
-const streetsOf = timetable => finish(streetSteps(timetable));
+const streetsOf = timetable => runToEnd(streetSteps(timetable));
 const through = letters => [...letters].map(key => project(...POSITIONS[key]));
 
 test('without shapes, streets run from stop to stop, and a shared one comes once', () => {

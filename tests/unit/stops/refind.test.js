@@ -1,22 +1,24 @@
 import fc from 'fast-check';
 
-import { refindSelection } from '../../../lib/stops/refind.js';
+import { resolveTarget as resolveAt } from '../../../lib/stops/refind.js';
 import { north, streetTimetable } from '../../support/streetFeed.js';
 
 const SAVED = { stopKey: 'a', name: 'Mill Lane', code: '100', ...north(0), lineIds: ['L'], lineNames: { L: '1' } };
+const UNCHANGED = { selection: { stopKey: 'a', lineIds: ['L'], directions: {} }, stopLost: false, lostLines: [] };
 const NO_CODE = { ...SAVED, code: null };
 const mill = (id, at, code) => ({ id, name: 'Mill Lane', at, code });
 
+const resolveTarget = (timetable, target) => resolveAt(timetable, target, Date.UTC(2026, 5));
+
 function stopFound(saved, stops) {
-    const { selection, stopLost } = refindSelection(streetTimetable(stops), saved);
+    const { selection, stopLost } = resolveTarget(streetTimetable(stops), saved);
     return stopLost ? null : selection.stopKey;
 }
 
-test('a selection whose ids still hold comes back as it is', () => {
-    const result = refindSelection(streetTimetable([mill('a', 0, '100'), mill('b', 20, '101')]), SAVED);
+test('a stop whose ids still hold keeps them', () => {
+    const result = resolveTarget(streetTimetable([mill('a', 0, '100'), mill('b', 20, '101')]), SAVED);
 
-    expect(result).toEqual({ selection: SAVED, stopLost: false, lostLineIds: [] });
-    expect(result.selection).toBe(SAVED);
+    expect(result).toEqual(UNCHANGED);
 });
 
 test.each([
@@ -44,7 +46,7 @@ test('two stops of one name on one spot are told apart by their lines', () => {
         { line: 'M', name: '2', stops: ['x'] },
     ];
 
-    expect(refindSelection(streetTimetable([mill('x'), mill('y')], runs), NO_CODE).selection.stopKey).toBe('y');
+    expect(resolveTarget(streetTimetable([mill('x'), mill('y')], runs), NO_CODE).selection.stopKey).toBe('y');
 });
 
 test('a stop that no bus serves for now is not lost', () => {
@@ -53,17 +55,17 @@ test('a stop that no bus serves for now is not lost', () => {
         [{ line: 'L', name: '1', stops: ['b'] }],
     );
 
-    expect(refindSelection(timetable, SAVED)).toEqual({ selection: SAVED, stopLost: false, lostLineIds: [] });
+    expect(resolveTarget(timetable, SAVED)).toEqual(UNCHANGED);
 });
 
 describe('lines', () => {
     const saved = { ...SAVED, lineIds: ['L', 'M'], lineNames: { L: '1', M: '2' }, directions: { M: 1 } };
     const stops = [mill('a', 0, '100'), { id: 'far', name: 'Quay', at: 3000 }];
     const refound = (...runs) =>
-        refindSelection(
+        resolveTarget(
             streetTimetable(
                 stops,
-                runs.map(([line, name, stop = 'a']) => ({ line, name, stops: [stop] })),
+                runs.map(([line, name, stop = 'a', longName]) => ({ line, name, longName, stops: [stop] })),
             ),
             saved,
         );
@@ -76,34 +78,36 @@ describe('lines', () => {
     });
 
     test('of two lines with one name, the one that calls here is taken', () => {
-        expect(refound(['L', '1', 'far'], ['N', '1'], ['M', '2']).selection.lineIds).toEqual(['N', 'M']);
+        expect(refound(['L', '1', 'far', 'Quay'], ['N', '1'], ['M', '2']).selection.lineIds).toEqual(['N', 'M']);
     });
 
     test('a line that was renamed, or no longer calls, is kept', () => {
-        expect(refound(['L', '1A'], ['M', '2', 'far']).selection).toBe(saved);
+        expect(refound(['L', '1A'], ['M', '2', 'far']).selection.lineIds).toEqual(['L', 'M']);
     });
 
     test('a withdrawn line is lost, even when another took its id', () => {
         expect(refound(['M', '1'])).toMatchObject({
             selection: { lineIds: ['M'], directions: {} },
-            lostLineIds: ['M'],
+            lostLines: [{ id: 'M', name: '2' }],
         });
-        expect(refound(['L', '1'], ['M', '9', 'far']).lostLineIds).toEqual(['M']);
+        expect(refound(['L', '1'], ['M', '9', 'far']).lostLines).toMatchObject([{ id: 'M' }]);
     });
 
-    test('a line with two heirs is lost', () => {
-        expect(refound(['X', '1'], ['Y', '1'], ['M', '2']).lostLineIds).toEqual(['L']);
+    test('a line with two heirs elsewhere is lost', () => {
+        expect(refound(['X', '1', 'far', 'East'], ['Y', '1', 'far', 'West'], ['M', '2']).lostLines).toMatchObject([
+            { id: 'L' },
+        ]);
     });
 });
 
 test('a selection from an address goes by its ids', () => {
     const timetable = streetTimetable([mill('a')]);
 
-    expect(refindSelection(timetable, { stopKey: 'a', lineIds: ['L', 'Z'] })).toMatchObject({
+    expect(resolveTarget(timetable, { stopKey: 'a', lineIds: ['L', 'Z'] })).toMatchObject({
         selection: { lineIds: ['L'] },
-        lostLineIds: ['Z'],
+        lostLines: [{ id: 'Z', name: 'Z' }],
     });
-    expect(refindSelection(timetable, { stopKey: 'z', lineIds: ['L'] }).stopLost).toBe(true);
+    expect(resolveTarget(timetable, { stopKey: 'z', lineIds: ['L'] }).stopLost).toBe(true);
 });
 
 test('however the ids are shuffled, every stop of a street of twins is found again', () => {
@@ -121,7 +125,7 @@ test('however the ids are shuffled, every stop of a street of twins is found aga
             const after = streetTimetable(street(shuffled, coded));
             const before = streetTimetable(street(ids, coded));
 
-            expect(ids.map(id => refindSelection(after, before.stop(id)).selection.stopKey)).toEqual(shuffled);
+            expect(ids.map(id => resolveTarget(after, before.stop(id)).selection.stopKey)).toEqual(shuffled);
         }),
         { seed: 1, numRuns: 50 },
     );

@@ -83,7 +83,7 @@ test('a board survives the trip through its address, whatever its ids hold', () 
 });
 
 test('ids that the timetable lacks are named, and one lost line does not stop the rest', () => {
-    const timetable = { stop: stopKey => (stopKey === 'S1' ? { lineIds: ['A', 'C'] } : null) };
+    const timetable = { lineIdOf: id => id, stop: stopKey => (stopKey === 'S1' ? { lineIds: ['A', 'C'] } : null) };
     const check = (stopKey, lineIds) => checkAgainstTimetable({ stopKey, lineIds }, { timetable });
 
     expect(check('S1', ['A'])).toEqual({ fatal: false, problem: null });

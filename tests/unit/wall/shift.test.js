@@ -1,4 +1,4 @@
-import { boardOffset, noticePlace } from '../../../lib/wall/shift';
+import { boardOffset, noticeSpot } from '../../../lib/wall/shift';
 
 const PIXELS_WITHIN_4 = 49;
 const steps = count => Array.from({ length: count }, (_, step) => step);
@@ -23,8 +23,8 @@ test.each([0, 1000])('a lap from step %i visits every pixel once', from => {
 
 test('the paused notice jumps far, and in one night reaches every sixteenth of the screen', () => {
     const night = steps(48);
-    const cells = night.map(noticePlace).map(({ x, y }) => Math.floor(x * 4) + 4 * Math.floor(y * 4));
+    const cells = night.map(noticeSpot).map(({ x, y }) => Math.floor(x * 4) + 4 * Math.floor(y * 4));
 
     expect(new Set(cells)).toEqual(new Set(steps(16)));
-    expect(Math.min(...night.map(step => distance(noticePlace(step), noticePlace(step + 1))))).toBeGreaterThan(0.4);
+    expect(Math.min(...night.map(step => distance(noticeSpot(step), noticeSpot(step + 1))))).toBeGreaterThan(0.4);
 });
