@@ -11,7 +11,7 @@ import { MEGABYTE } from '../lib/limits.js';
 import { t } from '../lib/text/index.js';
 import { openTimetable } from '../lib/timetable/Timetable.js';
 import { downloadFeed } from './downloadFeed.js';
-import { realtimeFindings, timetableFindings } from './feedFindings.js';
+import { alertFindings, realtimeFindings, timetableFindings } from './feedFindings.js';
 import { importFile } from './fileSource.js';
 import { readRegions } from './regions.js';
 import { printable } from './terminal.js';
@@ -42,7 +42,7 @@ async function* examineFeeds(region, folder) {
         const { facts, ...findings } =
             name === 'static'
                 ? timetableFindings(timetable, region, Date.now())
-                : realtimeFindings(fs.readFileSync(file), timetable, Date.now());
+                : (name === 'alerts' ? alertFindings : realtimeFindings)(fs.readFileSync(file), timetable, Date.now());
         return { facts: [sizeText(fs.statSync(file).size), ...facts], ...findings };
     }
 

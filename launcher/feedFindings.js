@@ -1,5 +1,6 @@
 /** What `check` says about a feed that could be read: `{ facts, notes, problems }`, each a list of texts. */
 import { STALE_AFTER } from '../lib/freshness/status.js';
+import { receiveAlerts } from '../lib/realtime/alerts.js';
 import { decodeFeed } from '../lib/realtime/decode.js';
 import { surveyRealtime } from '../lib/realtime/survey.js';
 import { regionAt } from '../lib/stops/nearby.js';
@@ -51,5 +52,19 @@ export function realtimeFindings(bytes, timetable, now) {
             age > STALE_AFTER && say('stale', { limit: spanText(STALE_AFTER) }),
             trips > 0 && matched === 0 && say('noMatch'),
         ].filter(Boolean),
+    };
+}
+
+/** An alerts feed may rightly go unchanged for days, so its age is no problem. */
+export function alertFindings(bytes, timetable, now) {
+    const { list } = receiveAlerts({ alerts: bytes, now });
+    const isKnown = ({ routeId, stopId }) =>
+        (routeId === undefined || timetable.line(routeId)) && (stopId === undefined || timetable.stop(stopId));
+    const strangers = timetable ? list.filter(({ selectors }) => !selectors.some(isKnown)).length : 0;
+
+    return {
+        facts: [say('alerts', { count: list.length })],
+        notes: strangers > 0 ? [say('strangeAlerts', { count: strangers })] : [],
+        problems: [],
     };
 }

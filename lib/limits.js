@@ -3,7 +3,13 @@ import { Fault } from './Fault.js';
 export const MEGABYTE = 1e6;
 
 /** Each is well above the largest real feed. docs/regions.md states them. */
-const SIZES = { zip: 300 * MEGABYTE, unzipped: 3000 * MEGABYTE, realtime: 30 * MEGABYTE, text: 100 * MEGABYTE };
+const SIZES = {
+    zip: 300 * MEGABYTE,
+    unzipped: 3000 * MEGABYTE,
+    realtime: 30 * MEGABYTE,
+    alerts: 5 * MEGABYTE,
+    text: 100 * MEGABYTE,
+};
 const COUNTS = {
     stops: 500_000,
     lines: 50_000,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
-import { t } from '../../lib/text';
+import { t, usesTwelveHours } from '../../lib/text';
 import { emWidth, LINE_HEIGHT } from '../../lib/text/fitText';
 import MutedText from '../ui/MutedText';
 import Tag from '../ui/Tag';
@@ -10,86 +10,103 @@ import useScreenSize from '../ui/useScreenSize';
 
 // Below this width, at the default text size, the second bus goes under the first.
 const SIDE_BY_SIDE_FROM = 220;
-// From this width, a bus's tag and whereabouts share a line in every language.
-const INLINE_FROM = 500;
+const FIRST_SHARE = 0.64;
+const SECOND_SIZE = 0.48;
+// The width of an em in a tag, and in the words beside it.
+const TAG_EM = 12;
+const SMALL_EM = 12.5;
 
-function Figure({ arrival: { figure, unit }, size, style, testID }) {
+const unitSize = size => 8 + size * 0.18;
+
+/** The largest size, up to `size`, at which any figure fits `width`, so that none changes size as time passes. */
+function fitFigures(size, width) {
+    const period = usesTwelveHours() ? emWidth(` ${t('date.pm')}`) * unitSize(size) : 0;
+    return Math.min(size, width / emWidth(t('arrival.now')), (width - period) / emWidth('00:00'));
+}
+
+function Figure({ arrival: { figure, unit, missed }, size, testID }) {
+    const { colors } = useTheme();
+    const type = { color: missed ? colors.outline : colors.text };
+
     return (
-        <View style={[styles.figure, style]}>
-            <View style={styles.baseline}>
+        <View style={styles.baseline}>
+            <Text
+                testID={testID}
+                allowFontScaling={false}
+                style={[styles.digits, type, { fontSize: size, lineHeight: size * LINE_HEIGHT }]}
+            >
+                {figure}
+            </Text>
+            {unit && (
                 <Text
-                    testID={testID}
                     allowFontScaling={false}
-                    style={[styles.digits, { fontSize: size, lineHeight: size * LINE_HEIGHT }]}
+                    style={[styles.unit, { color: missed ? colors.mutedText : colors.text, fontSize: unitSize(size) }]}
                 >
-                    {figure}
+                    {`\u00a0${unit}`}
                 </Text>
-                {unit && (
-                    <Text allowFontScaling={false} style={[styles.unit, { fontSize: 8 + size * 0.18 }]}>
-                        {` ${unit}`}
-                    </Text>
-                )}
+            )}
+        </View>
+    );
+}
+
+function Bus({ arrival, size, width, testID }) {
+    const { textScale } = useScreenSize();
+    const { tag, tone, where, whereShort } = arrival;
+    const room = width / textScale - (emWidth(tag) + 2) * TAG_EM;
+
+    return (
+        <View style={styles.leading}>
+            <Figure testID={testID} arrival={arrival} size={size} />
+            <View style={styles.status}>
+                <Tag label={tag} tone={tone} />
+                <MutedText>{emWidth(where ?? '') * SMALL_EM <= room ? where : whereShort}</MutedText>
             </View>
         </View>
     );
 }
 
-function Status({ arrival: { tag, tone }, where, inline, trailing }) {
-    const side = trailing ? styles.trailing : styles.leading;
+/** A row's next bus in type of up to `size`, and the one after. Nothing jumps as the figures change. */
+export default function ArrivalTimes({ arrivals: [first, second], width, size }) {
+    const { textScale } = useScreenSize();
+
+    if (width / textScale < SIDE_BY_SIDE_FROM) {
+        const fitted = fitFigures(size, width);
+        return (
+            <View style={styles.stack}>
+                <Bus testID="next-time" arrival={first} size={fitted} width={width} />
+                {second && <Bus arrival={second} size={fitted * SECOND_SIZE} width={width} />}
+            </View>
+        );
+    }
+
+    const firstWidth = width * FIRST_SHARE;
+    const secondSize = fitFigures(size * SECOND_SIZE, width - firstWidth);
 
     return (
-        <View style={inline ? [styles.inline, trailing && styles.reversed] : [styles.status, side]}>
-            <Tag label={tag} tone={tone} />
-            <MutedText style={trailing && styles.flushRight}>{where ?? ' '}</MutedText>
-        </View>
-    );
-}
-
-/** A row's next bus in huge type and the one after. Sizes follow `width` alone, so nothing jumps as figures change. */
-export default function ArrivalTimes({ arrivals: [first, second], width }) {
-    const { textScale, form } = useScreenSize();
-    const beside = width / textScale >= SIDE_BY_SIDE_FROM;
-    const inline = width / textScale >= INLINE_FROM;
-    const widest = Math.max(emWidth(t('arrival.now')), emWidth('00:00'));
-    const size = Math.min((form === 'tablet' ? 88 : 60) * textScale, (width * (beside ? 0.62 : 1)) / widest);
-    const height = size * LINE_HEIGHT;
-
-    return (
-        <>
-            <View style={beside ? styles.pair : styles.stack}>
-                <View style={beside && styles.first}>
-                    <Figure testID="next-time" arrival={first} size={size} style={{ height }} />
-                    <Status arrival={first} where={first.where} inline={inline} />
+        <View style={styles.pair}>
+            <View style={{ width: firstWidth }}>
+                <Bus testID="next-time" arrival={first} size={fitFigures(size, firstWidth)} width={firstWidth} />
+            </View>
+            {second && (
+                <View style={styles.second}>
+                    <Figure arrival={second} size={secondSize} />
+                    <Tag label={second.tag} tone={second.tone} />
+                    <MutedText variant="bodySmall" numberOfLines={1}>
+                        {second.whereShort}
+                    </MutedText>
                 </View>
-                {second && (
-                    <View style={beside && [styles.second, styles.trailing]}>
-                        <Figure
-                            arrival={second}
-                            size={size * 0.5}
-                            style={beside && { height, paddingBottom: size * 0.1 }}
-                        />
-                        <Status arrival={second} where={second.whereShort} inline={inline} trailing={beside} />
-                    </View>
-                )}
-            </View>
-            <MutedText style={beside && styles.flushRight}>{second?.headsign && t('board.thenTo', second)}</MutedText>
-        </>
+            )}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    pair: { flexDirection: 'row', justifyContent: 'space-between' },
+    pair: { flexDirection: 'row', alignItems: 'flex-end' },
     stack: { gap: SPACE.sm },
-    first: { flex: 1 },
-    second: { maxWidth: '44%' },
     leading: { alignItems: 'flex-start' },
-    trailing: { alignItems: 'flex-end' },
-    flushRight: { textAlign: 'right' },
-    figure: { justifyContent: 'flex-end' },
+    second: { flex: 1, alignItems: 'flex-end' },
     baseline: { flexDirection: 'row', alignItems: 'baseline' },
     digits: { fontFamily: FONT.heavy, fontVariant: ['tabular-nums'], flexShrink: 0 },
     unit: { fontFamily: FONT.heavy },
-    status: { gap: SPACE.xs / 2 },
-    inline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    reversed: { flexDirection: 'row-reverse' },
+    status: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
 });

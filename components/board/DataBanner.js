@@ -8,7 +8,10 @@ import PillButton from '../ui/PillButton';
 import Sheet from '../ui/Sheet';
 import Tappable from '../ui/Tappable';
 import { FONT, RADIUS, SPACE, TOUCH_TARGET } from '../ui/theme';
+import useScreenSize from '../ui/useScreenSize';
 
+// The banner does not scroll, so at a larger text size it leaves its detail to the tap.
+const DETAIL_UP_TO_SCALE = 1.5;
 const ICONS = {
     offline: 'wifi-off',
     clock: 'clock-alert-outline',
@@ -16,28 +19,31 @@ const ICONS = {
     stopLost: 'map-marker-question-outline',
 };
 
-function Banner({ banner }) {
+function Banner({ banner, style }) {
+    const { textScale } = useScreenSize();
     const { colors } = useTheme();
     const [explaining, setExplaining] = useState(false);
     const close = () => setExplaining(false);
     const ink = { color: colors.warning };
 
     return (
-        <View aria-live="polite">
+        <View aria-live="polite" style={style}>
             <Tappable
                 testID="data-banner"
                 accessibilityHint={t('banner.hint')}
                 style={[styles.banner, { backgroundColor: colors.warningSurface }]}
                 onPress={() => setExplaining(true)}
             >
-                <Glyph name={ICONS[banner.kind] ?? 'alert-outline'} color={colors.warning} />
+                <Glyph name={ICONS[banner.kind] ?? 'alert-outline'} color={colors.warning} size={20} />
                 <View style={styles.words}>
                     <Text variant="titleSmall" style={[styles.title, ink]}>
                         {banner.title}
                     </Text>
-                    <Text variant="bodyMedium" style={ink}>
-                        {banner.detail}
-                    </Text>
+                    {textScale <= DETAIL_UP_TO_SCALE && (
+                        <Text variant="bodySmall" style={ink}>
+                            {banner.detail}
+                        </Text>
+                    )}
                 </View>
                 <Glyph name="chevron-right" color={colors.warning} />
             </Tappable>
@@ -53,20 +59,20 @@ function Banner({ banner }) {
 }
 
 /** Says what is wrong with a board's data, and explains more on a tap. Nothing when `banner` is null. */
-export default function DataBanner({ banner }) {
-    return banner ? <Banner banner={banner} /> : null;
+export default function DataBanner(props) {
+    return props.banner ? <Banner {...props} /> : null;
 }
 
 const styles = StyleSheet.create({
     banner: {
         minHeight: TOUCH_TARGET,
-        paddingLeft: SPACE.lg,
+        paddingLeft: SPACE.md,
         paddingRight: SPACE.sm,
-        paddingVertical: SPACE.md,
-        borderRadius: RADIUS.row,
+        paddingVertical: SPACE.xs,
+        borderRadius: RADIUS.badge + SPACE.xs,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: SPACE.md,
+        gap: SPACE.sm,
     },
     words: { flex: 1 },
     title: { fontFamily: FONT.heavy },

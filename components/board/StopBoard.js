@@ -2,22 +2,23 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { entryOf, withEntry } from '../../lib/dictionary';
 import { refreshRegion } from '../../lib/state/feeds';
 import { recheckLocation } from '../../lib/state/location';
+import { selectStop } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';
 import { editParams, stopTitle } from '../../lib/stops/savedStop';
-import { selectionToParams } from '../../lib/stops/selection';
+import { lineMapParams, selectionToParams } from '../../lib/stops/selection';
 import { t } from '../../lib/text';
 import PillButton from '../ui/PillButton';
 import RoundButton from '../ui/RoundButton';
 import ScreenHeader from '../ui/ScreenHeader';
 import { SPACE } from '../ui/theme';
 import useScreenSize from '../ui/useScreenSize';
+import AlertSheet from './AlertSheet';
 import BoardMenu from './BoardMenu';
+import BoardRows, { ROW_GAP } from './BoardRows';
 import DataBanner from './DataBanner';
 import Freshness from './Freshness';
-import LineCard from './LineCard';
 import PullToRefresh from './PullToRefresh';
 import StopChips from './StopChips';
 import TimetableGate from './TimetableGate';
@@ -34,9 +35,11 @@ export default function StopBoard({ stop }) {
     const { twoPanes, width: screenWidth, height, textScale } = useScreenSize();
     const cramped = height / textScale < FIXED_BARS_FROM;
     const [width, setWidth] = useState(Math.min(screenWidth, MAX_WIDTH));
+    const [room, setRoom] = useState(height);
+    const [reading, setReading] = useState(false);
     const [refreshing, setRefreshing] = useState(false);
     const { selection } = board;
-    const innerWidth = width - 2 * SPACE.lg;
+    if (reading && board.alerts.length === 0) setReading(false);
 
     async function refresh() {
         setRefreshing(true);
@@ -46,13 +49,15 @@ export default function StopBoard({ stop }) {
     }
 
     const editLines = () => navigate('ChooseLines', editParams(stop));
-    const directionOf = ({ id }) => withEntry({}, id, entryOf(selection.directions, id));
-    const openLine = ({ line }) =>
-        navigate('LineMap', selectionToParams({ ...selection, lineIds: [line.id], directions: directionOf(line) }));
+    const openRow = ({ line, needsLines }) =>
+        needsLines ? editLines() : navigate('LineMap', lineMapParams(selection, line.id));
     const openRoute = () => navigate('FullRoute', selectionToParams(selection ?? stop));
     const actions = [
         { icon: 'refresh', title: t('board.refresh'), run: refresh },
         { icon: 'pencil-outline', title: t('saved.editLines'), run: editLines },
+        ...(board.alerts.length > 0
+            ? [{ icon: 'bullhorn-outline', title: t('alert.title'), run: () => setReading(true) }]
+            : []),
     ];
 
     const header = (
@@ -65,7 +70,14 @@ export default function StopBoard({ stop }) {
                 }
                 right={<BoardMenu actions={actions} />}
             />
-            {!twoPanes && <StopChips selected={stop} width={innerWidth} />}
+            {!twoPanes && (
+                <StopChips
+                    selectedId={stop.id}
+                    style={styles.spaced}
+                    onSelect={selectStop}
+                    onAdd={() => navigate('FindStop')}
+                />
+            )}
         </View>
     );
     const footer = (
@@ -81,13 +93,15 @@ export default function StopBoard({ stop }) {
             onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         >
             {!cramped && header}
+            <DataBanner banner={board.banner} style={[styles.banner, styles.spaced]} />
             <PullToRefresh
+                key={stop.id}
+                onLayout={event => setRoom(event.nativeEvent.layout.height)}
                 refreshing={refreshing}
                 onRefresh={refresh}
                 contentContainerStyle={[styles.inset, styles.rows]}
             >
                 {cramped && header}
-                <DataBanner banner={board.banner} />
                 {board.banner?.kind === 'stopLost' && (
                     <PillButton
                         tone="strong"
@@ -96,17 +110,19 @@ export default function StopBoard({ stop }) {
                     />
                 )}
                 {board.pending && active && <TimetableGate regionId={stop.regionId}>{() => null}</TimetableGate>}
-                {board.rows?.map(row => (
-                    <LineCard
-                        key={row.key}
-                        row={row}
-                        width={innerWidth}
-                        onPress={() => (row.lost ? editLines() : openLine(row))}
+                {board.rows && (
+                    <BoardRows
+                        board={board}
+                        width={width - 2 * SPACE.lg}
+                        height={room}
+                        onAlerts={() => setReading(true)}
+                        onRow={openRow}
                     />
-                ))}
+                )}
                 {cramped && footer}
             </PullToRefresh>
             {!cramped && footer}
+            {reading && <AlertSheet alerts={board.alerts} onClose={() => setReading(false)} />}
         </View>
     );
 }
@@ -114,7 +130,9 @@ export default function StopBoard({ stop }) {
 const styles = StyleSheet.create({
     board: { flex: 1, maxWidth: MAX_WIDTH },
     inset: { paddingHorizontal: SPACE.lg },
-    rows: { gap: SPACE.sm, paddingBottom: SPACE.xs },
-    footer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
+    banner: { marginHorizontal: SPACE.lg },
+    spaced: { marginBottom: ROW_GAP },
+    rows: { gap: ROW_GAP },
+    footer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: ROW_GAP },
     wall: { flex: 1 },
 });

@@ -3,8 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { selectStop, useSavedStops } from '../../lib/state/savedStops';
+import { useStopHints } from '../../lib/state/stopHints';
 import { savedLineName, stopTitle } from '../../lib/stops/savedStop';
-import { t } from '../../lib/text';
+import { detailLine, t } from '../../lib/text';
+import { splitLineName } from '../../lib/timetable/names';
 import ListRow from '../ui/ListRow';
 import PillButton from '../ui/PillButton';
 import { SPACE } from '../ui/theme';
@@ -13,17 +15,21 @@ import { SPACE } from '../ui/theme';
 export default function StopPane({ selected }) {
     const { navigate } = useNavigation();
     const stops = useSavedStops();
+    const hints = useStopHints(stops);
 
     return (
         <ScrollView style={styles.pane} contentContainerStyle={styles.list}>
             <Text variant="titleLarge" style={styles.heading}>
                 {t('board.savedStops')}
             </Text>
-            {stops.map(stop => (
+            {stops.map((stop, index) => (
                 <ListRow
                     key={stop.id}
                     title={stopTitle(stop)}
-                    detail={stop.lineIds.map(id => savedLineName(stop, id)).join(' · ')}
+                    detail={detailLine(
+                        ...stop.lineIds.map(id => splitLineName(savedLineName(stop, id)).badge),
+                        hints[index],
+                    )}
                     selected={stop.id === selected.id}
                     aria-current={stop.id === selected.id}
                     onPress={() => selectStop(stop.id)}

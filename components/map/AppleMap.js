@@ -10,6 +10,7 @@ import { boxInView, cornersOf, widened } from '../../lib/map/plane';
 import { cameraOfView, project, regionOfView, unproject, viewOfCamera, viewOfRegion } from '../../lib/map/projection';
 import { groundLayers, lineLayers } from '../../lib/map/strokes';
 import { t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import { MarkDot, MarkLabel } from './MapMark';
 
 const TILE_SIZE = 256;
@@ -69,7 +70,7 @@ const Marks = memo(function Marks({ landmarks, view, size, onStopPress }) {
                     zIndex={mark.kind === 'focus' ? 3 : 1}
                     accessible
                     role="button"
-                    aria-label={mark.stop.name}
+                    aria-label={stopName(mark.stop)}
                     onAccessibilityTap={() => onStopPress?.(mark.stop)}
                 >
                     <MarkDot kind={mark.kind} dot={mark.dot} />

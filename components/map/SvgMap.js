@@ -7,6 +7,7 @@ import { boxHolds, boxInView, keptIn, pathData, toScreen, widened } from '../../
 import { cameraOfView, SCALES, viewOfCamera } from '../../lib/map/projection';
 import { groundLayers, lineLayers } from '../../lib/map/strokes';
 import { t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import Tappable from '../ui/Tappable';
 import { RADIUS, TOUCH_TARGET } from '../ui/theme';
 import { MarkDot, MarkLabel } from './MapMark';
@@ -52,7 +53,7 @@ const Marks = memo(function Marks({ landmarks, view, size, windowSize, onStopPre
         if (!onStopPress || !isInReach(toScreen(mark, view, windowSize), windowSize)) return dot;
 
         return (
-            <Tappable style={styles.target} aria-label={mark.stop.name} onPress={() => onStopPress(mark.stop)}>
+            <Tappable style={styles.target} aria-label={stopName(mark.stop)} onPress={() => onStopPress(mark.stop)}>
                 {dot}
             </Tappable>
         );

@@ -3,6 +3,7 @@ import { useTheme } from 'react-native-paper';
 
 import { textColorOn } from '../../lib/lineColors';
 import { t } from '../../lib/text';
+import { splitLineName } from '../../lib/timetable/names';
 import Glyph from '../ui/Glyph';
 import { FONT, RADIUS, SPACE } from '../ui/theme';
 
@@ -44,7 +45,7 @@ export default function BusMarker({ bus, line, focused }) {
             <BusChip
                 reported={!bus.estimated}
                 ink={bus.muted ? colors.idle : line.ink}
-                label={line.shortName}
+                label={splitLineName(line.shortName).badge}
                 arrow={bus.upward && 'arrow-up-thick'}
             />
         </View>

@@ -5,6 +5,7 @@ import { routeOf } from '../../lib/route/branches';
 import { boardNow, useTimetable } from '../../lib/state/feeds';
 import { selectionFromParams } from '../../lib/stops/selection';
 import { t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import TimetableGate from '../board/TimetableGate';
 import Notice from '../ui/Notice';
 import PillButton from '../ui/PillButton';
@@ -20,16 +21,16 @@ export default function RouteScreen({ titleOf, ...props }) {
     const navigation = useNavigation();
     const { height, textScale } = useScreenSize();
     const { params } = useRoute();
-    const asked = useMemo(() => selectionFromParams(params), [params]);
+    const asked = selectionFromParams(params);
     const { timetable } = useTimetable(asked.regionId);
-    const route = useMemo(() => timetable && routeOf(timetable, asked, boardNow()), [timetable, asked]);
+    const route = useMemo(() => timetable && routeOf(timetable, params, boardNow()), [timetable, params]);
 
     return (
         <ScreenFrame
             wide={Boolean(route)}
             scroll={!route}
             title={titleOf(route && timetable.line(route.selection.lineIds[0]))}
-            subtitle={route && height / textScale >= ROOMY_HEIGHT && timetable.stop(route.selection.stopKey).name}
+            subtitle={route && height / textScale >= ROOMY_HEIGHT && stopName(timetable.stop(route.selection.stopKey))}
         >
             <TimetableGate regionId={asked.regionId}>
                 {() =>

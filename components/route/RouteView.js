@@ -3,8 +3,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { GRAPHIC_CONTRAST, readableOn } from '../../lib/lineColors';
 import { stepBus } from '../../lib/route/buses';
-import { inkLines } from '../../lib/route/inks';
 import { useBoard, useBuses } from '../../lib/state/useBoard';
 import DataBanner from '../board/DataBanner';
 import { SPACE } from '../ui/theme';
@@ -12,6 +12,7 @@ import useScreenSize from '../ui/useScreenSize';
 import BusList from './BusList';
 import BusMarker from './BusMarker';
 import BusStepper from './BusStepper';
+import Departures, { DEPARTURES_LISTED } from './Departures';
 
 const SIDE_BY_SIDE_WIDTH = 640;
 
@@ -19,22 +20,21 @@ const SIDE_BY_SIDE_WIDTH = 640;
  * Watched lines and their buses, drawn by `Picture` (Schematic or RouteMap), with the controls that step between them.
  * The focus is the `key` of a bus, or null for the user's stop. Its `turn` counts presses, so that each one recentres.
  */
-export default function RouteView({ timetable, selection, branches, Picture, switcher }) {
+export default function RouteView({ timetable, selection, watched, branches, Picture, switcher, withDepartures }) {
     const navigation = useNavigation();
     const active = useIsFocused();
     const { colors } = useTheme();
     const { width, height } = useScreenSize();
-    const board = useBoard(selection, { active });
+    const board = useBoard(selection, { active, limit: DEPARTURES_LISTED });
     const buses = useBuses(selection, { active });
     const [focus, setFocus] = useState({ key: null, turn: 0 });
 
     const lines = useMemo(
         () =>
-            inkLines(
-                selection.lineIds.map(lineId => timetable.line(lineId)),
-                colors.land,
+            new Map(
+                watched.map(line => [line.id, { ...line, ink: readableOn(line.color, colors.land, GRAPHIC_CONTRAST) }]),
             ),
-        [timetable, selection, colors],
+        [watched, colors],
     );
     const drawBus = useCallback(
         bus => <BusMarker bus={bus} line={lines.get(bus.lineId)} focused={bus.key === focus.key} />,
@@ -49,6 +49,7 @@ export default function RouteView({ timetable, selection, branches, Picture, swi
     const stop = timetable.stop(selection.stopKey);
     const picture = <Picture {...{ timetable, stop, branches, lines, buses, drawBus, focus, onStopPress }} />;
     const banner = <DataBanner banner={board.banner} />;
+    const departures = withDepartures && board.rows?.[0] && <Departures row={board.rows[0]} />;
     const stepper = (
         <BusStepper
             {...{ timetable, lines, buses }}
@@ -66,6 +67,7 @@ export default function RouteView({ timetable, selection, branches, Picture, swi
                     {switcher}
                     {banner}
                     {stepper}
+                    {departures}
                     <BusList {...{ timetable, lines, buses }} focusKey={focus.key} onPress={focusOn} />
                 </ScrollView>
             </View>
@@ -78,6 +80,7 @@ export default function RouteView({ timetable, selection, branches, Picture, swi
             {banner}
             <View style={styles.picture}>{picture}</View>
             {stepper}
+            {departures}
         </ScrollView>
     );
 }
@@ -88,5 +91,5 @@ const styles = StyleSheet.create({
     sideContent: { gap: SPACE.md },
     stacked: { flexGrow: 1, gap: SPACE.md },
     // With large text on a small phone the screen scrolls, and the picture keeps a usable size.
-    picture: { flex: 1, minHeight: 200 },
+    picture: { flex: 1, minHeight: 280 },
 });

@@ -4,6 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 
 import { TRACK_WIDTH } from '../../lib/route/schematic';
 import { t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import LineBadge from '../ui/LineBadge';
 import Tappable from '../ui/Tappable';
 import { FONT, RADIUS, SPACE } from '../ui/theme';
@@ -22,7 +23,7 @@ export default memo(function SchematicRow({ row, stop, lines, onPress, onFocus }
         borderColor: colors.text,
     };
     const served = row.lineIds.map(lineId => lines.get(lineId));
-    const spoken = [stop.name, ...served.map(line => line.shortName), row.home && t('route.yourStop')];
+    const spoken = [stopName(stop), ...served.map(line => line.shortName), row.home && t('route.yourStop')];
 
     return (
         <Tappable
@@ -37,7 +38,7 @@ export default memo(function SchematicRow({ row, stop, lines, onPress, onFocus }
             </View>
             <View style={[styles.label, row.home && [styles.home, { backgroundColor: colors.softAccent }]]}>
                 <Text numberOfLines={2} variant="bodyMedium" style={(row.home || row.terminus) && styles.strong}>
-                    {stop.name}
+                    {stopName(stop)}
                 </Text>
                 {row.badged && (
                     <View style={styles.badges}>

@@ -8,9 +8,8 @@ import LineSummary from './LineSummary';
 import OptionRow from './OptionRow';
 
 /** A line's checkbox and, once it is ticked where the line leaves both ways, its directions. */
-export default function LineOption({ timetable, stopKey, lineId, checked, direction, onToggle, onDirection }) {
-    const line = timetable.line(lineId);
-    const ways = checked ? directionChoices(timetable, stopKey, lineId) : [];
+export default function LineOption({ timetable, stopKey, line, checked, direction, onToggle, onDirection }) {
+    const ways = checked ? directionChoices(timetable, stopKey, line.id) : [];
     const options = [
         { value: null, label: t('lines.bothDirections') },
         ...ways.map(way => ({ value: way.direction, label: towards(way.headsigns) })),
@@ -19,7 +18,7 @@ export default function LineOption({ timetable, stopKey, lineId, checked, direct
     return (
         <>
             <OptionRow role="checkbox" checked={checked} onPress={onToggle}>
-                <LineSummary line={line} detail={towardsFrom(timetable, stopKey, lineId)} />
+                <LineSummary line={line} detail={towardsFrom(timetable, stopKey, line.id)} />
             </OptionRow>
             {ways.length > 0 && (
                 <View role="radiogroup" aria-label={t('lines.direction', { line: line.shortName })} style={styles.ways}>

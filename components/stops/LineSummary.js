@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { normalCase } from '../../lib/text/normalCase';
+import { splitLineName } from '../../lib/timetable/names';
 import LineBadge from '../ui/LineBadge';
 import { SPACE } from '../ui/theme';
 
-/** A line's badge beside its long name and a `detail`. A long badge pushes the words under it. */
+/** A line's badge beside its long name and a `detail`. At a large text size the words go under it. */
 export default function LineSummary({ line, detail }) {
-    const name = line.longName === line.shortName ? null : line.longName;
+    const name =
+        splitLineName(line.shortName).beside ?? (line.longName !== line.shortName && normalCase(line.longName ?? ''));
 
     return (
         <View style={styles.row}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { updateStop } from '../../lib/state/savedStops';
 import { customNameFrom, MAX_NAME_LENGTH } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import PillButton from '../ui/PillButton';
 import ButtonRow from '../ui/ButtonRow';
 import MutedText from '../ui/MutedText';
@@ -24,7 +25,7 @@ export default function RenameForm({ stop, onDone }) {
                 autoFocus
                 icon="pencil-outline"
                 label={t('saved.name')}
-                placeholder={stop.name}
+                placeholder={stopName(stop)}
                 value={text}
                 onChangeText={setText}
                 maxLength={MAX_NAME_LENGTH}

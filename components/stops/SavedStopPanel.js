@@ -7,6 +7,7 @@ import { deleteStop, moveStop } from '../../lib/state/savedStops';
 import { codeLabel } from '../../lib/stops/describeStop';
 import { editParams, savedLineName, stopTitle } from '../../lib/stops/savedStop';
 import { detailLine, t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import Panel from '../ui/Panel';
 import PillButton from '../ui/PillButton';
 import RoundButton from '../ui/RoundButton';
@@ -47,7 +48,7 @@ export default function SavedStopPanel({ stop, first, last }) {
                     />
                 </View>
                 <MutedText>
-                    {detailLine(stop.customName && stop.name, codeLabel(stop), region?.name ?? stop.regionId)}
+                    {detailLine(stop.customName && stopName(stop), codeLabel(stop), region?.name ?? stop.regionId)}
                 </MutedText>
                 <MutedText>{t('saved.lines', { count: lines.length, lines: lines.join(', ') })}</MutedText>
             </View>

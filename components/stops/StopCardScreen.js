@@ -8,6 +8,7 @@ import { useBasemap } from '../../lib/state/mapGround';
 import { regionById } from '../../lib/state/regions';
 import { codeLabel, stopAddress, towardsFrom } from '../../lib/stops/describeStop';
 import { detailLine, t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import RegionMap from '../map/RegionMap';
 import Glyph from '../ui/Glyph';
 import Panel from '../ui/Panel';
@@ -30,7 +31,7 @@ function StopCard({ timetable, regionId, stopKey }) {
 
     return (
         <ScreenFrame
-            title={stop.name}
+            title={stopName(stop)}
             subtitle={detailLine(codeLabel(stop), regionById(regionId).name)}
             footer={
                 boardable && (

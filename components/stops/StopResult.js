@@ -3,6 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { badgeLines, codeLabel, towardsFrom } from '../../lib/stops/describeStop';
 import { detailLine, t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import LineBadge from '../ui/LineBadge';
 import ListRow from '../ui/ListRow';
 import { SPACE } from '../ui/theme';
@@ -14,7 +15,7 @@ export default function StopResult({ timetable, stop, onPress }) {
     return (
         <ListRow
             testID="stop-result"
-            title={stop.name}
+            title={stopName(stop)}
             detail={detailLine(codeLabel(stop), towardsFrom(timetable, stop.stopKey))}
             trailing={
                 stop.metres !== undefined && (
@@ -25,7 +26,7 @@ export default function StopResult({ timetable, stop, onPress }) {
         >
             <View style={styles.badges}>
                 {lines.map(line => (
-                    <LineBadge key={line.id} line={line} size={12} />
+                    <LineBadge key={line.id} whole line={line} size={12} />
                 ))}
                 {more > 0 && <Text variant="labelLarge">{t('find.moreLines', { more })}</Text>}
             </View>

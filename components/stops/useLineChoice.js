@@ -5,9 +5,9 @@ import { Fault } from '../../lib/Fault';
 import { boardNow } from '../../lib/state/feeds';
 import { addStop, selectStop, updateStop } from '../../lib/state/savedStops';
 import { hideToast, showToast } from '../../lib/state/toast';
-import { choiceStillOffered, NO_LINES, withDirection, withLineToggled } from '../../lib/stops/lineChoice';
+import { choiceStillOffered, firstChoice, withDirection, withLineToggled } from '../../lib/stops/lineChoice';
 import { resolveTarget } from '../../lib/stops/refind';
-import { watchedFields } from '../../lib/stops/savedStop';
+import { customNameFrom, MAX_WALK_MINUTES, walkFrom, watchedFields } from '../../lib/stops/savedStop';
 import { MAX_LINES } from '../../lib/stops/selection';
 import { t } from '../../lib/text';
 
@@ -15,8 +15,11 @@ import { t } from '../../lib/text';
 export default function useLineChoice({ timetable, regionId, stop, saved }) {
     const navigation = useNavigation();
     const [picked, setPicked] = useState(() =>
-        saved ? resolveTarget(timetable, saved, boardNow()).selection : NO_LINES,
+        saved ? resolveTarget(timetable, saved, boardNow()).selection : firstChoice(stop),
     );
+    const [details, setDetails] = useState({ name: saved?.customName ?? '', walk: String(saved?.walkMinutes ?? '') });
+    const walkMinutes = walkFrom(details.walk);
+    const isWalkValid = !Number.isNaN(walkMinutes);
     const choice = choiceStillOffered(timetable, stop, picked);
 
     function toggle(lineId) {
@@ -26,7 +29,13 @@ export default function useLineChoice({ timetable, regionId, stop, saved }) {
     }
 
     function save() {
-        const watched = watchedFields(timetable, { stopKey: stop.stopKey, ...choice });
+        if (!isWalkValid) return showToast(t('lines.badWalk', { max: MAX_WALK_MINUTES }));
+
+        const watched = {
+            ...watchedFields(timetable, { stopKey: stop.stopKey, ...choice }),
+            customName: customNameFrom(details.name, stop),
+            walkMinutes,
+        };
         try {
             if (saved) {
                 updateStop(saved.id, watched);
@@ -43,5 +52,7 @@ export default function useLineChoice({ timetable, regionId, stop, saved }) {
 
     const setDirection = (lineId, direction) => setPicked(withDirection(choice, lineId, direction));
 
-    return { choice, toggle, setDirection, save };
+    const form = { details, isWalkValid, onChange: changes => setDetails({ ...details, ...changes }) };
+
+    return { choice, toggle, setDirection, form, save };
 }

@@ -1,10 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { figureText } from '../../lib/board/wording';
+import { figureText } from '../../lib/text/clock';
 import { syncNow, useSync } from '../../lib/state/sync';
 import { useBoard } from '../../lib/state/useBoard';
 import { stopTitle } from '../../lib/stops/savedStop';
 import { detailLine, t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import LineBadge from '../ui/LineBadge';
 import Tag from '../ui/Tag';
 import TvButton from './TvButton';
@@ -29,7 +30,7 @@ function NextBus({ row: { line, arrivals, empty }, scale }) {
 // Reading each stop's board also fetches its timetable, which the top shelf needs.
 function StopButton({ stop, scale, ...props }) {
     const { rows, pending, banner, demo } = useBoard(stop);
-    const detail = detailLine(stop.customName && stop.name, demo && t('common.demo'), (pending ?? banner)?.title);
+    const detail = detailLine(stop.customName && stopName(stop), demo && t('common.demo'), (pending ?? banner)?.title);
 
     return (
         <TvButton scale={scale} style={[styles.across, { gap: 16 * scale }]} {...props}>

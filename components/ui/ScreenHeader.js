@@ -44,7 +44,7 @@ export default function ScreenHeader({ title, subtitle, left, right }) {
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.md },
+    header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
     side: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
     titles: { flex: 1 },
     centred: { textAlign: 'center' },

@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { usesTwelveHours } from '../../lib/text';
+import { timeText } from '../../lib/wall/wording';
 import PillButton from '../ui/PillButton';
 
 // Loaded on first use, because the picker has no native half on tvOS.
@@ -19,8 +21,15 @@ export default function TimeField({ label, value, onChange }) {
     };
 
     if (Platform.OS === 'android') {
-        const open = () => DateTimePickerAndroid.open({ ...picker, is24Hour: true });
-        return <PillButton tone="outline" label={value} aria-label={`${label}, ${value}`} onPress={open} />;
+        const open = () => DateTimePickerAndroid.open({ ...picker, is24Hour: !usesTwelveHours() });
+        return (
+            <PillButton
+                tone="outline"
+                label={timeText(value)}
+                aria-label={`${label}, ${timeText(value)}`}
+                onPress={open}
+            />
+        );
     }
 
     return (

@@ -23,15 +23,16 @@ function useEvery(period, task) {
 }
 
 function LiveBoard({ selection, title, message, ...frame }) {
-    const { status, stopName, demo, banner, rows, pending } = useBoard(selection);
+    const board = useBoard(selection);
+    const { status, stopName, pending } = board;
 
-    if (message) return <WallFrame {...frame} demo={demo} message={message} />;
+    if (message) return <WallFrame {...frame} board={board} message={message} />;
     if (pending) {
         const words = status === 'loading' ? pending.message : `${pending.message} ${t('wall.retrying')}`;
         const waiting = { ...pending, message: words, regionId: selection.regionId };
-        return <WallFrame {...frame} title={title} demo={demo} message={waiting} />;
+        return <WallFrame {...frame} title={title} board={board} message={waiting} />;
     }
-    return <WallFrame {...frame} title={title ?? stopName} demo={demo} banner={banner} rows={rows} />;
+    return <WallFrame {...frame} title={title ?? stopName} board={board} />;
 }
 
 /** Goes on polling under a message about its address, since a later timetable or list of regions may put it right. */

@@ -3,9 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../lib/text';
 import { layoutFrame } from '../../lib/wall/frameLayout';
+import Glyph from '../ui/Glyph';
 import Tag from '../ui/Tag';
 import { FONT, WALL_COLORS } from '../ui/theme';
 import FittedText from './FittedText';
+import WallAlerts from './WallAlerts';
 import WallMessage from './WallMessage';
 import WallRows from './WallRows';
 
@@ -21,14 +23,41 @@ function Banner({ layout: { lines, height, padding, border } }) {
     );
 }
 
-/** The stop and the clock over `rows`, or over `message` when there is one. `notes` are sentences for the foot. */
-export default function WallFrame({ title = t('wall.title'), clock, demo, banner, notes = [], rows, message }) {
+function Leave({ layout: { words, mark, iconSize, stacked, height } }) {
+    const color = mark ? WALL_COLORS.mutedText : WALL_COLORS.accent;
+
+    return (
+        <View
+            testID="leave"
+            accessible
+            style={[styles.leave, styles.ruled, !stacked && styles.header, { height, columnGap: iconSize * 0.4 }]}
+        >
+            <View style={styles.header}>
+                <Glyph name="walk" color={color} size={iconSize} />
+                <FittedText fit={words} color={color} />
+            </View>
+            <FittedText fit={mark} color={color} font={FONT.regular} />
+        </View>
+    );
+}
+
+/** The stop and the clock over a Board's lines, or over `message` when there is one. `notes` are sentences for the foot. */
+export default function WallFrame({ title = t('wall.title'), clock, board = {}, notes = [], message }) {
+    const { demo, banner, leave, rows, alerts = [] } = message ? { demo: board.demo } : board;
     const window = useWindowDimensions();
     const { top, right, bottom, left } = useSafeAreaInsets();
     const demoLabel = demo ? t('common.demo') : null;
     const layout = layoutFrame(
         { width: window.width - left - right, height: window.height - top - bottom },
-        { title, demoLabel, banner, footnote: notes.filter(Boolean).join(' ') },
+        {
+            title,
+            clock,
+            demoLabel,
+            banner,
+            leave,
+            hasAlert: alerts.some(alert => !alert.dismissed),
+            footnote: notes.filter(Boolean).join(' '),
+        },
     );
 
     return (
@@ -36,15 +65,22 @@ export default function WallFrame({ title = t('wall.title'), clock, demo, banner
             <View style={[styles.header, { height: layout.headerHeight, gap: layout.gap }, !banner && styles.ruled]}>
                 <FittedText fit={layout.title} role="heading" aria-level={1} style={styles.title} />
                 {demoLabel && <Tag label={demoLabel} tone="warning" size={layout.demoSize} />}
-                <FittedText
-                    testID="wall-clock"
-                    fit={{ text: clock, fontSize: layout.clockSize }}
-                    color={WALL_COLORS.mutedText}
-                    style={styles.clock}
-                />
+                <View testID="wall-clock" accessible style={styles.clock}>
+                    <FittedText
+                        fit={{ text: clock.figure, fontSize: layout.clockSize }}
+                        color={WALL_COLORS.mutedText}
+                        style={styles.tabular}
+                    />
+                    <FittedText
+                        fit={clock.unit && { text: `\u00a0${clock.unit}`, fontSize: layout.periodSize }}
+                        color={WALL_COLORS.mutedText}
+                    />
+                </View>
             </View>
             {banner && <Banner layout={layout.banner} />}
+            {leave && <Leave layout={layout.leave} />}
             {message ? <WallMessage {...message} {...layout.body} /> : <WallRows rows={rows} {...layout.body} />}
+            {layout.alert && <WallAlerts alerts={alerts} layout={layout.alert} />}
             <FittedText fit={layout.footnote} color={WALL_COLORS.warning} font={FONT.regular} style={styles.centred} />
         </View>
     );
@@ -54,7 +90,9 @@ const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center' },
     ruled: { borderBottomWidth: 1, borderColor: WALL_COLORS.hairline },
     title: { flexShrink: 1 },
-    clock: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
+    clock: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'baseline' },
+    tabular: { fontVariant: ['tabular-nums'] },
+    leave: { alignItems: 'center', justifyContent: 'center' },
     banner: { justifyContent: 'center', backgroundColor: WALL_COLORS.warningSurface, borderColor: WALL_COLORS.warning },
     centred: { textAlign: 'center' },
 });

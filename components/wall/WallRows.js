@@ -2,28 +2,28 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
-import { readableOn } from '../../lib/lineColors';
+import { readableOn, WALL_CONTRAST } from '../../lib/lineColors';
 import { layoutRows } from '../../lib/wall/rowLayout';
+import Glyph from '../ui/Glyph';
 import Tag from '../ui/Tag';
 import { FONT, THEMES, WALL_COLORS } from '../ui/theme';
 import FittedText from './FittedText';
 
-// Well over WCAG's, since the badge is read from across a room and at night through the dimming.
-const BADGE_CONTRAST = 10;
-
 const MutedText = props => <FittedText color={WALL_COLORS.mutedText} font={FONT.regular} {...props} />;
 
 function OutlineBadge({ line, layout: { width, height, border, radius, name } }) {
-    const color = useMemo(() => readableOn(line.color, WALL_COLORS.background, BADGE_CONTRAST), [line.color]);
+    const color = useMemo(() => readableOn(line.color, WALL_COLORS.background, WALL_CONTRAST), [line.color]);
 
     return (
-        <View style={[styles.middle, { width, height, borderWidth: border, borderRadius: radius, borderColor: color }]}>
-            <FittedText fit={name} color={color} style={styles.centred} />
+        <View style={[styles.badge, { width, height, borderWidth: border, borderRadius: radius, borderColor: color }]}>
+            {name ? <FittedText fit={name} color={color} /> : <Glyph name="bus" color={color} size={height * 0.7} />}
         </View>
     );
 }
 
-function Figure({ arrival: { figure, unit }, layout: { fontSize, unitSize }, color, testID }) {
+function Figure({ arrival: { figure, unit, missed }, layout: { fontSize, unitSize }, ink, testID }) {
+    const color = missed ? WALL_COLORS.outline : ink;
+
     return (
         <View style={[styles.figure, { gap: unitSize * 0.28 }]}>
             <FittedText testID={testID} fit={{ text: figure, fontSize }} color={color} style={styles.tabular} />
@@ -32,27 +32,44 @@ function Figure({ arrival: { figure, unit }, layout: { fontSize, unitSize }, col
     );
 }
 
-function NextBus({ arrival, layout }) {
+function NextBus({
+    row: {
+        arrivals: [arrival],
+        empty,
+    },
+    layout,
+    style,
+}) {
     if (arrival) return <Figure testID="next-time" arrival={arrival} layout={layout.figure} />;
 
     return (
         <>
-            <FittedText fit={layout.title} color={WALL_COLORS.mutedText} />
-            <MutedText fit={layout.detail} />
+            <FittedText fit={layout.title} color={empty.closed ? WALL_COLORS.accent : WALL_COLORS.mutedText} />
+            <MutedText fit={layout.detail} style={style} />
         </>
     );
 }
 
-function Status({ arrival, layout: { gap, tagSize, inline, where, note } }) {
+function Status({
+    row: {
+        arrivals: [arrival],
+        empty,
+    },
+    layout: { gap, tagSize, inline, where, note },
+}) {
     return (
         <>
             {arrival && (
-                <View style={inline ? [styles.across, { gap }] : styles.leading}>
+                <View style={[{ marginTop: gap }, inline ? [styles.across, { gap }] : styles.leading]}>
                     <Tag label={arrival.tag} tone={arrival.tone} size={tagSize} />
                     <MutedText fit={where} />
                 </View>
             )}
-            <FittedText fit={note} color={WALL_COLORS.accent} font={FONT.regular} />
+            <FittedText
+                fit={note}
+                color={empty?.closed ? WALL_COLORS.mutedText : WALL_COLORS.accent}
+                font={FONT.regular}
+            />
         </>
     );
 }
@@ -62,7 +79,7 @@ function SecondBus({ arrival, layout, style }) {
         <View style={[styles.trailing, style]}>
             {arrival && (
                 <>
-                    <Figure arrival={arrival} layout={layout.figure} color={WALL_COLORS.mutedText} />
+                    <Figure arrival={arrival} layout={layout.figure} ink={WALL_COLORS.mutedText} />
                     <Tag label={arrival.tag} tone={arrival.tone} size={layout.tagSize} />
                     <MutedText fit={layout.where} />
                     <MutedText fit={layout.headsign} style={styles.flushRight} />
@@ -72,37 +89,44 @@ function SecondBus({ arrival, layout, style }) {
     );
 }
 
-function WideRow({ row: { line, arrivals, empty }, layout }) {
+function WideRow({ row, layout }) {
+    const { line, arrivals, empty } = row;
+
     return (
         <View style={[styles.across, { gap: layout.gap }]}>
             <OutlineBadge line={line} layout={layout.badge} />
             <View style={{ width: layout.wordsWidth }}>
-                <FittedText fit={layout.headsign} />
-                <Status arrival={arrivals[0]} layout={layout.status} />
+                <FittedText testID="headsign" fit={layout.headsign} />
+                <MutedText fit={layout.under} />
+                <Status row={row} layout={layout.status} />
             </View>
             <View style={[styles.fill, styles.trailing]}>
-                <NextBus arrival={arrivals[0]} layout={layout.next} />
+                <NextBus row={row} layout={layout.next} style={styles.flushRight} />
             </View>
             {!empty && <SecondBus arrival={arrivals[1]} layout={layout.second} style={{ width: layout.secondWidth }} />}
         </View>
     );
 }
 
-function StackedRow({ row: { line, arrivals }, layout }) {
+function StackedRow({ row, layout }) {
+    const { line, arrivals } = row;
     const tall = layout.shape === 'tall';
 
     return (
         <>
             <View style={[styles.across, { gap: layout.gap }]}>
                 <OutlineBadge line={line} layout={layout.badge} />
-                <FittedText fit={layout.headsign} style={styles.fill} />
+                <View style={styles.fill}>
+                    <FittedText testID="headsign" fit={layout.headsign} />
+                    <MutedText fit={layout.under} />
+                </View>
             </View>
             <View style={[!tall && styles.bottomAligned, { gap: layout.gap }]}>
                 <View style={!tall && styles.fill}>
                     <View style={[styles.middle, { height: layout.nextHeight }]}>
-                        <NextBus arrival={arrivals[0]} layout={layout.next} />
+                        <NextBus row={row} layout={layout.next} />
                     </View>
-                    <Status arrival={arrivals[0]} layout={layout.status} />
+                    <Status row={row} layout={layout.status} />
                 </View>
                 {arrivals[1] && (
                     <SecondBus
@@ -158,6 +182,6 @@ const styles = StyleSheet.create({
     middle: { justifyContent: 'center' },
     figure: { flexDirection: 'row', alignItems: 'baseline' },
     tabular: { fontVariant: ['tabular-nums'] },
-    centred: { textAlign: 'center' },
+    badge: { alignItems: 'center', justifyContent: 'center' },
     flushRight: { textAlign: 'right' },
 });

@@ -12,7 +12,7 @@ import { forgetWall, rememberWall, useWall } from '../../lib/state/wall';
 import { useScreenAwake } from '../../lib/state/screenAwake';
 import { useShiftStep, useWallClock } from '../../lib/state/wallClock';
 import { t } from '../../lib/text';
-import { clockTime } from '../../lib/time';
+import { clockFigure } from '../../lib/text/clock';
 import { readWallAddress } from '../../lib/wall/address';
 import { wallPhase } from '../../lib/wall/schedule';
 import { describePause } from '../../lib/wall/wording';
@@ -80,7 +80,7 @@ function Wall({ params }) {
                             <WallBoard
                                 address={address}
                                 savedId={params?.saved}
-                                clock={clockTime(now, zone)}
+                                clock={clockFigure(now, zone)}
                                 warning={warning}
                             />
                         </Shifted>

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { figureText } from '../../lib/board/wording';
+import { figureText } from '../../lib/text/clock';
 import { DEMO_REGION } from '../../lib/demo/region';
 import { useSelectedStop } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';

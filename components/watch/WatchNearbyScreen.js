@@ -6,6 +6,7 @@ import { regionById, useRegions } from '../../lib/state/regions';
 import { towardsFrom } from '../../lib/stops/describeStop';
 import { NEARBY_METRES, nearbyStops, regionAt } from '../../lib/stops/nearby';
 import { detailLine, t } from '../../lib/text';
+import { stopName } from '../../lib/timetable/names';
 import WatchButton from './WatchButton';
 import WatchFrame from './WatchFrame';
 import WatchNote from './WatchNote';
@@ -22,10 +23,10 @@ function StopButtons({ timetable, position, onPress }) {
     }, [timetable, position]);
     if (stops.length === 0) return <WatchNote>{t('watch.noneNearby', { metres: NEARBY_METRES })}</WatchNote>;
 
-    return stops.map(({ stopKey, name, metres }) => (
+    return stops.map(({ stopKey, metres, ...stop }) => (
         <WatchButton
             key={stopKey}
-            label={name}
+            label={stopName(stop)}
             detail={detailLine(t('find.metres', { metres }), towardsFrom(timetable, stopKey))}
             onPress={() => onPress(stopKey)}
         />

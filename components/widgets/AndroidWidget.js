@@ -4,18 +4,14 @@ import { RADIUS, SPACE } from '../ui/theme';
 
 const HEADER_HEIGHT = 44;
 const ROOMY_ROW_HEIGHT = 52;
-const MAX_BADGE_LETTERS = 8;
 
 const Words = ({ text, size, color, weight = '700', lines = 1 }) => (
     <TextWidget text={text} maxLines={lines} truncate="END" style={{ fontSize: size, fontWeight: weight, color }} />
 );
 
 function Badge({ bus: { line, color, textColor } }) {
-    // A widget's layout has no largest width, so only a long name is given a fixed one.
-    const width = line.length > MAX_BADGE_LETTERS ? 80 : 'wrap_content';
-
     return (
-        <FlexWidget style={{ width, backgroundColor: color, borderRadius: RADIUS.tag, paddingHorizontal: SPACE.sm }}>
+        <FlexWidget style={{ backgroundColor: color, borderRadius: RADIUS.tag, paddingHorizontal: SPACE.sm }}>
             <Words text={line} size={15} color={textColor} />
         </FlexWidget>
     );
@@ -40,7 +36,7 @@ function LineRow({ buses, roomy, colors }) {
 
 /** Android may leave a drawing up for half an hour, so it lists several buses a line and says when it was drawn. */
 export default function AndroidWidget({ face, stamp, height, colors }) {
-    const lines = [...new Set(face.buses.map(bus => bus.line))];
+    const lines = [...new Set(face.buses.map(bus => bus.lineId))];
     const roomy = (height - HEADER_HEIGHT) / lines.length >= ROOMY_ROW_HEIGHT;
     const spoken = face.buses.map(({ line, headsign, time, tag }) => `${line}, ${headsign}, ${time}, ${tag}`);
 
@@ -59,7 +55,12 @@ export default function AndroidWidget({ face, stamp, height, colors }) {
             </FlexWidget>
             {face.note && <Words text={face.note} size={14} weight="400" color={colors.mutedText} lines={3} />}
             {lines.map(line => (
-                <LineRow key={line} buses={face.buses.filter(bus => bus.line === line)} roomy={roomy} colors={colors} />
+                <LineRow
+                    key={line}
+                    buses={face.buses.filter(bus => bus.lineId === line)}
+                    roomy={roomy}
+                    colors={colors}
+                />
             ))}
         </FlexWidget>
     );

@@ -5,14 +5,14 @@ import { followSystemLanguage } from '../../lib/device/language';
 import { deviceTimeZone } from '../../lib/device/timeZone';
 import { faceAt } from '../../lib/glance/face';
 import { t } from '../../lib/text';
-import { clockTime } from '../../lib/time';
+import { clockText } from '../../lib/text/clock';
 import { THEMES } from '../ui/theme';
 import AndroidWidget from './AndroidWidget';
 
 function drawing(snapshot, height) {
     const now = Date.now();
     const face = faceAt(snapshot, now);
-    const stamp = t('glance.asOf', { time: clockTime(now, deviceTimeZone()) });
+    const stamp = t('glance.asOf', { time: clockText(now, deviceTimeZone()) });
     const inTheme = ({ colors }) => <AndroidWidget face={face} stamp={stamp} height={height} colors={colors} />;
 
     return { light: inTheme(THEMES.light), dark: inTheme(THEMES.dark) };

@@ -7,7 +7,7 @@ import { SECOND } from '../time.js';
  * - `at` is the time shown: `estimatedAt`, which may be null, else `scheduledAt`. The estimate is muted after `liveUntil`.
  * - `leavesAt` is when it leaves the board, unless its vehicle holds it there.
  * - `callAt` gives it with its `run` and its `place` in that. `shownCall` swaps those for `runKey`, `lineId`, `routeId`,
- *   `tripId` and `headsign`, and for where the bus is: `stopsAway`, `vehicleProgress`, `atStop` and `placedBy`.
+ *   `tripId`, `day`, `direction` and `headsign`, and for where the bus is: `stopsAway`, `vehicleProgress`, `atStop` and `placedBy`.
  */
 
 export const LEAVES_AFTER = 30 * SECOND;
@@ -63,6 +63,8 @@ export function shownCall({ run, place, ...call }, now) {
         lineId: run.pattern.lineId,
         routeId: run.pattern.routeId,
         tripId: run.tripId,
+        day: run.record.day,
+        direction: run.pattern.direction,
         headsign: run.pattern.headsignAt(place),
         stopsAway: leg ? Math.max(0, place - leg.nextStop) : null,
         vehicleProgress: leg?.progress ?? null,

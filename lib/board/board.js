@@ -3,17 +3,20 @@
  * - `selection` (null until there is a timetable), `stopName`, `stopCode`, `demo` and `timezone`.
  * - `status`, as `healthOf` gives it, `dataAt`, and the `banner` or null.
  * - `rows`, or while there is no timetable, `pending`: `{ title, message }`.
- *
- * A Row is one watched line: `{ key, line, headsign, arrivals, empty, notes, lost, spoken }`. Each of its `arrivals` is a
- * Call in words. With none, `empty` has a `title` and a `detail`. `spoken` is all of it as one sentence.
+ * - `leave`, which is null with no walk time, and `alerts`, each of which says whether it is `dismissed`.
  */
+import { alertsAt } from '../arrivals/alerts.js';
 import { lineArrivals } from '../arrivals/arrivals.js';
+import { busToCatch } from '../arrivals/outlook.js';
 import { healthOf, STALE_AFTER } from '../freshness/status.js';
 import { resolveTarget } from '../stops/refind.js';
+import { watchedLines } from '../stops/watchedLines.js';
 import { t } from '../text/index.js';
 import { MINUTE } from '../time.js';
+import { stopName } from '../timetable/names.js';
+import { describeAlert, describeLeave } from './advice.js';
 import { describeBanner } from './banner.js';
-import { describeLostLine, describeRows } from './wording.js';
+import { describeLostLine, describeRow } from './rows.js';
 
 /** What to show for a Holding that has no timetable yet. */
 export function describePending({ phase, fault }, region) {
@@ -29,22 +32,43 @@ export function describePending({ phase, fault }, region) {
 }
 
 /** The next instant at which a figure turns over, a bus leaves, or data lapses. */
-function nextChange(lines, feed, now) {
-    const instants = lines
-        .flatMap(line => line.calls)
-        .flatMap(({ at, leavesAt, liveUntil }) => [now + ((at - now) % MINUTE), leavesAt, liveUntil]);
+function nextChange(calls, feed, now) {
+    const instants = calls.flatMap(({ at, leavesAt, liveUntil }) => [now + ((at - now) % MINUTE), leavesAt, liveUntil]);
     return Math.min(...[...instants, feed.dataAt + STALE_AFTER].filter(instant => instant >= now)) + 1;
 }
 
-/** A target's `{ board, changesAt }` at `now`, from its region's state. */
-export function describeBoard({ target, ...state }) {
+/** `{ rows, leave, alerts }`, and the `calls` that they rest on. */
+function describeLines(query, dismissed) {
+    const { timetable, selection, walk } = query;
+    const lines = lineArrivals(query);
+    const shown = watchedLines(timetable, selection.lineIds);
+    const toCatch = walk > 0 ? busToCatch(query, selection, lines, walk) : null;
+    const leave = toCatch && describeLeave(query, toCatch);
+    const alerts = alertsAt(query, selection.stopKey, lines).map(alert => ({
+        ...describeAlert(alert),
+        dismissed: dismissed.includes(alert.key),
+    }));
+
+    const rows = lines.map(entry => {
+        const count = alerts.filter(alert => !alert.dismissed && alert.lineIds.includes(entry.lineId)).length;
+        const more = [leave?.lineId === entry.lineId && leave.spoken, count > 0 && t('alert.count', { count })];
+        return describeRow(query, entry, shown.get(entry.lineId), more);
+    });
+    return { rows, leave, alerts, calls: [...lines.flatMap(line => line.calls), ...(toCatch ? [toCatch] : [])] };
+}
+
+/**
+ * A target's `{ board, changesAt }` at `now`, from its region's state. `limit` is the number of buses in a row, and
+ * `dismissed` lists the keys of alerts.
+ */
+export function describeBoard({ target, limit, dismissed = [], ...state }) {
     const { region, holding, feed, offline, clockOffset, now } = state;
     const { timetable } = holding;
     const { selection = null, stopLost, lostLines } = timetable ? resolveTarget(timetable, target, now) : {};
     const stop = selection && !stopLost ? timetable.stop(selection.stopKey) : target;
     const header = {
         selection,
-        stopName: stop.name ?? stop.stopKey,
+        stopName: stop.name === undefined ? stop.stopKey : stopName(stop),
         stopCode: stop.code ?? null,
         demo: Boolean(region?.demo),
         timezone: timetable?.timezone ?? null,
@@ -53,16 +77,14 @@ export function describeBoard({ target, ...state }) {
     if (!timetable) {
         const status = holding.phase !== 'idle' ? 'loading' : offline ? 'offline' : 'error';
         const pending = describePending(holding, region);
-        return { board: { ...header, status, banner: null, rows: null, pending }, changesAt: Infinity };
+        const board = { ...header, status, banner: null, rows: null, leave: null, alerts: [], pending };
+        return { board, changesAt: Infinity };
     }
 
     const health = healthOf(state);
-    const lines = lineArrivals({ timetable, realtime: feed.realtime, selection, now });
-    const calls = lines.flatMap(line => line.calls);
-    const rows = [
-        ...describeRows({ timetable, selection, lines, now, muted: health.muted }),
-        ...lostLines.map(describeLostLine),
-    ];
+    const walk = (target.walkMinutes ?? 0) * MINUTE;
+    const query = { timetable, realtime: feed.realtime, alerts: feed.alerts, selection, now, limit };
+    const { rows, calls, ...advice } = describeLines({ ...query, muted: health.muted, walk }, dismissed);
     const banner = describeBanner({
         health,
         feed,
@@ -74,9 +96,10 @@ export function describeBoard({ target, ...state }) {
         predicted: calls.some(call => call.estimatedAt !== null),
         now,
     });
+    const content = { rows: [...rows, ...lostLines.map(describeLostLine)], ...advice };
 
     return {
-        board: { ...header, status: health.status, banner, rows, pending: null },
-        changesAt: nextChange(lines, feed, now),
+        board: { ...header, status: health.status, banner, ...content, pending: null },
+        changesAt: nextChange(calls, feed, now),
     };
 }

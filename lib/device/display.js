@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
 /** 'tv', 'watch-round', 'watch-square', or null for a phone, tablet or computer. */
@@ -7,3 +8,5 @@ export const deviceKind = Platform.isTV ? 'tv' : Platform.constants?.uiMode === 
 export const ownTextScale = 1;
 
 export function setPageLanguage() {}
+
+export const hasTwelveHourClock = () => getCalendars()[0].uses24hourClock === false;

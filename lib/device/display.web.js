@@ -12,3 +12,7 @@ export const ownTextScale = parseFloat(getComputedStyle(document.documentElement
 export function setPageLanguage(code) {
     document.documentElement.lang = code;
 }
+
+/** A browser tells only what its locale does, as its own time fields show. */
+export const hasTwelveHourClock = () =>
+    new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;

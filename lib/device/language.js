@@ -1,11 +1,14 @@
 import { getLocales } from 'expo-localization';
 
-import { chooseLanguage, language } from '../text';
-import { setPageLanguage } from './display';
+import { chooseLanguage, language, wordingKey } from '../text';
+import { hasTwelveHourClock, setPageLanguage } from './display';
 
-/** Speaks the language that the system has now, and returns its code. */
+/** Takes up the language and the clock format that the system has now, and returns their `wordingKey`. */
 export function followSystemLanguage() {
-    chooseLanguage(getLocales().map(locale => locale.languageCode));
+    chooseLanguage(
+        getLocales().map(locale => locale.languageCode),
+        { twelveHours: hasTwelveHourClock() },
+    );
     setPageLanguage(language());
-    return language();
+    return wordingKey();
 }

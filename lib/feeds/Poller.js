@@ -59,7 +59,7 @@ export class Poller {
     abandon() {
         this.attempt?.controller.abort();
         this.attempt = null;
-        this.rest.end();
+        [this, ...this.others.values()].forEach(({ rest }) => rest.end());
     }
 
     /** Resolves to the wait before the next poll. */

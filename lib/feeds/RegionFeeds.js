@@ -97,10 +97,11 @@ export class RegionFeeds {
         this.keeper.maintain({ mismatched: false });
     }
 
-    /** Resolves to `{ timetable, realtime }` as the device has them, with no request. */
+    /** Resolves to `{ timetable, realtime, alerts }` as the device has them, with no request. */
     async stored() {
         const [timetable] = await Promise.all([this.keeper.open(), this.poller.restore()]);
-        return { timetable, realtime: this.poller.feed.realtime };
+        const { realtime, alerts } = this.poller.feed;
+        return { timetable, realtime, alerts };
     }
 
     /** Polls now, unless the server has asked for a pause. */

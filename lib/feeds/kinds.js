@@ -1,12 +1,13 @@
 /**
  * The kinds of feed, for the app and the launcher alike. `name` is a feed's path on the launcher and its flag, and
  * `field` holds its URL in a Region. A realtime kind is fetched `every` so often, and its bytes go under the name `input`
- * to the decoder of its `part` of the Feed, in decoders.js.
+ * to the decoder of its `part` of the Feed, in decoders.js. Failing to read an `optional` one changes nothing else.
  *
  * A Region is `{ id, name, bbox }` with those fields, of which only `staticUrl` is required, and for credits `agency`,
  * `attribution`, `license` and `licenseUrl`.
  */
 import { POLL_EVERY } from '../freshness/retry.js';
+import { MINUTE } from '../time.js';
 
 export const REALTIME_KINDS = [
     { name: 'trip-updates', field: 'tripUpdatesUrl', every: POLL_EVERY, part: 'realtime', input: 'tripUpdates' },
@@ -17,6 +18,7 @@ export const REALTIME_KINDS = [
         part: 'realtime',
         input: 'vehiclePositions',
     },
+    { name: 'alerts', field: 'alertsUrl', every: 5 * MINUTE, part: 'alerts', input: 'alerts', optional: true },
 ];
 
 export const FEED_KINDS = [{ name: 'static', field: 'staticUrl' }, ...REALTIME_KINDS];

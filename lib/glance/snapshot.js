@@ -6,7 +6,7 @@ import { LOOK_AHEAD } from '../arrivals/arrivals.js';
 import { memoByObject } from '../memo.js';
 import { resolveTarget } from '../stops/refind.js';
 import { stopTitle } from '../stops/savedStop.js';
-import { language, t } from '../text/index.js';
+import { t, wordingKey } from '../text/index.js';
 import { dayAt, serviceDayStart } from '../time.js';
 import { buildTimeline, entriesFrom, joinTimelines, noteEntry } from './timeline.js';
 
@@ -21,10 +21,10 @@ const onlyNote = note => ({ buses: [], entries: [noteEntry(0, note)] });
 
 const weeksOf = memoByObject(() => new WeakMap());
 
-/** The costly part. It is kept until the saved stop, the timetable, the day or the language changes, or half of it is used up. */
+/** The costly part. It is kept until the saved stop, the timetable, the day or the wording changes, or half of it is used up. */
 function* weekOf(savedStop, { timetable, from, ...query }) {
     const today = dayAt(from, timetable.timezone);
-    const key = `${today} ${query.most} ${query.perLine} ${language()} ${query.selection.lineIds}`;
+    const key = `${today} ${query.most} ${query.perLine} ${wordingKey()} ${query.selection.lineIds}`;
     const kept = weeksOf(timetable).get(savedStop);
     if (kept?.key === key && kept.from <= from && from < kept.halfway) return kept.week;
 
@@ -39,18 +39,19 @@ function* weekOf(savedStop, { timetable, from, ...query }) {
     return week;
 }
 
-function* timelineOf(savedStop, { timetable, realtime, ...rest }) {
+function* timelineOf(savedStop, { timetable, realtime, alerts, ...rest }) {
     if (!timetable) return onlyNote(t('glance.openApp'));
     const { selection, stopLost } = resolveTarget(timetable, savedStop, rest.from);
     if (stopLost || selection.lineIds.length === 0) return onlyNote(t('glance.stopChanged'));
 
     const query = { ...rest, timetable, selection };
     const week = yield* weekOf(savedStop, query);
-    if (realtime?.timetableId !== timetable.id) return { ...week, entries: entriesFrom(week.entries, query.from) };
+    if (realtime?.timetableId !== timetable.id && !alerts)
+        return { ...week, entries: entriesFrom(week.entries, query.from) };
 
     // Predictions last for minutes, but a cancellation may be hours ahead.
     const until = Math.min(query.from + LOOK_AHEAD, week.entries.at(-1).from);
-    return joinTimelines(yield* buildTimeline({ ...query, realtime, until }), week);
+    return joinTimelines(yield* buildTimeline({ ...query, realtime, alerts, until }), week);
 }
 
 /** With no stops, one stands in that says what to do, so that no surface has a case of its own for that. */
@@ -61,7 +62,7 @@ export const emptySnapshot = note => ({
 });
 
 /**
- * Returns the snapshot, and yields as `buildTimeline` does. `feeds` maps a region's id to its `{ timetable, realtime }`.
+ * Returns the snapshot, and yields as `buildTimeline` does. `feeds` maps a region's id to its `{ timetable, realtime, alerts }`.
  * `clockError` is how far the device's clock, by which surfaces pick their entry, is ahead of `now`.
  */
 export function* buildSnapshot({ savedStops, selected, feeds, now, perLine, clockError = 0 }) {

@@ -1,18 +1,23 @@
 /**
  * A timeline is `{ buses, entries }`. An entry `{ from, buses, note }` holds until the next one begins, and lists indexes
- * in `buses`, soonest first. Times are clock times, which stay true however late a surface is redrawn.
+ * in `buses`, soonest first, then a stand-in for each line that is not stopping. Times are clock times, which stay true however late a surface is redrawn.
  */
 import { lineArrivals, LOOK_AHEAD } from '../arrivals/arrivals.js';
-import { destinationOf } from '../timetable/destination.js';
 import { describeCall } from '../board/wording.js';
 import { textColorOn } from '../lineColors.js';
 import { memoByObject } from '../memo.js';
 import { keyOf } from '../realtime/Run.js';
+import { watchedLines } from '../stops/watchedLines.js';
+import { clockText } from '../text/clock.js';
 import { t } from '../text/index.js';
 import { clockTime, SECOND } from '../time.js';
+import { destinationOf, splitLineName } from '../timetable/names.js';
 
 // How many calls of each line are asked for at once. Realtime means asking again often, so fewer then.
 const BATCH = { timetable: 64, realtime: 8 };
+
+const NO_TIME = '–';
+const NO_NUMBER = '•';
 
 const textColorOf = memoByObject(line => textColorOn(line.color));
 
@@ -31,40 +36,54 @@ function expiries(calls, now, { limit, perLine, heard }) {
     return [...lastTrue.filter(Boolean).map(time => time + 1), ...runsShort];
 }
 
-/** Yields `{ from, calls }` each time the board's calls may have changed. */
-function* moments({ timetable, realtime, selection, from, until, perLine }) {
+/** Yields `{ from, calls, closed }` each time the board's calls, or the lines that are not stopping, may have changed. */
+function* moments({ timetable, realtime, alerts, selection, from, until, perLine }) {
     const limit = realtime ? BATCH.realtime : BATCH.timetable;
     const heard = new Map(realtime?.runs.map(record => [keyOf(record), record]));
 
     for (let now = from; now < until;) {
         const asked = now;
-        const arrivals = lineArrivals({ timetable, realtime, selection, now, limit, horizon: 2 * LOOK_AHEAD });
-        const lines = arrivals.map(line => line.calls);
-        const ends = lines.flatMap(calls => expiries(calls, now, { limit, perLine, heard }));
-        const end = earliestAfter(now, [until, now + LOOK_AHEAD, ...ends]);
+        const arrivals = lineArrivals({ timetable, realtime, alerts, selection, now, limit, horizon: 2 * LOOK_AHEAD });
+        const lines = arrivals.filter(line => !line.closure).map(line => line.calls);
+        const closed = arrivals.filter(line => line.closure);
+        const ends = arrivals.flatMap(({ calls }) => expiries(calls, now, { limit, perLine, heard }));
+        const end = earliestAfter(now, [
+            until,
+            now + LOOK_AHEAD,
+            ...ends,
+            ...closed.map(line => line.closure.until + 1),
+        ]);
 
         while (now < end) {
             const coming = lines.flatMap(calls =>
                 calls.filter(call => call.leavesAt >= now || call.leavesAt < asked).slice(0, perLine),
             );
             const changes = coming.flatMap(call => [call.at - LOOK_AHEAD, call.leavesAt + 1]);
-            yield { from: now, calls: coming.filter(call => call.at <= now + LOOK_AHEAD).sort((a, b) => a.at - b.at) };
+            const calls = coming.filter(call => call.at <= now + LOOK_AHEAD).sort((a, b) => a.at - b.at);
+            yield { from: now, calls, closed };
             now = earliestAfter(now, [end, ...changes]);
         }
     }
 }
 
-function describeBus(call, time, timetable, now) {
-    const line = timetable.line(call.lineId);
-    const { tag, tone } = describeCall(call, now, timetable.timezone);
+function describeBus({ timetable, selection }, lineId, headsign, words) {
+    const line = watchedLines(timetable, selection.lineIds).get(lineId);
 
     return {
-        line: line.shortName,
+        line: splitLineName(line.shortName).badge ?? NO_NUMBER,
+        lineId,
         color: line.color,
         textColor: textColorOf(line),
-        headsign: destinationOf(line, call.headsign),
-        time,
-        // A lock screen has no colours with which to mute a LIVE tag.
+        headsign: destinationOf(timetable, lineId, headsign).to,
+        ...words,
+    };
+}
+
+function timeWords(call, now, zone) {
+    const { tag, tone } = describeCall(call, now, zone);
+    // A lock screen has no colours with which to mute a LIVE tag.
+    return {
+        time: clockText(call.at, zone),
         tag: tone === 'idle' ? t('glance.lastEstimate') : tag,
         live: tone === 'live',
     };
@@ -84,21 +103,36 @@ export function* buildTimeline({ most, ...query }) {
     let end = Math.max(query.from, query.until);
     let shown;
 
+    function indexOf(parts, describe) {
+        const key = parts.join('\n');
+        if (!indexes.has(key)) indexes.set(key, buses.push(describe()) - 1);
+        return indexes.get(key);
+    }
+
     // The same clock time on another day is the same bus to draw.
     const indexOfBus = memoByObject((call, now) => {
-        const time = clockTime(call.at, query.timetable.timezone);
-        const key = [call.lineId, call.headsign, time, call.liveUntil && now > call.liveUntil].join('\n');
-        if (!indexes.has(key)) indexes.set(key, buses.push(describeBus(call, time, query.timetable, now)) - 1);
-        return indexes.get(key);
+        const { lineId, headsign, at, liveUntil } = call;
+        const zone = query.timetable.timezone;
+        return indexOf([lineId, headsign, clockTime(at, zone), liveUntil && now > liveUntil], () =>
+            describeBus(query, lineId, headsign, timeWords(call, now, zone)),
+        );
     });
+    const indexOfClosed = ({ lineId, calls }) =>
+        indexOf([lineId], () =>
+            describeBus(query, lineId, calls[0]?.headsign ?? '', {
+                time: NO_TIME,
+                tag: t('row.notStopping'),
+                live: false,
+            }),
+        );
 
-    for (const { from, calls } of moments(query)) {
+    for (const { from, calls, closed } of moments(query)) {
         if (entries.length >= most) {
             end = from;
             break;
         }
         yield;
-        const listed = calls.map(call => indexOfBus(call, from));
+        const listed = [...calls.map(call => indexOfBus(call, from)), ...closed.map(indexOfClosed)];
         if (listed.join() === shown) continue;
         shown = listed.join();
         entries.push(listed.length > 0 ? { from, buses: listed } : noteEntry(from, t('row.noBuses')));

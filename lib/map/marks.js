@@ -1,3 +1,4 @@
+import { stopName } from '../timetable/names.js';
 import { labeller } from './labels.js';
 import { boxHolds, distance, nearest } from './plane.js';
 
@@ -54,7 +55,7 @@ export function marksIn({ stops, towns, focusStopKey, textScale }, box, scale) {
     }));
     const labelFor = labeller(dots, scale, textScale);
 
-    const stopMarks = closeUp ? dots.map(mark => ({ ...mark, label: labelFor(mark, mark.stop.name) })) : dots;
+    const stopMarks = closeUp ? dots.map(mark => ({ ...mark, label: labelFor(mark, stopName(mark.stop)) })) : dots;
     const townMarks = towns
         .filter(town => boxHolds(box, town))
         .map(town => ({ ...town, key: `town-${town.name}`, kind: 'town', label: labelFor(town, town.name) }))

@@ -5,15 +5,16 @@ import { Fault } from '../Fault.js';
 import { checkLimit, limitOf } from '../limits.js';
 import { SECOND } from '../time.js';
 
-const { FeedHeader, TripDescriptor, TripUpdate, VehiclePosition } = bindings.transit_realtime;
+const { Alert, FeedHeader, TripDescriptor, TripUpdate, VehiclePosition } = bindings.transit_realtime;
 
 export const TRIP = TripDescriptor.ScheduleRelationship;
 export const STOP = TripUpdate.StopTimeUpdate.ScheduleRelationship;
+export const { Effect: EFFECT } = Alert;
 export const { STOPPED_AT } = VehiclePosition.VehicleStopStatus;
 
 const delimited = field => (field << 3) | 2;
 const FEED = { header: delimited(1), entity: delimited(2) };
-const ENTITY = { isDeleted: 2 << 3, tripUpdate: delimited(3), vehicle: delimited(4) };
+const ENTITY = { isDeleted: 2 << 3, tripUpdate: delimited(3), vehicle: delimited(4), alert: delimited(5) };
 const TRIP_DESCRIPTOR = delimited(1);
 const DESCRIPTOR = { tripId: delimited(1), relationship: 4 << 3, routeId: delimited(5) };
 const UPDATE = { stopUpdate: delimited(2), timestamp: 4 << 3 };
@@ -126,9 +127,16 @@ function readUpdate(reader, start, end, feed, { wantsUpdate }) {
 const readVehicle = (reader, start, end, _, { wantsVehicle }) =>
     wantsVehicle?.(peekTrip(reader, end)) ? decodeWhole(reader, VehiclePosition, start, end) : null;
 
+function readAlert(reader, start, end, feed, { wantsAlerts }) {
+    if (!wantsAlerts) return null;
+    checkLimit('alerts', (feed.alertBytes += end - start));
+    return decodeWhole(reader, Alert, start, end);
+}
+
 const CONTENTS = new Map([
     [ENTITY.tripUpdate, { list: 'updates', read: readUpdate }],
     [ENTITY.vehicle, { list: 'vehicles', read: readVehicle }],
+    [ENTITY.alert, { list: 'alerts', read: readAlert }],
 ]);
 
 function readEntity(reader, feed, wanted) {
@@ -167,7 +175,7 @@ function newestTripAt(reader, running, headerAt) {
 
 function readFeed(bytes, wanted) {
     const reader = protobuf.Reader.create(bytes);
-    const feed = { updates: [], vehicles: [], holds: {}, running: [], stopUpdates: 0 };
+    const feed = { updates: [], vehicles: [], alerts: [], holds: {}, running: [], stopUpdates: 0, alertBytes: 0 };
     let header = null;
     let entities = 0;
 
@@ -184,7 +192,7 @@ function readFeed(bytes, wanted) {
     }
     if (!header) throw new RangeError('no header');
 
-    const { running, stopUpdates, ...contents } = feed;
+    const { running, stopUpdates, alertBytes, ...contents } = feed;
     const headerAt = instantOf(header, 'timestamp') ?? null;
     return { ...contents, headerAt, tripsAt: newestTripAt(reader, running, headerAt ?? Infinity) };
 }
@@ -192,9 +200,9 @@ function readFeed(bytes, wanted) {
 const looksLikeText = bytes => /^(\xef\xbb\xbf)?\s*[<{[]/.test(String.fromCharCode(...bytes.subarray(0, 64)));
 
 /**
- * Decodes a GTFS-Realtime feed to `{ headerAt, tripsAt, updates, vehicles, holds }`. `holds` says which of the two lists
- * the feed has anything for. Only each entity's TripIds are read, unless
- * `wantsUpdate(ids)` or `wantsVehicle(ids)` asks for the rest.
+ * Decodes a GTFS-Realtime feed to `{ headerAt, tripsAt, updates, vehicles, alerts, holds }`. `holds` says which of the
+ * lists the feed has anything for. Only each entity's TripIds are read, unless `wantsUpdate(ids)`, `wantsVehicle(ids)`
+ * or `wantsAlerts` asks for the rest.
  */
 export function decodeFeed(bytes, wanted) {
     if (bytes.length === 0) throw new Fault('feedEmpty');

@@ -2,7 +2,8 @@ import { placesAt, runsInDirection } from '../arrivals/arrivals.js';
 import { entryOf } from '../dictionary.js';
 import { memoByObject } from '../memo.js';
 import { resolveTarget } from '../stops/refind.js';
-import { MAX_LINES } from '../stops/selection.js';
+import { MAX_LINES, selectionFromParams } from '../stops/selection.js';
+import { watchedLines } from '../stops/watchedLines.js';
 
 const STOPS_PER_SHADE = 3;
 const SHADES_PAST_STOP = [0.68, 0.6, 0.53, 0.46, 0.4];
@@ -26,17 +27,21 @@ export function branchesAt(timetable, { stopKey, lineIds, directions }) {
     return lineIds.flatMap(lineId => patterns.filter(isWatched(lineId))).map(pattern => branchOf(pattern, stopKey));
 }
 
-/** What to draw for the ids in an address: `{ selection, branches }`, or null when none of its lines calls at its stop. */
-export function routeOf(timetable, asked, now) {
-    const { selection, stopLost } = resolveTarget(
-        timetable,
-        { ...asked, lineIds: asked.lineIds.slice(0, MAX_LINES) },
-        now,
-    );
+/** What to draw for an address: `{ selection, branches, watched }`, or null when none of its lines calls at its stop. */
+export function routeOf(timetable, params, now) {
+    const resolved = lines => {
+        const asked = selectionFromParams({ ...params, lines });
+        return resolveTarget(timetable, { ...asked, lineIds: asked.lineIds.slice(0, MAX_LINES) }, now);
+    };
+    const { selection, stopLost } = resolved(params.lines);
     const branches = stopLost ? [] : branchesAt(timetable, selection);
-    const lineIds = [...new Set(branches.map(branch => branch.lineId))];
+    if (branches.length === 0) return null;
 
-    return branches.length > 0 ? { selection: { ...selection, lineIds }, branches } : null;
+    const lineIds = [...new Set(branches.map(branch => branch.lineId))];
+    const colored = watchedLines(timetable, [
+        ...new Set([...resolved(params.among).selection.lineIds, ...selection.lineIds]),
+    ]);
+    return { selection: { ...selection, lineIds }, branches, watched: lineIds.map(id => colored.get(id)) };
 }
 
 /** How strongly to draw the leg that ends at `place`: in full up to the user's stop, then ever fainter. */

@@ -9,7 +9,7 @@ import { callAt, shownCall } from '../arrivals/call.js';
 import { describeWhere, isEstimate } from '../board/wording.js';
 import { healthOf } from '../freshness/status.js';
 import { t } from '../text/index.js';
-import { destinationOf } from '../timetable/destination.js';
+import { destinationOf, stopName } from '../timetable/names.js';
 import { legAlong, metresAtLeg, nearestPasses, pointAlong, routePath } from '../timetable/routePath.js';
 import { branchesAt } from './branches.js';
 
@@ -27,7 +27,7 @@ function busAt({ branch, leg }, [lat, lon], account) {
     const last = branch.pattern.length - 1;
     const onRoute =
         leg.nextStop > last ? { nextStop: last, progress: 1 } : { nextStop: leg.nextStop, progress: leg.progress };
-    const headsign = destinationOf(branch.pattern.timetable.line(branch.lineId), account.headsign);
+    const headsign = destinationOf(branch.pattern.timetable, branch.lineId, account.headsign).to;
     return { ...account, ...onRoute, lineId: branch.lineId, headsign, branch, lat, lon };
 }
 
@@ -126,5 +126,5 @@ export function stepBus(buses, key, by) {
 /** The lines under a Bus's `where`. */
 export const captionOf = (timetable, bus, buses) => ({
     turn: t('route.busTurn', { ordinal: buses.indexOf(bus) + 1, total: buses.length, headsign: bus.headsign }),
-    nextStop: t('route.nextStop', { name: timetable.stop(bus.branch.stopKeys[bus.nextStop]).name }),
+    nextStop: t('route.nextStop', { name: stopName(timetable.stop(bus.branch.stopKeys[bus.nextStop])) }),
 });

@@ -23,7 +23,7 @@ function stretchesOf(branch) {
     return stretches;
 }
 
-/** inkLines' lines in the form that RegionMap draws. */
+/** A Map of lines, each with its `ink`, in the form that RegionMap draws. */
 export const mapLines = (branches, lines) =>
     [...lines.values()].map(({ id, ink }) => {
         const all = branches.filter(branch => branch.lineId === id).flatMap(branch => stretchesOf(branch));

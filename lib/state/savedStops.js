@@ -65,7 +65,11 @@ export function addStop(watched) {
     const fields = { id: newId(), ...watched };
     const twin = savedStops().find(stop => addressOf(stop) === addressOf(fields) && stop.name === fields.name);
 
+    const { customName, walkMinutes } = watched;
+
     if (!twin) edit((list, now) => withStopAdded(list, fields, now));
+    else if (customName || walkMinutes)
+        updateStop(twin.id, { ...(customName && { customName }), ...(walkMinutes && { walkMinutes }) });
     selectStop((twin ?? fields).id);
 }
 

@@ -1,6 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { boardSource, busSource } from '../feeds/sources';
+import { useDismissedAlerts } from './alerts';
 import { feeds } from './feeds';
 
 const neverChanges = () => () => {};
@@ -13,7 +14,8 @@ function useSource(sourceOf, target, { active = true, ...options } = {}) {
 }
 
 /** A target's Board. It polls while `active` and the app is visible. Other options are `describeBoard`'s. */
-export const useBoard = (target, options) => useSource(boardSource, target, options);
+export const useBoard = (target, options) =>
+    useSource(boardSource, target, { ...options, dismissed: useDismissedAlerts(({ keys }) => keys) });
 
 /** The buses under way on a Selection's lines. */
 export const useBuses = (selection, options) => useSource(busSource, selection, options);

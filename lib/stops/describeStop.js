@@ -1,4 +1,4 @@
-import { destinationOf } from '../timetable/destination.js';
+import { destinationOf } from '../timetable/names.js';
 import { t } from '../text/index.js';
 import { foldText } from './foldText.js';
 
@@ -17,8 +17,16 @@ export function towards(headsigns) {
 }
 
 export function directionsOf(timetable, stopKey, lineId) {
-    const shown = headsign => destinationOf(timetable.line(lineId), headsign);
-    return timetable.directionsAt(stopKey, lineId).map(way => ({ ...way, headsigns: way.headsigns.map(shown) }));
+    const ways = timetable.directionsAt(stopKey, lineId);
+    const shown = part =>
+        ways.map(way => ({
+            ...way,
+            headsigns: way.headsigns.map(sign => destinationOf(timetable, lineId, sign)[part]),
+        }));
+    const [first, second] = shown('to');
+
+    // The way matters where both directions end at one place.
+    return shown(second && first.headsigns[0] === second.headsigns[0] ? 'whole' : 'to');
 }
 
 /** Where the buses from a stop go, by one line or by all: each direction's usual headsign, busiest first. */

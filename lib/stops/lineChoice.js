@@ -3,7 +3,8 @@ import { dictionaryOf, entriesOf, withEntry } from '../dictionary.js';
 import { directionChoices } from './describeStop.js';
 import { MAX_LINES } from './selection.js';
 
-export const NO_LINES = { lineIds: [], directions: {} };
+/** A stop's lines start ticked when a board can show them all. */
+export const firstChoice = ({ lineIds }) => ({ lineIds: lineIds.length <= MAX_LINES ? lineIds : [], directions: {} });
 
 /** A `direction` of null is both. */
 export const withDirection = (choice, lineId, direction) => ({

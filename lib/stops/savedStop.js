@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 
 import { dictionaryOf, dictionarySchema, entryOf } from '../dictionary.js';
+import { stopName } from '../timetable/names.js';
 import { MAX_LINES } from './selection.js';
 
 export const MAX_SAVED_STOPS = 50;
 export const MAX_NAME_LENGTH = 40;
+export const MAX_WALK_MINUTES = 60;
 
 // Short of the last four-digit year, so that a later stamp always exists.
 const LAST_STAMP = Date.UTC(9999, 0, 1);
@@ -16,6 +18,8 @@ export const stampSchema = v.pipe(
     v.isoTimestamp(),
     v.check(stamp => Date.parse(stamp) < LAST_STAMP),
 );
+
+const walkSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_WALK_MINUTES));
 
 const degrees = limit => v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
 
@@ -36,12 +40,13 @@ export const savedStopSchema = v.looseObject({
     lineNames: v.optional(dictionarySchema(v.string())),
     lineTypes: v.optional(dictionarySchema(v.nullable(v.number()))),
     directions: v.optional(dictionarySchema(v.picklist([0, 1]))),
+    walkMinutes: v.optional(walkSchema),
     order: v.pipe(v.number(), v.safeInteger()),
     createdAt: stampSchema,
     updatedAt: stampSchema,
 });
 
-export const stopTitle = savedStop => savedStop.customName ?? savedStop.name;
+export const stopTitle = savedStop => savedStop.customName ?? stopName(savedStop);
 
 /** A saved stop's line by the name that it had when saved. */
 export const savedLineName = (savedStop, lineId) => entryOf(savedStop.lineNames, lineId) ?? lineId;
@@ -52,7 +57,14 @@ export const editParams = ({ regionId, stopKey, id }) => ({ region: regionId, st
 /** The `customName` for what the user typed. Nothing, or the stop's own name, means no custom name. */
 export function customNameFrom(text, savedStop) {
     const name = text.replace(/\s+/g, ' ').trim();
-    return name === '' || name === savedStop.name ? null : name;
+    return name === '' || name === stopName(savedStop) ? null : name;
+}
+
+/** The `walkMinutes` for what the user typed: undefined for nothing or 0, and NaN for what is no walk time. */
+export function walkFrom(text) {
+    const digits = text.normalize('NFKC').trim();
+    if (/^0*$/.test(digits)) return undefined;
+    return /^\d+$/.test(digits) && v.is(walkSchema, Number(digits)) ? Number(digits) : NaN;
 }
 
 /** What a saved stop takes from a timetable: the ids, and what it takes to find them again when they change. */

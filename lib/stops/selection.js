@@ -3,7 +3,7 @@
  * `directions` is a dictionary of 0 or 1 for the lines that are watched one way only. An address carries one as
  * `region=ID&stop=STOP_ID&lines=A,B&directions=A:0`.
  */
-import { dictionaryOf, entriesOf } from '../dictionary.js';
+import { dictionaryOf, entriesOf, entryOf, withEntry } from '../dictionary.js';
 
 export const MAX_LINES = 3;
 
@@ -39,4 +39,11 @@ export function selectionFromParams({ region, stop, lines, directions } = {}) {
         lineIds: [...new Set(splitList(lines))],
         directions: dictionaryOf(pairs),
     };
+}
+
+/** The address of one line's map. `among` names the board's lines, whose order decides their colours. */
+export function lineMapParams(selection, lineId) {
+    const directions = withEntry({}, lineId, entryOf(selection.directions, lineId));
+    const among = selectionToParams(selection).lines;
+    return { among, ...selectionToParams({ ...selection, lineIds: [lineId], directions }) };
 }

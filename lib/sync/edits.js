@@ -20,7 +20,7 @@ export function withStopAdded(list, fields, now) {
 
     const order = (list.stops.at(-1)?.order ?? -1) + 1;
     const stamp = isoInstant(now);
-    return withVersions(list, [{ ...fields, customName: null, order, createdAt: stamp, updatedAt: stamp }]);
+    return withVersions(list, [{ customName: null, ...fields, order, createdAt: stamp, updatedAt: stamp }]);
 }
 
 export function withStopChanged(list, id, changes, now) {

@@ -1,6 +1,7 @@
 /** A wall board's address: `/wall?region=ID&stop=STOP_ID&lines=A,B`, with any of the settings as further parameters. */
 
 import { entriesOf } from '../dictionary.js';
+import { MAX_WALK_MINUTES, walkFrom } from '../stops/savedStop.js';
 import { MAX_LINES, selectionFromParams, selectionToParams } from '../stops/selection.js';
 import { t } from '../text/index.js';
 import { isValidSetting } from './settings.js';
@@ -23,13 +24,17 @@ const SETTING_READERS = {
 };
 
 // `saved` names a saved stop in place of a selection. An address opens its board whatever `enabled` says.
-const KNOWN_PARAMS = [...SELECTION_PARAMS, ...Object.keys(SETTING_READERS), 'saved', 'enabled'];
+const KNOWN_PARAMS = [...SELECTION_PARAMS, ...Object.keys(SETTING_READERS), 'walk', 'saved', 'enabled'];
 
 export const shorten = text => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
 
 /** A sentence that names a parameter, quotes its value and says what it needs. */
 export function describeBadParam(name, value) {
-    const values = { name, value: shorten(String(value)), need: t(`wall.address.needs.${name}`, { max: MAX_LINES }) };
+    const values = {
+        name,
+        value: shorten(String(value)),
+        need: t(`wall.address.needs.${name}`, { max: MAX_LINES, longest: MAX_WALK_MINUTES }),
+    };
     return t(value ? 'wall.address.wrong' : 'wall.address.missing', values);
 }
 
@@ -57,8 +62,11 @@ export function readWallAddress(params = {}) {
         return { selection: null, settings: {}, problems, unknown };
     }
 
-    const selection = SELECTION_PARAMS.some(name => given.includes(name)) ? selectionFromParams(params) : null;
-    const bad = selection ? badSelectionParams(selection) : [];
+    const walkMinutes = walkFrom(params.walk ?? '');
+    const selection = SELECTION_PARAMS.some(name => given.includes(name))
+        ? { ...selectionFromParams(params), walkMinutes }
+        : null;
+    const bad = [...(selection ? badSelectionParams(selection) : []), ...(Number.isNaN(walkMinutes) ? ['walk'] : [])];
     const settings = {};
     for (const [name, read] of Object.entries(SETTING_READERS).filter(([name]) => given.includes(name))) {
         const value = read(params[name] ?? '');

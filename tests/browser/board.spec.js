@@ -111,12 +111,12 @@ test('a chip or an address switches stops, and the choice survives a restart', a
     await expect(page.getByRole('heading', { level: 1 })).toHaveText(MARKET_SQUARE.name);
 });
 
-test('three long-named stops are all in view, and among many the selected one is', async ({ page, newProfile }) => {
+test('three long-named stops on one street are all in view, and among many the selected one is', async ({
+    page,
+    newProfile,
+}) => {
     const stops = count =>
-        Array.from({ length: count }, (_, i) => ({
-            ...MARKET_SQUARE,
-            customName: `Spring Garden Rd Before Robie St ${i}`,
-        }));
+        Array.from({ length: count }, (_, i) => ({ ...MARKET_SQUARE, name: `Spring Garden Rd Before ${i}th St` }));
     const chips = view => view.locator('[aria-current]');
     const inView = { ratio: 0.99 };
 

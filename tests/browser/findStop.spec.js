@@ -71,7 +71,7 @@ test.describe('near Market Square', () => {
         const { x, y, width, height } = await page.getByTestId('map').boundingBox();
         await page.mouse.move(x + 20, y + height / 2);
         await page.mouse.down();
-        await page.mouse.move(x + width - 80, y + height / 2, { steps: 10 });
+        await page.mouse.move(x + width - 140, y + height / 2, { steps: 10 });
         await page.mouse.up();
         await button(page, 'Search this area').click();
 

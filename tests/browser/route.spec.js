@@ -169,6 +169,7 @@ test('Line Map fades past the stop, and its stops open their cards', async ({ pa
 });
 
 test('the map zooms by wheel and buttons, and its stops open by keyboard', async ({ page }) => {
+    await page.setViewportSize({ width: 600, height: 1100 });
     await page.goto(lineMap('7'));
     await press(page, 'My stop');
     const gap = async () =>

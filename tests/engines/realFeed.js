@@ -6,7 +6,6 @@ import { streetSteps } from '../../lib/map/streets.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
 import { branchesAt } from '../../lib/route/branches.js';
 import { describeBuses } from '../../lib/route/buses.js';
-import { inkLines } from '../../lib/route/inks.js';
 import { mapLines } from '../../lib/route/mapLines.js';
 import { layOutSchematic } from '../../lib/route/schematic.js';
 import { runToEnd } from '../../lib/steps.js';
@@ -15,6 +14,7 @@ import { nearbyStops } from '../../lib/stops/nearby.js';
 import { resolveTarget } from '../../lib/stops/refind.js';
 import { watchedFields } from '../../lib/stops/savedStop.js';
 import { searchStops } from '../../lib/stops/search.js';
+import { watchedLines } from '../../lib/stops/watchedLines.js';
 import { chooseLanguage } from '../../lib/text/index.js';
 import { openTimetable } from '../../lib/timetable/Timetable.js';
 import { layoutRows } from '../../lib/wall/rowLayout.js';
@@ -49,8 +49,8 @@ test('streets', () => expect(runToEnd(streetSteps(timetable)).map(path => path.p
 
 for (const language of ['es', 'en']) {
     compare(`the board and the wall in ${language}`, selection => {
-        chooseLanguage([language]);
-        const { board } = describeBoard({ ...state, target: selection });
+        chooseLanguage([language], { twelveHours: language === 'es' });
+        const { board } = describeBoard({ ...state, target: { ...selection, walkMinutes: 7 } });
         return [board, layoutRows(board.rows, { width: 1200, height: 700 }), towardsFrom(timetable, selection.stopKey)];
     });
 }
@@ -62,10 +62,7 @@ compare('finding a stop again', saved => resolveTarget(timetable, { ...saved, st
 compare('buses', selection => describeBuses({ ...state, selection }).map(({ branch, ...bus }) => bus));
 compare('the route', selection => {
     const branches = branchesAt(timetable, selection);
-    const lines = inkLines(
-        selection.lineIds.map(id => timetable.line(id)),
-        '#ffffff',
-    );
+    const lines = watchedLines(timetable, selection.lineIds);
     return [layOutSchematic(branches, selection.stopKey).tracks, mapLines(branches, lines)];
 });
 test('the snapshot', () => {

@@ -5,7 +5,7 @@ import { runsAt } from '../../lib/demo/runs.js';
 const TWO_HOURS = 7200;
 
 /** The stop's part of a SavedStop, with the lines that a test asks for. */
-function demoStop(stopKey, lineIds) {
+export function demoStop(stopKey, lineIds) {
     const { name, code, lat, lon } = STOPS.find(stop => stop.id === stopKey);
     return { regionId: 'demo', stopKey, name, code: String(code), lat, lon, lineIds };
 }

@@ -1,7 +1,9 @@
 import bindings from 'gtfs-realtime-bindings';
 
 import { lineArrivals } from '../../lib/arrivals/arrivals.js';
+import { describeBoard } from '../../lib/board/board.js';
 import { NO_FEED } from '../../lib/freshness/status.js';
+import { receiveAlerts } from '../../lib/realtime/alerts.js';
 import { receiveRealtime } from '../../lib/realtime/receive.js';
 import { describeBuses } from '../../lib/route/buses.js';
 import { openZip } from './openZip.js';
@@ -67,6 +69,15 @@ export const update = (trip, stopTimeUpdate = [], more) => ({
     tripUpdate: { trip: descriptor(trip), stopTimeUpdate, ...more },
 });
 export const vehicle = (trip, more) => ({ vehicle: { trip: descriptor(trip), ...more } });
+export const skips = stopId => ({ stopId, scheduleRelationship: 'SKIPPED' });
+/** An alert entity whose `text` is a string, or maps languages to texts. */
+export function alert(text, informedEntity, more) {
+    const translation =
+        typeof text === 'string'
+            ? [{ text }]
+            : Object.entries(text).map(([language, each]) => ({ language, text: each }));
+    return { alert: { headerText: { translation }, informedEntity: [informedEntity].flat(), ...more } };
+}
 export const late = (stopId, delay) => ({ stopId, arrival: { delay } });
 export const due = (stopId, time, date) => ({ stopId, arrival: { time: posix(time, date) } });
 
@@ -105,3 +116,11 @@ export const stateOf = (timetable, realtime, now, feed) => ({
 
 export const busesAt = (timetable, realtime, now, stopKey = 'C', directions) =>
     describeBuses({ ...stateOf(timetable, realtime, now), selection: { stopKey, lineIds: ['R'], directions } });
+
+/** Cedar's Board at `time`, after one fetch of `entities`, which may include alerts. */
+export function wholeBoardAt(timetable, time, entities = [], { target, feed, ...options } = {}) {
+    const now = at(time);
+    const alerts = receiveAlerts({ alerts: feedOf(entities), now });
+    const state = stateOf(timetable, afterFetches(timetable, [time, ...entities]), now, { alerts, ...feed });
+    return describeBoard({ ...state, ...options, target: { stopKey: 'C', lineIds: ['R'], ...target } }).board;
+}

@@ -24,6 +24,8 @@ test("a stop saved in Halifax shows the agency's own prediction", async ({ page,
 
     await page.goto(`/stop?region=halifax&stop=${arrival.stopId}`);
     await page.getByRole('button', { name: 'Set up this stop' }).click();
+    await expect(page.getByRole('checkbox').first()).toBeVisible();
+    for (const box of await page.getByRole('checkbox').all()) await box.setChecked(false);
     await page
         .getByRole('checkbox')
         .filter({ has: page.getByText(arrival.lineId, { exact: true }) })

@@ -12,6 +12,8 @@ export const storedStops = page =>
 /** Saves one of the demo town's stops through Choose Lines, and waits for its board. */
 export async function saveStop(page, { stopKey, name, lineIds }) {
     await page.goto(`/lines?region=demo&stop=${stopKey}`);
+    await expect(page.getByRole('checkbox').first()).toBeVisible();
+    for (const box of await page.getByRole('checkbox').all()) await box.setChecked(false);
     for (const lineId of lineIds) await lineBox(page, lineId).click();
     await button(page, 'Save').click();
     await expect(boardTitle(page)).toHaveText(name);

@@ -50,7 +50,7 @@ test('a nearby stop is opened, set up, and then listed as saved', async () => {
         </PaperProvider>,
     );
 
-    for (const text of ['100 m', 'Set up this stop', '1', 'Save']) {
+    for (const text of ['100 m', 'Set up this stop', 'Save']) {
         fireEvent.press(await screen.findByText(text, {}, PATIENCE));
     }
 

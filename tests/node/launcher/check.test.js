@@ -92,6 +92,7 @@ describe('the command', () => {
                     /^Trip updates: [\d.]+ kB, \d+ s old, (\d+) trips, \1 in the timetable \(100%\)$/,
                 ),
                 expect.stringMatching(/^Vehicle positions: [\d.]+ kB, \d+ s old, \d+ vehicles?$/),
+                'Alerts: none listed',
                 'No problems found.',
             ],
         });
@@ -109,6 +110,7 @@ describe('the command', () => {
             '  Problem: The server answered with error 403.',
             expect.stringMatching(/^Trip updates: [\d.]+ kB, \d+ s old$/),
             'Vehicle positions: none listed',
+            'Alerts: none listed',
         ]);
     });
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 
 import { toArrival } from '../../../lib/arrivals/arrivals.js';
-import { describeRows } from '../../../lib/board/wording.js';
+import { describeRow } from '../../../lib/board/rows.js';
 import { Fault } from '../../../lib/Fault.js';
 import {
     afterFetches,
@@ -51,7 +51,9 @@ const FEED = feedOf(
 function expectBoard(timetable, realtime) {
     if (!timetable.line('R')) return;
     const line = lineAt(timetable, realtime, NOW);
-    const rows = describeRows({ timetable, selection: { stopKey: 'C' }, lines: [line], now: NOW });
+    const rows = [
+        describeRow({ timetable, realtime, selection: { stopKey: 'C' }, now: NOW }, line, timetable.line('R')),
+    ];
     const buses = busesAt(timetable, realtime, NOW);
     const arrivals = line.calls.map(call => toArrival(call, NOW));
 

@@ -1,4 +1,5 @@
-import { wholeMinutesLeft, describeRows } from '../../../lib/board/wording.js';
+import { describeRow } from '../../../lib/board/rows.js';
+import { wholeMinutesLeft } from '../../../lib/board/wording.js';
 import {
     afterFetches,
     along,
@@ -22,8 +23,9 @@ const near = (stops, speed) => bus({ position: { ...along(stops), speed } });
 
 function rowAt(timetable, time, entities = [], stopKey = 'C', muted = false) {
     const now = at(time);
-    const lines = [lineAt(timetable, afterFetches(timetable, [time, ...entities]), now, stopKey)];
-    return describeRows({ timetable, selection: { stopKey }, lines, now, muted })[0];
+    const realtime = afterFetches(timetable, [time, ...entities]);
+    const query = { timetable, realtime, selection: { stopKey }, now, muted };
+    return describeRow(query, lineAt(timetable, realtime, now, stopKey), timetable.line('R'));
 }
 
 describe('where the bus is, seen from Dock', () => {
@@ -167,7 +169,7 @@ describe('wording', () => {
     test('a row is spoken as one sentence, which names a second bus’s other headsign', () => {
         const timetable = timetableOf(tripTables(['t1', '08:00'], ['t2', '08:20', 'ABCD']));
         expect(rowAt(timetable, '08:02', [update('t1', [late('A', 60)])]).spoken).toBe(
-            'Line 7 to Elm: in 9 minutes, live, 1 stop away; then to Dock in 28 minutes, scheduled.',
+            'Line 7 to Elm: in 9 minutes, live, 1 stop away; then to Dock in 28 minutes, scheduled, last bus.',
         );
     });
 });

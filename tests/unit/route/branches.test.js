@@ -3,13 +3,14 @@ import { getDistance } from 'geolib';
 import { demoFeed } from '../../../lib/demo/feeds.js';
 import { unproject } from '../../../lib/map/projection.js';
 import { routeOf } from '../../../lib/route/branches.js';
+import { selectionToParams } from '../../../lib/stops/selection.js';
 import { mapLines } from '../../../lib/route/mapLines.js';
 import { openZip } from '../../support/openZip.js';
 import { CENTRAL_STATION, MARKET_SQUARE } from '../../support/demoTown.js';
 
 const timetable = openZip(demoFeed('static', Date.UTC(2026, 2, 10)));
 const route = (stopKey, lineIds, directions) =>
-    routeOf(timetable, { regionId: 'demo', stopKey, lineIds, directions }, 0);
+    routeOf(timetable, selectionToParams({ regionId: 'demo', stopKey, lineIds, directions }), 0);
 const headsigns = ({ branches }) => branches.map(branch => branch.pattern.headsign);
 
 describe('routeOf', () => {

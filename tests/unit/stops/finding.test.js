@@ -3,7 +3,7 @@ import { getDistance } from 'geolib';
 
 import { badgeLines, directionChoices, stopAddress, towardsFrom } from '../../../lib/stops/describeStop.js';
 import { findResults } from '../../../lib/stops/findResults.js';
-import { choiceStillOffered, NO_LINES, withDirection, withLineToggled } from '../../../lib/stops/lineChoice.js';
+import { choiceStillOffered, firstChoice, withDirection, withLineToggled } from '../../../lib/stops/lineChoice.js';
 import { nearbyStops, regionAt } from '../../../lib/stops/nearby.js';
 import { matchingRegions } from '../../../lib/stops/regionList.js';
 import { searchStops } from '../../../lib/stops/search.js';
@@ -164,7 +164,11 @@ describe('describing a stop', () => {
 
 describe('choosing lines', () => {
     test('a fourth line is refused until one is unticked, which also forgets its direction', () => {
-        const three = withDirection(['a', 'b', 'c'].reduce(withLineToggled, NO_LINES), 'b', 0);
+        const three = withDirection(
+            ['a', 'b', 'c'].reduce(withLineToggled, firstChoice({ lineIds: [...'abcd'] })),
+            'b',
+            0,
+        );
 
         expect(withLineToggled(three, 'd')).toBeNull();
         expect(['b', 'd'].reduce(withLineToggled, three)).toEqual({ lineIds: ['a', 'c', 'd'], directions: {} });

@@ -35,6 +35,7 @@ const anyRow = fc
         line: fc.record({ shortName: anyText(30) }),
         headsign: anyText(60),
         arrivals: fc.array(anyArrival, { maxLength: 2 }),
+        via: fc.option(anyText(30)),
         notes: fc.array(anyText(20), { maxLength: 2 }),
     })
     .map(row => ({ ...row, empty: row.arrivals.length ? null : { title: 'No buses soon', detail: 'Mon 06:10' } }));
@@ -42,15 +43,24 @@ const anyScreen = fc
     .record({ width: fc.integer({ min: 320, max: 3840 }), height: fc.integer({ min: 320, max: 3840 }) })
     .filter(({ width, height }) => width / height < 4 && height / width < 4);
 
-const bodyOf = (screen, extras) => layoutFrame(screen, { title: 'Market Square', ...extras }).body;
+const bodyOf = (screen, extras) =>
+    layoutFrame(screen, { title: 'Market Square', clock: { figure: '08:00' }, ...extras }).body;
 
-function extentOf({ shape, gap, badge, headsign, wordsWidth, status, next, nextHeight, second, secondWidth }, empty) {
+function extentOf(
+    { shape, gap, badge, headsign, under, wordsWidth, status, next, nextHeight, second, secondWidth },
+    empty,
+) {
     const secondHeight = second?.height ?? 0;
     const beside = empty || shape === 'tall' ? 0 : gap + secondWidth;
     if (shape === 'wide') {
         return {
             width: badge.width + gap + wordsWidth + gap + next.width + beside,
-            height: Math.max(badge.height, headsign.height + status.height, next.height, secondHeight),
+            height: Math.max(
+                badge.height,
+                headsign.height + (under?.height ?? 0) + status.height,
+                next.height,
+                secondHeight,
+            ),
         };
     }
     const first = Math.max(next.height, nextHeight) + status.height;
