@@ -15,6 +15,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Crash from './components/Crash';
 import AwakeForDownload from './components/importer/AwakeForDownload';
 import ImportHost from './components/importer/ImportHost';
+import { LINKING } from './components/linking';
 import { screens } from './components/screens';
 import GestureRoot from './components/ui/GestureRoot';
 import Glyph from './components/ui/Glyph';
@@ -36,13 +37,6 @@ const FONT_FILES = {
     [FONT.heavy]: Inter_800ExtraBold,
 };
 const PAPER_SETTINGS = { icon: props => <Glyph {...props} /> };
-const LINKING = {
-    prefixes: ['busboard://'],
-    config: {
-        initialRouteName: screens[0].name,
-        screens: Object.fromEntries(screens.map(({ name, path }) => [name, path])),
-    },
-};
 
 // After a crash, the address that led to it is not opened again.
 const AT_HOME = { routes: [{ name: screens[0].name }] };

@@ -40,6 +40,7 @@ const locationPlugin = reason => [
 const phonePlugins = (appId, appGroup) => [
     locationPlugin(LOCATION_REASON.en),
     './plugins/withWidgetTimeline.js',
+    './plugins/withWholeScreenOnOldAndroid.js',
     [
         'expo-widgets',
         {

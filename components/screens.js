@@ -19,6 +19,7 @@ const handheldScreens = [
     { name: 'Widget', path: 'widget', getComponent: () => require('./widgets/WidgetScreen').default },
     { name: 'Settings', path: 'settings', getComponent: () => require('./settings/SettingsScreen').default },
     { name: 'About', path: 'about', getComponent: () => require('./settings/AboutScreen').default },
+    { name: 'NotFound', path: '*', getComponent: () => require('./NotFoundScreen').default },
 ];
 
 /** This device's screens, home first. */

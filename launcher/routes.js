@@ -21,10 +21,18 @@ const FAULT_PATH = '/demo/fault/';
 const notFound = (request, response) => replyText(response, 404, t('command.reply.notFound'));
 const wrongMethod = (response, Allow) => replyText(response, 405, t('command.reply.method', { Allow }), { Allow });
 
+/** sirv leaves a file open when its reader drops the connection. */
+function closeWith(socket, file) {
+    const close = () => file.destroy();
+    socket.setMaxListeners(0).once('close', close);
+    file.once('close', () => socket.off('close', close));
+    if (socket.destroyed) close();
+}
+
 /** The launcher's answer to every request. */
-export function createRoutes({ host, regions, syncDir, demoServer }) {
+export function createRoutes({ host, regions, syncDir, demoServer, now }) {
     const names = ownNames(host, hostname());
-    const { handlers, pageRegions } = feedRoutes(regions, demoServer);
+    const { handlers, pageRegions } = feedRoutes(regions, demoServer, now);
     const handleSync = createSyncHandler({ syncDir });
     // `dev` reads the folder on each request, so a rebuild needs no restart.
     const serveApp = sirv(WEB_BUILD, { dev: true, etag: true, single: true, onNoMatch: notFound });
@@ -57,6 +65,7 @@ export function createRoutes({ host, regions, syncDir, demoServer }) {
             response.writeHead(200, { 'Content-Type': 'application/json', 'Cache-Control': 'no-cache' });
             return response.end(JSON.stringify(pageRegions));
         }
+        response.once('pipe', file => closeWith(request.socket, file));
         serveApp(request, response);
     };
 }

@@ -7,6 +7,7 @@ import open from 'open';
 
 import { Fault } from '../lib/Fault.js';
 import { t } from '../lib/text/index.js';
+import { greeting } from './greeting.js';
 import { ROOT, WEB_BUILD } from './packageInfo.cjs';
 import { readRegions } from './regions.js';
 import { DEFAULT_HOST, startLauncher } from './server.js';
@@ -51,8 +52,7 @@ export async function serveCommand(argv) {
     ensureWebBuild();
 
     const { url, otherUrls } = await startLauncher({ port, host: values.host, regions, syncDir });
-    console.log(t('command.ready', { url }));
-    otherUrls.forEach(other => console.log(t('command.alsoAt', { url: other })));
+    console.log(greeting(url, otherUrls));
 
     if (!values['no-open']) await open(url).catch(() => console.error(t('command.noBrowser')));
 }

@@ -25,7 +25,7 @@ function reachableAt({ address, port }) {
  */
 export async function startLauncher({ port = 0, host = DEFAULT_HOST, regions = [], syncDir, now = Date.now } = {}) {
     const demoServer = createDemoServer(now);
-    const route = createRoutes({ host, regions, syncDir, demoServer });
+    const route = createRoutes({ host, regions, syncDir, demoServer, now });
     // A reply that fails part-way is broken off, so that the page cannot take it for a whole one.
     const server = createServer((request, response) => route(request, response).catch(() => response.destroy()));
 

@@ -26,7 +26,7 @@ function fitFigures(size, width) {
 
 function Figure({ arrival: { figure, unit, missed }, size, testID }) {
     const { colors } = useTheme();
-    const type = { color: missed ? colors.outline : colors.text };
+    const type = { color: missed ? colors.faded : colors.text };
 
     return (
         <View style={styles.baseline}>

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { refreshRegion } from '../../lib/state/feeds';
 import { recheckLocation } from '../../lib/state/location';
-import { selectStop } from '../../lib/state/savedStops';
+import { selectStop, useSavedStops } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';
 import { editParams, stopTitle } from '../../lib/stops/savedStop';
 import { lineMapParams, selectionToParams } from '../../lib/stops/selection';
@@ -30,6 +30,7 @@ const FIXED_BARS_FROM = 500;
 /** A saved stop's board. */
 export default function StopBoard({ stop }) {
     const { navigate } = useNavigation();
+    const stops = useSavedStops();
     const active = useIsFocused();
     const board = useBoard(stop, { active });
     const { twoPanes, width: screenWidth, height, textScale } = useScreenSize();
@@ -72,6 +73,7 @@ export default function StopBoard({ stop }) {
             />
             {!twoPanes && (
                 <StopChips
+                    stops={stops}
                     selectedId={stop.id}
                     style={styles.spaced}
                     onSelect={selectStop}

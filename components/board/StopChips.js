@@ -2,7 +2,6 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { useSavedStops } from '../../lib/state/savedStops';
 import { useStopHints } from '../../lib/state/stopHints';
 import { chipLabels } from '../../lib/stops/tellApart';
 import { t } from '../../lib/text';
@@ -39,10 +38,9 @@ function Chip({ lines, current, ...props }) {
     );
 }
 
-/** One chip for each saved stop, with the selected one in view, and with `onAdd`, a button to add another. */
-export default function StopChips({ selectedId, onSelect, onAdd, style }) {
+/** One chip for each stop, with the selected one in view, and with `onAdd`, a button to add another. */
+export default function StopChips({ stops, selectedId, onSelect, onAdd, style }) {
     const { colors } = useTheme();
-    const stops = useSavedStops();
     const labels = chipLabels(stops, useStopHints(stops));
     const strip = useRef(null);
     const [widths, setWidths] = useState(new Map());

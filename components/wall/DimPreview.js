@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { t } from '../../lib/text';
+import { lookOf } from '../../lib/wall/dimming';
 import Glyph from '../ui/Glyph';
 import { RADIUS, SPACE, WALL_COLORS } from '../ui/theme';
 
@@ -30,7 +31,7 @@ export default function DimPreview({ percent }) {
     return (
         <View aria-hidden style={styles.pair}>
             <Sample label={t('wall.settings.previewDay')} opacity={1} />
-            <Sample label={t('wall.settings.previewNight')} opacity={percent / 100} testID="dim-preview" />
+            <Sample label={t('wall.settings.previewNight')} opacity={lookOf(percent / 100)} testID="dim-preview" />
         </View>
     );
 }

@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { isInFront, onFrontChange } from '../../lib/device/backlight';
 import { borrowBrightness, dimBacklight, giveBrightnessBack } from '../../lib/state/wallBrightness';
+import { lookOf } from '../../lib/wall/dimming';
 import { WALL_COLORS } from '../ui/theme';
 
 const FADE_DOWN_MS = 1500;
@@ -38,7 +39,8 @@ function BacklightDim({ level, dimmed }) {
 
 function OverlayDim({ level, dimmed }) {
     const depth = useFade(dimmed);
-    const fade = useAnimatedStyle(() => ({ opacity: depth.get() * (1 - level) }), [level]);
+    const darkest = 1 - lookOf(level);
+    const fade = useAnimatedStyle(() => ({ opacity: depth.get() * darkest }), [darkest]);
 
     return <Animated.View testID="dim-overlay" style={[StyleSheet.absoluteFill, styles.overlay, fade]} />;
 }

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { usesTwelveHours } from '../../lib/text';
+import { clockTime } from '../../lib/time';
 import { timeText } from '../../lib/wall/wording';
 import PillButton from '../ui/PillButton';
 
@@ -15,9 +15,10 @@ export default function TimeField({ label, value, onChange }) {
     const { default: DateTimePicker, DateTimePickerAndroid } = pickers();
     const picker = {
         mode: 'time',
-        // Any date will do on which no clocks change.
-        value: dayjs(`2001-01-15T${value}`).toDate(),
-        onValueChange: (_, date) => onChange(dayjs(date).format('HH:mm')),
+        // Hermes and the picker may disagree about a zone's offset, but not about this one's.
+        timeZoneName: 'UTC',
+        value: new Date(`2001-01-15T${value}:00Z`),
+        onValueChange: (_, date) => onChange(clockTime(date.getTime(), 'UTC')),
     };
 
     if (Platform.OS === 'android') {

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../lib/text';
 import { layoutFrame } from '../../lib/wall/frameLayout';
+import { describeClock } from '../../lib/wall/wording';
 import Glyph from '../ui/Glyph';
 import Tag from '../ui/Tag';
 import { FONT, WALL_COLORS } from '../ui/theme';
@@ -41,11 +42,12 @@ function Leave({ layout: { words, mark, iconSize, stacked, height } }) {
     );
 }
 
-/** The stop and the clock over a Board's lines, or over `message` when there is one. `notes` are sentences for the foot. */
-export default function WallFrame({ title = t('wall.title'), clock, board = {}, notes = [], message }) {
+/** The stop and the clock over a Board's lines, or over `message` when there is one. `note` is for the foot. */
+export default function WallFrame({ title = t('wall.title'), clock: time, board = {}, note, message }) {
     const { demo, banner, leave, rows, alerts = [] } = message ? { demo: board.demo } : board;
     const window = useWindowDimensions();
     const { top, right, bottom, left } = useSafeAreaInsets();
+    const clock = describeClock(time, board.timezone);
     const demoLabel = demo ? t('common.demo') : null;
     const layout = layoutFrame(
         { width: window.width - left - right, height: window.height - top - bottom },
@@ -56,7 +58,7 @@ export default function WallFrame({ title = t('wall.title'), clock, board = {}, 
             banner,
             leave,
             hasAlert: alerts.some(alert => !alert.dismissed),
-            footnote: notes.filter(Boolean).join(' '),
+            footnote: note,
         },
     );
 

@@ -22,7 +22,7 @@ function OutlineBadge({ line, layout: { width, height, border, radius, name } })
 }
 
 function Figure({ arrival: { figure, unit, missed }, layout: { fontSize, unitSize }, ink, testID }) {
-    const color = missed ? WALL_COLORS.outline : ink;
+    const color = missed ? WALL_COLORS.faded : ink;
 
     return (
         <View style={[styles.figure, { gap: unitSize * 0.28 }]}>

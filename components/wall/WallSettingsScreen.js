@@ -1,10 +1,10 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useSelectedStop } from '../../lib/state/savedStops';
+import { enableWall } from '../../lib/state/wall';
 import { stopTitle } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';
-import { wallAddress } from '../../lib/wall/address';
 import { dimsOnlyWhilePaused, endsNextDay, hasPause } from '../../lib/wall/schedule';
 import { DIM_LEVELS } from '../../lib/wall/settings';
 import { describeSettings } from '../../lib/wall/wording';
@@ -12,6 +12,7 @@ import Panel from '../ui/Panel';
 import PillButton from '../ui/PillButton';
 import ScreenFrame from '../ui/ScreenFrame';
 import { SPACE } from '../ui/theme';
+import AddressPanel from './AddressPanel';
 import DimPreview from './DimPreview';
 import LevelSlider from './LevelSlider';
 import { DayPicker, Help, SwitchRow, TimePair } from './SettingsControls';
@@ -66,21 +67,15 @@ function DimmingPanel({ form }) {
     );
 }
 
-function AddressPanel({ stop, settings }) {
-    return (
-        <Panel title={t('wall.settings.address')}>
-            <Help>{t('wall.settings.addressHelp')}</Help>
-            <Text testID="wall-address" variant="bodyMedium" selectable>
-                {window.location.origin + wallAddress(stop, settings)}
-            </Text>
-        </Panel>
-    );
-}
-
 export default function WallSettingsScreen({ navigation }) {
     const stop = useSelectedStop();
     const form = useWallForm();
-    const { values, isSound, change } = form;
+    const { values, isSound } = form;
+
+    function start() {
+        enableWall(true, { saved: stop.id });
+        navigation.navigate('Wall', { saved: stop.id });
+    }
 
     const footer = (
         <>
@@ -88,13 +83,7 @@ export default function WallSettingsScreen({ navigation }) {
                 {isSound ? describeSettings(values) : t('wall.settings.unfinished')}
             </Text>
             {stop ? (
-                <PillButton
-                    tone="strong"
-                    icon="play"
-                    label={t('wall.start')}
-                    disabled={!isSound}
-                    onPress={() => navigation.navigate('Wall', { saved: stop.id })}
-                />
+                <PillButton tone="strong" icon="play" label={t('wall.start')} disabled={!isSound} onPress={start} />
             ) : (
                 <PillButton
                     tone="strong"
@@ -117,12 +106,12 @@ export default function WallSettingsScreen({ navigation }) {
                     label={t('wall.title')}
                     help={t('wall.settings.enabledHelp')}
                     value={values.enabled}
-                    onChange={enabled => change('enabled', enabled)}
+                    onChange={enabled => enableWall(enabled)}
                 />
             </Panel>
             <SchedulePanel form={form} />
             <DimmingPanel form={form} />
-            {Platform.OS === 'web' && stop && isSound && <AddressPanel stop={stop} settings={values} />}
+            {stop && isSound && <AddressPanel stop={stop} settings={values} />}
         </ScreenFrame>
     );
 }

@@ -1,12 +1,12 @@
-import { useWall } from '../../lib/state/wall';
+import { wallToResume } from '../../lib/state/wall';
 
 /** Reopens the wall board after a restart, unless a link asked for something in particular. */
 export function resumeWall(navigation) {
-    const { settings, address } = useWall.getState();
+    const address = wallToResume();
     const route = navigation.getCurrentRoute();
     const isPlainStart = route?.name === 'Board' && Object.keys(route.params ?? {}).length === 0;
 
-    if (settings.enabled && isPlainStart && navigation.getRootState().routeNames.includes('Wall')) {
+    if (address && isPlainStart && navigation.getRootState().routeNames.includes('Wall')) {
         navigation.navigate('Wall', address);
     }
 }

@@ -2,9 +2,11 @@ import axios from 'axios';
 import { Platform } from 'react-native';
 
 import { version } from '../../package.json';
+import { CLIENT_HEADER } from '../feeds/kinds';
+import { newId } from './ids';
 
-// One agency refuses the platforms' default. A browser sets its own, and the launcher sends this for it.
-const HEADERS = Platform.OS === 'web' ? {} : { 'User-Agent': `bus-board/${version}` };
+// One agency refuses the platforms' default User-Agent. A browser asks only the launcher, which sends this one for it.
+const HEADERS = Platform.OS === 'web' ? { [CLIENT_HEADER]: newId() } : { 'User-Agent': `bus-board/${version}` };
 const DEMO = 'demo:';
 
 /** A phone has no launcher to serve the demo town, so it makes the same bytes itself. */

@@ -32,3 +32,6 @@ export function sourcesOf(region) {
         return { url, kinds, every: Math.min(...kinds.map(kind => kind.every)) };
     });
 }
+
+/** The request header by which the launcher tells pages apart. Its value is random for each page load, and goes no further. */
+export const CLIENT_HEADER = 'x-board-page';

@@ -90,3 +90,5 @@ export const downloadTimetable = regionId => feeds.of(regionId).keeper.download(
 export const cancelTimetable = regionId => feeds.of(regionId).keeper.cancel();
 
 export const refreshRegion = regionId => feeds.of(regionId).refresh();
+
+export const resumeDownload = regionId => feeds.of(regionId).resumeDownload();

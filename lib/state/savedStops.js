@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { isSameJson } from '../compare';
 import { newId } from '../device/ids';
+import { askToKeepData } from '../device/install';
 import { selectionToParams } from '../stops/selection';
 import { withStopAdded, withStopChanged, withStopDeleted, withStopMoved } from '../sync/edits';
 import { EMPTY_LIST, mergeLists, retireOldTombstones, stopListSchema } from '../sync/stopList';
@@ -67,6 +68,7 @@ export function addStop(watched) {
 
     const { customName, walkMinutes } = watched;
 
+    askToKeepData();
     if (!twin) edit((list, now) => withStopAdded(list, fields, now));
     else if (customName || walkMinutes)
         updateStop(twin.id, { ...(customName && { customName }), ...(walkMinutes && { walkMinutes }) });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { readOwnBrightness, restoreBrightness, setBrightness } from '../device/backlight';
+import { dimmedBrightness, readOwnBrightness, restoreBrightness, setBrightness } from '../device/backlight';
 import { logged } from '../device/log';
 import { createQueue } from '../queue';
 import { createStoredStore } from './stored';
@@ -25,9 +25,9 @@ export const borrowBrightness = () =>
         return own !== null;
     });
 
-/** Sets the backlight `depth` (0 to 1) of the way from the user's brightness down to `level`, and never above it. */
+/** Sets the backlight `depth` (0 to 1) of the way from the user's brightness down to `level` of its light. */
 export const dimBacklight = (level, depth) =>
-    inTurn(own => own !== null && own > level && setBrightness(own + (level - own) * depth));
+    inTurn(own => own !== null && setBrightness(dimmedBrightness(own, 1 + (level - 1) * depth)));
 
 export const giveBrightnessBack = () =>
     inTurn(async own => {

@@ -46,6 +46,9 @@ export const savedStopSchema = v.looseObject({
     updatedAt: stampSchema,
 });
 
+/** What `watchedFields` gives, with its region. */
+export const targetSchema = v.omit(savedStopSchema, ['id', 'customName', 'order', 'createdAt', 'updatedAt']);
+
 export const stopTitle = savedStop => savedStop.customName ?? stopName(savedStop);
 
 /** A saved stop's line by the name that it had when saved. */

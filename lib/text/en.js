@@ -13,6 +13,11 @@ export default {
         detail: 'Your saved stops are safe.',
         back: 'Back to the board',
     },
+    notFound: {
+        title: 'No such page',
+        detail: 'Nothing is at “%{path}”. A wall board’s address begins with /wall.',
+        openWall: 'Open the wall board',
+    },
     storage: {
         unreadable: 'Some stored settings could not be read. A copy of them is kept on this device.',
         unwritable: 'This change could not be stored. Free some space on this device.',
@@ -249,6 +254,7 @@ bus-board --help | --version`,
         alert: 'Alert: %{title}',
         ready: 'Bus Board is at %{url} (Ctrl+C stops it)',
         alsoAt: 'On your network: %{url}',
+        scan: 'Scan this with a phone or tablet to open %{url}:',
         noBrowser: 'No browser could be opened. Open the address above yourself.',
         check: {
             feed: {
@@ -505,6 +511,10 @@ bus-board --help | --version`,
             badTime: 'Enter hours and minutes.',
             unfinished: 'Correct the marked setting to start.',
             address: 'Address for a kiosk',
+            copy: 'Copy',
+            copied: 'The address is copied.',
+            notCopied: 'This browser did not allow it. Select the address and copy it.',
+            addressLost: 'This stop or its lines are not in the current timetable. Choose them again first.',
             addressHelp: 'A browser opened at this address shows this board with no taps.',
         },
         address: {
@@ -513,11 +523,17 @@ bus-board --help | --version`,
             missing: 'The “%{name}” parameter is missing or empty. It needs %{need}.',
             repeated: 'The “%{name}” parameter is given more than once.',
             notHere: 'The “lines” parameter has “%{value}”, which does not call here. This stop has: %{lines}.',
+            noDirection:
+                'The “directions” parameter has “%{value}”, but that line leaves this stop only as %{choices}.',
+            severalStops:
+                'The “stop” parameter “%{value}” is the code of several stops. Use one of these ids: %{choices}.',
+            severalLines:
+                'The “lines” parameter “%{value}” is the name of several lines. Use one of these ids: %{choices}.',
             unknown: 'Unknown parameter, ignored: %{names}.',
             needs: {
                 region: 'the id of a listed region',
-                stop: 'a stop_id from the region’s timetable',
-                lines: 'one to %{max} route ids, as in A,B',
+                stop: 'a stop’s code or stop_id from the region’s timetable',
+                lines: 'one to %{max} lines, by name or route_id, as in 7,22',
                 directions: 'lines from the board, each with 0 or 1, as in A:0',
                 walk: 'a whole number of minutes from 1 to %{longest}',
                 days: 'days from 0 (Sunday) to 6, as in 1,2,3',

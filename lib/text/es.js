@@ -13,6 +13,11 @@ export default {
         detail: 'Tus paradas guardadas están a salvo.',
         back: 'Volver al tablero',
     },
+    notFound: {
+        title: 'Esta página no existe',
+        detail: 'No hay nada en «%{path}». La dirección de un tablero de pared empieza por /wall.',
+        openWall: 'Abrir el tablero de pared',
+    },
     storage: {
         unreadable: 'No se pudieron leer algunos ajustes guardados. Queda una copia en este dispositivo.',
         unwritable: 'No se pudo guardar este cambio. Libera espacio en este dispositivo.',
@@ -248,6 +253,7 @@ bus-board --help | --version`,
         alert: 'Aviso: %{title}',
         ready: 'Bus Board está en %{url} (Ctrl+C lo detiene)',
         alsoAt: 'En tu red: %{url}',
+        scan: 'Escanea esto con un teléfono o una tableta para abrir %{url}:',
         noBrowser: 'No se pudo abrir un navegador. Abre tú la dirección de arriba.',
         check: {
             feed: {
@@ -511,6 +517,10 @@ bus-board --help | --version`,
             badTime: 'Escribe la hora y los minutos.',
             unfinished: 'Corrige el ajuste marcado para empezar.',
             address: 'Dirección para un quiosco',
+            copy: 'Copiar',
+            copied: 'Dirección copiada.',
+            notCopied: 'Este navegador no lo ha permitido. Selecciona la dirección y cópiala.',
+            addressLost: 'Esta parada o sus líneas no están en el horario actual. Elígelas de nuevo primero.',
             addressHelp: 'Un navegador abierto en esta dirección muestra este panel sin tocar nada.',
         },
         address: {
@@ -519,11 +529,17 @@ bus-board --help | --version`,
             missing: 'El parámetro «%{name}» falta o está vacío. Necesita %{need}.',
             repeated: 'El parámetro «%{name}» aparece más de una vez.',
             notHere: 'El parámetro «lines» incluye «%{value}», que no para aquí. Esta parada tiene: %{lines}.',
+            noDirection:
+                'El parámetro «directions» tiene «%{value}», pero esa línea solo sale de esta parada como %{choices}.',
+            severalStops:
+                'El parámetro «stop» «%{value}» es el código de varias paradas. Usa uno de estos identificadores: %{choices}.',
+            severalLines:
+                'El parámetro «lines» «%{value}» es el nombre de varias líneas. Usa uno de estos identificadores: %{choices}.',
             unknown: 'Parámetro desconocido, ignorado: %{names}.',
             needs: {
                 region: 'el id de una región de la lista',
-                stop: 'un stop_id del horario de la región',
-                lines: 'de uno a %{max} ids de línea, como A,B',
+                stop: 'el código o el stop_id de una parada del horario de la región',
+                lines: 'de una a %{max} líneas, por nombre o route_id, como 7,22',
                 directions: 'líneas del panel, cada una con 0 o 1, como A:0',
                 walk: 'un número entero de minutos, de 1 a %{longest}',
                 days: 'días del 0 (domingo) al 6, como 1,2,3',

@@ -1,14 +1,13 @@
-/** A wall board's address: `/wall?region=ID&stop=STOP_ID&lines=A,B`, with any of the settings as further parameters. */
+/** A wall board's address: `/wall?region=ID&stop=STOP&lines=A,B`, with any of the settings as further parameters. */
 
 import { entriesOf } from '../dictionary.js';
-import { MAX_WALK_MINUTES, walkFrom } from '../stops/savedStop.js';
+import { MAX_NAME_LENGTH, MAX_WALK_MINUTES, walkFrom } from '../stops/savedStop.js';
 import { MAX_LINES, selectionFromParams, selectionToParams } from '../stops/selection.js';
 import { t } from '../text/index.js';
-import { isValidSetting } from './settings.js';
+import { DEFAULT_WALL_SETTINGS, isValidSetting } from './settings.js';
 
 const SELECTION_PARAMS = ['region', 'stop', 'lines', 'directions'];
 const LONGEST_QUOTE = 40;
-const SOUND = { problem: null, fatal: false };
 
 const readNumber = text => (/^\d+$/.test(text) ? Number(text) : NaN);
 const readTime = text => text.padStart(5, '0');
@@ -24,7 +23,7 @@ const SETTING_READERS = {
 };
 
 // `saved` names a saved stop in place of a selection. An address opens its board whatever `enabled` says.
-const KNOWN_PARAMS = [...SELECTION_PARAMS, ...Object.keys(SETTING_READERS), 'walk', 'saved', 'enabled'];
+const KNOWN_PARAMS = [...SELECTION_PARAMS, ...Object.keys(SETTING_READERS), 'name', 'walk', 'saved', 'enabled'];
 
 export const shorten = text => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
 
@@ -50,8 +49,9 @@ function badSelectionParams({ regionId, stopKey, lineIds, directions }) {
 }
 
 /**
- * Reads route params into `{ selection, settings, problems, unknown }`. `selection` is null when the address names no
- * stop, `settings` holds only the valid ones given, and `problems` has a sentence for each bad parameter.
+ * Reads route params into `{ selection, details, settings, problems, unknown }`. `selection` is null when the address names
+ * no stop. `details`, which are a SavedStop's name and walk time, and `settings` hold only the valid ones given.
+ * `problems` has a sentence for each bad parameter.
  */
 export function readWallAddress(params = {}) {
     const given = Object.keys(params).filter(name => params[name] !== undefined);
@@ -59,13 +59,13 @@ export function readWallAddress(params = {}) {
     const repeated = given.filter(name => KNOWN_PARAMS.includes(name) && Array.isArray(params[name]));
     if (repeated.length > 0) {
         const problems = repeated.map(name => t('wall.address.repeated', { name }));
-        return { selection: null, settings: {}, problems, unknown };
+        return { selection: null, details: {}, settings: {}, problems, unknown };
     }
 
     const walkMinutes = walkFrom(params.walk ?? '');
-    const selection = SELECTION_PARAMS.some(name => given.includes(name))
-        ? { ...selectionFromParams(params), walkMinutes }
-        : null;
+    const customName = [...(params.name ?? '').trim()].slice(0, MAX_NAME_LENGTH).join('');
+    const details = { ...(customName && { customName }), ...(walkMinutes && { walkMinutes }) };
+    const selection = SELECTION_PARAMS.some(name => given.includes(name)) ? selectionFromParams(params) : null;
     const bad = [...(selection ? badSelectionParams(selection) : []), ...(Number.isNaN(walkMinutes) ? ['walk'] : [])];
     const settings = {};
     for (const [name, read] of Object.entries(SETTING_READERS).filter(([name]) => given.includes(name))) {
@@ -74,36 +74,22 @@ export function readWallAddress(params = {}) {
         else bad.push(name);
     }
 
-    return { selection, settings, problems: bad.map(name => describeBadParam(name, params[name])), unknown };
+    return { selection, details, settings, problems: bad.map(name => describeBadParam(name, params[name])), unknown };
 }
 
-/** The path and query that open this board on another screen. */
-export function wallAddress(selection, settings) {
+/** The path and query that open a target's board on another screen. Settings that have their defaults are left out. */
+export function wallAddress({ customName, walkMinutes, ...selection }, settings) {
+    const inOrder = value => String(Array.isArray(value) ? [...value].sort() : value);
+    const isChosen = name => inOrder(settings[name]) !== inOrder(DEFAULT_WALL_SETTINGS[name]);
     const params = [
-        ...Object.entries(selectionToParams(selection)),
-        ...Object.keys(SETTING_READERS).map(name => [name, settings[name]]),
+        ...Object.entries({ ...selectionToParams(selection), name: customName, walk: walkMinutes }).filter(
+            ([, value]) => value,
+        ),
+        ...Object.keys(SETTING_READERS)
+            .filter(isChosen)
+            .map(name => [name, settings[name]]),
     ];
     const encode = value => encodeURIComponent(value).replaceAll('%2C', ',').replaceAll('%3A', ':');
 
     return `/wall?${params.map(([name, value]) => `${name}=${encode(value)}`).join('&')}`;
-}
-
-/** Checks an address's ids, as `{ problem, fatal }`. A board goes on while it has any line left. */
-export function checkAgainstTimetable({ regionId, stopKey, lineIds }, { timetable, fault }) {
-    if (!timetable) {
-        return fault?.code === 'regionNotListed'
-            ? { fatal: true, problem: describeBadParam('region', regionId) }
-            : SOUND;
-    }
-
-    const stop = timetable.stop(stopKey);
-    if (!stop) return { fatal: true, problem: describeBadParam('stop', stopKey) };
-
-    const strangers = lineIds.filter(lineId => !stop.lineIds.includes(timetable.lineIdOf(lineId)));
-    if (strangers.length === 0) return SOUND;
-
-    return {
-        fatal: strangers.length === lineIds.length,
-        problem: t('wall.address.notHere', { value: shorten(strangers.join(',')), lines: stop.lineIds.join(', ') }),
-    };
 }

@@ -1,10 +1,12 @@
 /** Finds the stop and lines that a wall's address names, by the ids of the feed or the codes and names that people know. */
+import { isSameJson } from '../compare.js';
 import { dictionaryOf, entriesOf } from '../dictionary.js';
 import { directionsOf, towards } from '../stops/describeStop.js';
 import { foldText } from '../stops/foldText.js';
 import { resolveTarget } from '../stops/refind.js';
 import { watchedFields } from '../stops/savedStop.js';
 import { t } from '../text/index.js';
+import { splitLineName, stopName } from '../timetable/names.js';
 import { describeBadParam, shorten } from './address.js';
 
 const refused = problem => ({ target: null, problem });
@@ -46,7 +48,7 @@ export function targetOfAddress(timetable, asked, now) {
     const served = stops.filter(stop => namedAt(stop).some(({ lines }) => lines.length > 0));
     if (stops.length === 0) return refused(describeBadParam('stop', asked.stopKey));
     if (served.length > 1) {
-        const choices = served.map(stop => `${stop.stopKey} (${stop.name})`).join(', ');
+        const choices = served.map(stop => `${stop.stopKey} (${stopName(stop)})`).join(', ');
         return refused(t('wall.address.severalStops', { value: shorten(asked.stopKey), choices }));
     }
 
@@ -78,4 +80,39 @@ export function targetOfAddress(timetable, asked, now) {
     };
     const { selection } = resolveTarget(timetable, ids, now);
     return { target: { regionId: asked.regionId, ...watchedFields(timetable, selection) }, problem };
+}
+
+/**
+ * `targetOfAddress` for a wall that may have found its stop before, as `remembered`. That stands through new ids, as a
+ * saved stop does, until the address can do better: a line that was missing has come, or the stop's code has moved.
+ */
+export function followAddress(timetable, asked, remembered, now) {
+    if (!remembered) return targetOfAddress(timetable, asked, now);
+
+    const { selection, stopLost } = resolveTarget(timetable, remembered.target, now);
+    if (!stopLost && !remembered.problem) return remembered;
+
+    const found = targetOfAddress(timetable, asked, now);
+    const { stopKey, code, lineIds } = found.target ?? {};
+    const isBetter = stopLost
+        ? code === asked.stopKey && code !== stopKey
+        : stopKey === selection.stopKey && lineIds.length > remembered.target.lineIds.length;
+    return isBetter ? found : remembered;
+}
+
+/** A saved stop as an address names it today: by its code and its lines' names wherever those find it, else by ids. */
+export function addressedStop(timetable, saved, now) {
+    const { selection, stopLost } = resolveTarget(timetable, saved, now);
+    if (stopLost || selection.lineIds.length === 0) return null;
+
+    const nameOf = id => (splitLineName(timetable.line(id).shortName).beside ? id : timetable.line(id).shortName);
+    const byNames = {
+        lineIds: selection.lineIds.map(nameOf),
+        directions: dictionaryOf(entriesOf(selection.directions).map(([id, direction]) => [nameOf(id), direction])),
+    };
+    const byCode = { stopKey: timetable.stop(selection.stopKey).code ?? selection.stopKey };
+    const found = ids => targetOfAddress(timetable, { ...selection, ...ids }, now);
+    const plainest = [{ ...byCode, ...byNames }, byNames, byCode].find(ids => isSameJson(found(ids), found({})));
+
+    return { ...selection, ...plainest, customName: saved.customName, walkMinutes: saved.walkMinutes };
 }

@@ -1,5 +1,6 @@
-import { clockText, figureText, timeOfDay } from '../text/clock.js';
+import { clockFigure, clockText, figureText, timeOfDay } from '../text/clock.js';
 import { t } from '../text/index.js';
+import { offsetAt } from '../zones.js';
 
 export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
@@ -35,4 +36,12 @@ export function describePause({ until, weekday }, zone) {
     const time = clockText(until, zone);
 
     return weekday === null ? t('wall.paused', { time }) : t('wall.pausedUntilDay', { time, day: dayName(weekday) });
+}
+
+/** The wall's clock as `{ figure, unit }`. It is in the buses' zone, which it names when the device's own time differs. */
+export function describeClock({ now, zone }, busZone) {
+    const { figure, unit } = clockFigure(now, busZone ?? zone);
+    const place =
+        busZone && offsetAt(now, busZone) !== offsetAt(now, zone) && busZone.split('/').at(-1).replaceAll('_', ' ');
+    return { figure, unit: [unit, place].filter(Boolean).join(' ') || null };
 }

@@ -61,6 +61,9 @@ export async function checkAndroid() {
     const { folder, application, features } = await checkedProject(APPS.android);
 
     assert.deepEqual(features, []);
+    assert.match(readText(folder, MANIFEST), /android:resizeableActivity="@bool\/resizeable"/);
+    assert.match(readText(folder, 'src/main/res/values/resizeable.xml'), />false</);
+    assert.match(readText(folder, 'src/main/res/values-v29/resizeable.xml'), />true</);
     assert.deepEqual(namesOf(application.receiver), ['.widget.NextBus']);
     assert.match(readText(folder, 'src/main/res/xml/widgetprovider_nextbus.xml'), /updatePeriodMillis="1800000"/);
 }

@@ -20,7 +20,7 @@ test('bus-board prints its address, and serves the app at every page path', asyn
 
     try {
         await page.goto(`${url}/no/such/page`);
-        await expect(page.getByRole('button', { name: 'Add your first stop' })).toBeVisible();
+        await expect(page.getByText('Nothing is at “/no/such/page”')).toBeVisible();
 
         expect(await (await request.get(`${url}/regions.json`)).json()).toMatchObject([{ id: 'demo' }]);
         expect((await request.get(`${url}/missing.js`)).status()).toBe(404);

@@ -37,7 +37,7 @@ test('a wall board reopens with the launcher down, from files alone, and goes li
     await launcher.stop();
     await clock.jumpTo(clock.now() + 30 * 60_000);
 
-    await page.goto('/');
+    await page.reload();
     const wall = page.getByTestId('wall-content');
     await expect(wall.getByTestId('line-row')).toHaveCount(3);
     await expect(wall.getByTestId('data-banner')).toBeVisible();

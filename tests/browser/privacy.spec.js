@@ -12,6 +12,7 @@ const HOME_DIGITS = /34\D{1,3}998|39\D{1,3}99[78]/;
 const STOP = `region=testville&stop=${MARKET_SQUARE.stopKey}`;
 /** Each screen's address, and a text that shows once the screen has its data. */
 const TOUR = {
+    '/*': 'No such page',
     '/': 'LIVE',
     '/find': 'Nearby stops',
     [`/stop?${STOP}`]: 'Set up this stop',

@@ -15,27 +15,12 @@ import WallSettingsScreen from '../../components/wall/WallSettingsScreen';
 import { loadStoredState } from '../../lib/state/stored';
 import { startWall, useWall } from '../../lib/state/wall';
 import { MINUTE, SECOND } from '../../lib/time';
+import { backlight, phone, pickTime, resetPhone } from '../support/phone';
 
-const OWN = 0.8;
 const onAndroid = (name, check) => Platform.OS === 'android' && test(name, check);
 
-// The phone: its wake locks, its brightness, and on Android the app's override of that brightness.
-const mockPhone = { locks: new Set(), system: OWN, override: null, adaptive: false, levels: [] };
-
-jest.mock('expo-keep-awake', () => ({
-    activateKeepAwakeAsync: async tag => void mockPhone.locks.add(tag),
-    deactivateKeepAwake: async tag => void mockPhone.locks.delete(tag),
-}));
-jest.mock('expo-brightness', () => ({
-    BrightnessMode: { UNKNOWN: 0, AUTOMATIC: 1, MANUAL: 2 },
-    getSystemBrightnessModeAsync: async () => (mockPhone.adaptive ? 1 : 0),
-    getSystemBrightnessAsync: async () => mockPhone.system,
-    restoreSystemBrightnessAsync: async () => void (mockPhone.override = null),
-    async setBrightnessAsync(level) {
-        mockPhone.levels.push(level);
-        mockPhone[require('react-native').Platform.OS === 'ios' ? 'system' : 'override'] = level;
-    },
-}));
+jest.mock('expo-keep-awake', () => require('../support/phone').keepAwake);
+jest.mock('expo-brightness', () => require('../support/phone').brightness);
 jest.mock('@react-native-community/datetimepicker', () => ({
     __esModule: true,
     default: 'DateTimePicker',
@@ -48,7 +33,21 @@ const Stack = createNativeStackNavigator();
 const navigation = createNavigationContainerRef();
 const appStateListeners = new Set();
 
-const brightness = () => mockPhone.override ?? mockPhone.system;
+const OWN = { slider: 0.8, override: null };
+
+/** The light that reaches the room, through the overlay if there is one. */
+function light() {
+    const overlay = screen.queryByTestId('dim-overlay');
+    return backlight() * (1 - (overlay ? getAnimatedStyle(overlay).opacity : 0)) ** 2.2;
+}
+
+let byDay;
+
+function takePhone(changes) {
+    resetPhone(changes);
+    byDay = backlight();
+}
+
 const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function live(seconds) {
@@ -92,7 +91,7 @@ jest.setTimeout(2 * MINUTE);
 beforeEach(async () => {
     await pass(SECOND);
     useWall.setState(useWall.getInitialState());
-    Object.assign(mockPhone, { system: OWN, override: null, adaptive: false, levels: [] });
+    takePhone();
     AppState.currentState = 'active';
     jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
         appStateListeners.add(listener);
@@ -103,70 +102,77 @@ beforeEach(async () => {
 test('acceptance 7: the keep-awake is held only inside the schedule', async () => {
     await openWall('08:59:50', { start: '07:00', end: '09:00' });
     expect(screen.getAllByTestId('line-row')).toHaveLength(3);
-    expect(mockPhone.locks.size).toBe(1);
+    expect(phone.keptOn).toBe(true);
 
     await live(10);
     expect(screen.getByText('Wall mode paused until 07:00')).toBeOnTheScreen();
-    expect(mockPhone.locks.size).toBe(0);
+    expect(phone.keptOn).toBe(false);
 
     await setAppState('background');
     jest.setSystemTime(Date.parse('2026-03-11T07:20:00Z'));
     await setAppState('active');
     expect(screen.getByText('07:20')).toBeOnTheScreen();
-    expect(mockPhone.locks.size).toBe(1);
+    expect(phone.keptOn).toBe(true);
 });
 
 test('the backlight fades down at night with no overlay, and is left alone by day', async () => {
     await openWall('21:59:50', { dimEnd: '22:01' });
-    expect(mockPhone.levels).toEqual([]);
+    expect(phone.lights).toEqual([]);
 
     await live(12);
-    expect(brightness()).toBeCloseTo(0.3);
-    expect(new Set(mockPhone.levels).size).toBeGreaterThan(5);
-    expect(mockPhone.levels).toEqual([...mockPhone.levels].sort((a, b) => b - a));
+    expect(light() / byDay).toBeCloseTo(0.3, 1);
+    expect(new Set(phone.lights).size).toBeGreaterThan(5);
+    expect(phone.lights).toEqual([...phone.lights].sort((a, b) => b - a));
     expect(screen.queryByTestId('dim-overlay')).toBeNull();
 
     await pass(MINUTE);
     await live(2);
-    expect(mockPhone).toMatchObject({ system: OWN, override: null });
+    expect(phone).toMatchObject(OWN);
 });
 
-test('dimming never brightens a screen', async () => {
-    mockPhone.system = 0.1;
+test.each([
+    ['a slider at half', { slider: 0.5 }],
+    ['a slider at full', { slider: 1 }],
+    ['a slider at its lowest', { slider: 0.02 }],
+    ['adaptive brightness', { adaptive: true }],
+    ['a setting that reads above 1', { scale: 2047 }],
+    ['a longer scale that reads below 1', { scale: 2047, slider: 0.5, maker: 'Xiaomi' }],
+])('with %s, the night has 30%% of the light, and never more than the day', async (_, changes) => {
+    takePhone(changes);
     await openWall('23:00:00');
-    await exit();
 
-    expect(mockPhone.levels.filter(level => level > 0.1)).toEqual([]);
+    expect(light() / byDay).toBeCloseTo(0.3, 1);
+    expect(phone.lights.filter(each => each > byDay * 1.01)).toEqual([]);
+    await exit();
 });
 
 test('a tap lifts the dim while the exit control shows', async () => {
     await openWall('23:00:00');
     fireEvent.press(screen.getByTestId('wall-content'));
     await live(4);
-    expect(brightness()).toBeCloseTo(OWN);
+    expect(light() / byDay).toBeCloseTo(1, 1);
 
     await live(4);
     expect(screen.queryByText('Exit wall mode')).toBeNull();
-    expect(brightness()).toBeCloseTo(0.3);
+    expect(light() / byDay).toBeCloseTo(0.3, 1);
 });
 
 test('exit gives back the brightness and the keep-awake', async () => {
     await openWall('23:00:00');
-    expect(brightness()).toBeCloseTo(0.3);
+    expect(light() / byDay).toBeCloseTo(0.3, 1);
     await exit();
 
-    expect(mockPhone).toMatchObject({ system: OWN, override: null, locks: new Set() });
-    expect(useWall.getState().settings.enabled).toBe(false);
+    expect(phone).toMatchObject({ ...OWN, keptOn: false });
 });
 
 test('the brightness is the user’s as soon as the app starts to leave, and dims again on return', async () => {
     await openWall('23:00:00');
     await setAppState('inactive');
-    expect(mockPhone).toMatchObject({ system: OWN, override: null });
+    expect(phone).toMatchObject(OWN);
 
     await setAppState('active');
     await live(3);
-    expect(brightness()).toBeCloseTo(0.3);
+    expect(light() / byDay).toBeCloseTo(0.3, 1);
 });
 
 test('the brightness comes back on the next start after a crash', async () => {
@@ -179,15 +185,22 @@ test('the brightness comes back on the next start after a crash', async () => {
     await act(loadStoredState);
     startWall();
     await live(1);
-    expect(mockPhone).toMatchObject({ system: OWN, override: null });
+    expect(phone).toMatchObject(OWN);
 });
 
-onAndroid('with adaptive brightness, whose level is unknown, the overlay dims in place of the backlight', async () => {
-    mockPhone.adaptive = true;
-    await openWall('23:00:00');
+onAndroid('the screen is kept on again after Android destroys the activity and keeps the process', async () => {
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await openWall('12:00:00');
+    Object.assign(phone, { hasActivity: false, keptOn: false });
+    screen.unmount();
+    await live(1);
 
-    expect(getAnimatedStyle(screen.getByTestId('dim-overlay')).opacity).toBeCloseTo(0.7);
-    expect(mockPhone.levels).toEqual([]);
+    phone.hasActivity = true;
+    await openWall('12:05:00');
+    expect(phone.keptOn).toBe(true);
+    await exit();
+    expect(phone.keptOn).toBe(false);
+    logged.mockRestore();
 });
 
 onAndroid('the navigation bar is hidden until the back button leaves the wall', async () => {
@@ -198,20 +211,21 @@ onAndroid('the navigation bar is hidden until the back button leaves the wall', 
     await act(async () => listen.mock.calls.findLast(([, onBack]) => onBack()));
     expect(navigation.getCurrentRoute().name).toBe('Board');
     expect(NavigationBar.setHidden).toHaveBeenLastCalledWith(false);
-    expect(mockPhone.locks.size).toBe(0);
+    expect(phone.keptOn).toBe(false);
 });
 
-test('the system’s time picker and slider change the settings', async () => {
-    const halfPastSix = new Date(2001, 0, 15, 6, 30);
+test('the system’s time picker and slider change the settings, whatever offset the picker gives the zone', async () => {
+    let shown;
     await open('WallSettings');
 
     if (Platform.OS === 'android') {
-        DateTimePickerAndroid.open.mockImplementation(picker => picker.onValueChange({}, halfPastSix));
-        fireEvent.press(screen.getByLabelText('Start time, 00:00'));
+        DateTimePickerAndroid.open.mockImplementation(picker => (shown = pickTime(picker, 21, 30)));
+        fireEvent.press(screen.getByLabelText('Dim start, 22:00'));
     } else {
-        fireEvent(screen.getByLabelText('Start time'), 'valueChange', {}, halfPastSix);
+        act(() => void (shown = pickTime(screen.getByLabelText('Dim start').props, 21, 30)));
     }
     fireEvent(screen.getByLabelText('Dim level'), 'valueChange', 45);
 
-    expect(useWall.getState().settings).toMatchObject({ start: '06:30', dimLevel: 45 });
+    expect(shown).toBe('22:00');
+    expect(useWall.getState().settings).toMatchObject({ dimStart: '21:30', dimLevel: 45 });
 });

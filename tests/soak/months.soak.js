@@ -1,7 +1,7 @@
 /** Drives the real feed engine through SOAK_DAYS simulated days, and judges a wall's board every 10 s. */
 import { REPLY_TIMEOUT } from '../../lib/freshness/retry';
 import { DAY, dayAt, HOUR, MINUTE, SECOND } from '../../lib/time';
-import { targetOfAddress } from '../../lib/wall/addressTarget';
+import { followAddress } from '../../lib/wall/addressTarget';
 import { wallPhase } from '../../lib/wall/schedule';
 import { DEFAULT_WALL_SETTINGS } from '../../lib/wall/settings';
 import { createRig } from '../support/rig';
@@ -54,15 +54,16 @@ const wall = {
     },
     follow(now) {
         const paused = wallPhase(SCHEDULE, rig.feeds.boardClock.now(), ZONE).pause !== null;
-        if (timetable() && !wall.remembered) {
-            wall.remembered = targetOfAddress(timetable(), ADDRESS, now).target;
+        const found = timetable() && followAddress(timetable(), ADDRESS, wall.remembered, now);
+        if (found && found !== wall.remembered) {
+            wall.remembered = found;
             wall.board?.close();
             wall.board = null;
         }
         if (paused === !wall.board) return;
 
         wall.board?.close();
-        wall.board = paused ? null : rig.watch(wall.remembered ?? ADDRESS);
+        wall.board = paused ? null : rig.watch(wall.remembered?.target ?? ADDRESS);
         wall.litAt = now;
         if (!paused) rig.feeds.of('soak').resumeDownload();
     },

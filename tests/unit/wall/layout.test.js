@@ -105,6 +105,24 @@ test('with three lines at 1280x800 the next figure is at least 160 px, whatever 
     );
 });
 
+test('a board has one size of headsign, and a line’s number fills its badge', () => {
+    fc.assert(
+        fc.property(fc.array(anyRow, { minLength: 2, maxLength: 3 }), anyScreen, (rows, screen) => {
+            expect(new Set(layoutRows(rows, bodyOf(screen)).map(({ headsign }) => headsign.fontSize)).size).toBe(1);
+        }),
+        { seed: 3, numRuns: 50 },
+    );
+
+    const rows = ['7', '22', '104'].map(shortName => ({
+        line: { shortName },
+        headsign: 'Harbour',
+        arrivals: [{ figure: '4', unit: 'min', tag: 'LIVE' }],
+        notes: [],
+    }));
+    for (const { badge } of layoutRows(rows, bodyOf({ width: 1280, height: 800 })))
+        expect(badge.name.fontSize).toBeGreaterThan(80);
+});
+
 test('nothing changes size as the minutes count down', () => {
     const layoutAt = figure => {
         const row = {
