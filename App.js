@@ -18,7 +18,7 @@ import ImportHost from './components/importer/ImportHost';
 import { LINKING } from './components/linking';
 import { screens } from './components/screens';
 import GestureRoot from './components/ui/GestureRoot';
-import Glyph from './components/ui/Glyph';
+import Glyph, { ICON_FONT } from './components/ui/Glyph';
 import { FONT, THEMES } from './components/ui/theme';
 import ToastHost from './components/ui/ToastHost';
 import { resumeWall } from './components/wall/resumeWall';
@@ -57,6 +57,8 @@ export default function App() {
     const [started, setStarted] = useState(false);
     const [initialState, setInitialState] = useState();
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+    // No screen waits for the icons, but a wall may first need one when the launcher is down.
+    useFonts(ICON_FONT);
     const navigation = useNavigationContainerRef();
     const theme = useChosenTheme();
     const language = useLanguage(state => state.code);

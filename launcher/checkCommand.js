@@ -13,7 +13,7 @@ import { openTimetable } from '../lib/timetable/Timetable.js';
 import { downloadFeed } from './downloadFeed.js';
 import { alertFindings, realtimeFindings, timetableFindings } from './feedFindings.js';
 import { importFile } from './fileSource.js';
-import { readRegions } from './regions.js';
+import { ignoredFields, readRegions } from './regions.js';
 import { printable } from './terminal.js';
 
 const sizeText = bytes =>
@@ -26,7 +26,7 @@ async function findRegion(argv) {
 
     const region = positionals.length === 1 && regions.find(({ id }) => id === positionals[0]);
     if (!region) throw new Fault('check.whichRegion', { ids: regions.map(({ id }) => id).join(', ') });
-    return region;
+    return { region, ignored: await ignoredFields(region.id, values.regions) };
 }
 
 /** Yields `{ name, facts, problems }` for each feed. One that fails does not stop the others. */
@@ -55,13 +55,14 @@ async function* examineFeeds(region, folder) {
 }
 
 export async function checkCommand(argv) {
-    const region = await findRegion(argv);
+    const { region, ignored } = await findRegion(argv);
     const folder = fs.mkdtempSync(path.join(tmpdir(), 'bus-board-'));
     // A zip is large, so it must also go when the user interrupts.
     process.once('exit', () => fs.rmSync(folder, { recursive: true, force: true }));
     process.once('SIGINT', () => process.exit(130));
 
     console.log(printable(region.name));
+    if (ignored.length > 0) console.log(printable(t('command.check.ignored', { fields: ignored.join(', ') })));
     let count = 0;
     for await (const { name, facts, notes = [], problems } of examineFeeds(region, folder)) {
         console.log(`${t(`command.check.feed.${name}`)}: ${facts.join(', ')}`.trimEnd());

@@ -59,14 +59,20 @@ export function parseRegions(list, file) {
     return output;
 }
 
-export async function readRegions(file = BUILT_IN_FILE) {
-    let list;
+async function readList(file) {
     try {
         if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20) throw new Error(`> ${MAX_FILE_MB} MB`);
         // TextDecoder drops the byte order mark that some editors write.
-        list = JSON.parse(new TextDecoder().decode(await readFile(file)));
+        return JSON.parse(new TextDecoder().decode(await readFile(file)));
     } catch (error) {
         throw new Fault('regionsUnreadable', { file, cause: error.message });
     }
-    return parseRegions(list, file);
+}
+
+export const readRegions = async (file = BUILT_IN_FILE) => parseRegions(await readList(file), file);
+
+/** The fields of a listed region that nothing reads, such as a misspelt URL's. A `note` is for people. */
+export async function ignoredFields(id, file = BUILT_IN_FILE) {
+    const written = (await readList(file)).find(region => region.id === id) ?? {};
+    return Object.keys(written).filter(field => field !== 'note' && !Object.hasOwn(regionList.item.entries, field));
 }

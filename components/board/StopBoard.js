@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { refreshRegion } from '../../lib/state/feeds';
 import { recheckLocation } from '../../lib/state/location';
 import { selectStop, useSavedStops } from '../../lib/state/savedStops';
+import { syncNow } from '../../lib/state/sync';
 import { useBoard } from '../../lib/state/useBoard';
 import { editParams, stopTitle } from '../../lib/stops/savedStop';
 import { lineMapParams, selectionToParams } from '../../lib/stops/selection';
@@ -45,6 +46,7 @@ export default function StopBoard({ stop }) {
     async function refresh() {
         setRefreshing(true);
         recheckLocation();
+        syncNow();
         await refreshRegion(stop.regionId);
         setRefreshing(false);
     }
@@ -108,7 +110,7 @@ export default function StopBoard({ stop }) {
                     <PillButton
                         tone="strong"
                         label={t('board.findAgain')}
-                        onPress={() => navigate('FindStop', { region: stop.regionId })}
+                        onPress={() => navigate('FindStop', { region: stop.regionId, replace: stop.id })}
                     />
                 )}
                 {board.pending && active && <TimetableGate regionId={stop.regionId}>{() => null}</TimetableGate>}

@@ -73,7 +73,7 @@ const Marks = memo(function Marks({ landmarks, view, size, onStopPress }) {
                     aria-label={stopName(mark.stop)}
                     onAccessibilityTap={() => onStopPress?.(mark.stop)}
                 >
-                    <MarkDot kind={mark.kind} dot={mark.dot} />
+                    <MarkDot kind={mark.kind} heading={mark.heading} dot={mark.dot} />
                 </Marker>
             )}
         </Fragment>

@@ -7,6 +7,7 @@ import { t } from '../../lib/text';
 import Glyph from '../ui/Glyph';
 import { FONT, RADIUS } from '../ui/theme';
 
+const ARROW = 20;
 const ALIGN = { left: 'flex-start', center: 'center', right: 'flex-end' };
 const FAMILY = { town: FONT.medium, stop: FONT.regular, focus: FONT.heavy };
 
@@ -30,10 +31,27 @@ export function MarkLabel({ mark: { kind, label } }) {
     );
 }
 
-/** A stop's dot, or the pin of the stop in focus. */
-export const MarkDot = memo(function MarkDot({ kind, dot: { width, height } }) {
+/** A stop's dot, or the pin of the stop in focus, with an arrow the way that its buses go. */
+export const MarkDot = memo(function MarkDot({ kind, heading, dot: { width, height } }) {
     const { colors } = useTheme();
-    if (kind === 'focus') return <Glyph name="map-marker" color={colors.accent} size={height} />;
+    if (kind === 'focus') {
+        return (
+            <View>
+                <Glyph name="map-marker" color={colors.accent} size={height} />
+                {heading !== null && (
+                    <View
+                        testID="heading"
+                        style={[
+                            styles.arrow,
+                            { backgroundColor: colors.accent, transform: [{ rotate: `${Math.round(heading)}deg` }] },
+                        ]}
+                    >
+                        <Glyph name="arrow-up-thick" color={colors.onAccent} size={ARROW} />
+                    </View>
+                )}
+            </View>
+        );
+    }
 
     return <View style={[styles.dot, { width, height, backgroundColor: colors.land, borderColor: colors.text }]} />;
 });
@@ -48,5 +66,13 @@ export function UserDot() {
 const styles = StyleSheet.create({
     name: { maxWidth: '100%', paddingHorizontal: 2, borderRadius: 4, overflow: 'hidden' },
     dot: { borderRadius: RADIUS.pill, borderWidth: 2 },
+    arrow: {
+        position: 'absolute',
+        top: 5,
+        alignSelf: 'center',
+        width: ARROW,
+        height: ARROW,
+        borderRadius: RADIUS.pill,
+    },
     user: { width: 24, height: 24, borderWidth: 5 },
 });

@@ -30,6 +30,7 @@ export default function RegionMap({
     cameraKey = JSON.stringify(camera),
     stops = NONE,
     focusStopKey,
+    focusHeading = null,
     lines = NONE,
     pins = NONE,
     userPosition,
@@ -46,8 +47,8 @@ export default function RegionMap({
     const ground = useMemo(() => ({ basemap, streets, colors }), [basemap, streets, colors]);
     const landmarks = useMemo(() => {
         const points = stops.map(stop => ({ ...project(stop.lat, stop.lon), stop }));
-        return { stops: points, towns: basemap.towns, focusStopKey, textScale };
-    }, [stops, basemap, focusStopKey, textScale]);
+        return { stops: points, towns: basemap.towns, focusStopKey, focusHeading, textScale };
+    }, [stops, basemap, focusStopKey, focusHeading, textScale]);
     const placedPins = useMemo(() => {
         const user = userPosition ? [{ ...userPosition, key: 'user', element: <UserDot /> }] : [];
         return [...user, ...pins].map(pin => ({ ...pin, ...project(pin.lat, pin.lon) }));

@@ -49,7 +49,7 @@ const Marks = memo(function Marks({ landmarks, view, size, windowSize, onStopPre
     const marks = marksIn(landmarks, boxInView(view, size), view.scale);
 
     function drawDot(mark) {
-        const dot = <MarkDot kind={mark.kind} dot={mark.dot} />;
+        const dot = <MarkDot kind={mark.kind} heading={mark.heading} dot={mark.dot} />;
         if (!onStopPress || !isInReach(toScreen(mark, view, windowSize), windowSize)) return dot;
 
         return (

@@ -3,6 +3,7 @@ import { Text, useTheme } from 'react-native-paper';
 
 import licences from '../../data/licences.json';
 import { useRegions } from '../../lib/state/regions';
+import { matchingRegions } from '../../lib/stops/regionList';
 import { t } from '../../lib/text';
 import { version } from '../../package.json';
 import MutedText from '../ui/MutedText';
@@ -35,7 +36,10 @@ function RegionCredit({ region: { name, agency, attribution, license, licenseUrl
 }
 
 export default function AboutScreen() {
-    const regions = useRegions(state => state.regions).filter(region => !region.demo);
+    const regions = matchingRegions(
+        useRegions(state => state.regions),
+        '',
+    ).filter(region => !region.demo);
 
     return (
         <ScreenFrame title={t('about.title')}>

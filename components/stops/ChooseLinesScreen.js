@@ -1,22 +1,24 @@
 import { entryOf } from '../../lib/dictionary';
 import { boardNow } from '../../lib/state/feeds';
 import { regionById } from '../../lib/state/regions';
-import { useSavedStops } from '../../lib/state/savedStops';
+import { useSavedStop } from '../../lib/state/savedStops';
 import { resolveTarget } from '../../lib/stops/refind';
 import { MAX_LINES } from '../../lib/stops/selection';
 import { watchedLines } from '../../lib/stops/watchedLines';
 import { detailLine, t } from '../../lib/text';
 import { stopName } from '../../lib/timetable/names';
+import Notice from '../ui/Notice';
 import PillButton from '../ui/PillButton';
 import ScreenFrame from '../ui/ScreenFrame';
 import MutedText from '../ui/MutedText';
 import LineOption from './LineOption';
 import StopDetailsForm from './StopDetailsForm';
 import StopGate from './StopGate';
+import useKeepInSync from './useKeepInSync';
 import useLineChoice from './useLineChoice';
 
 function LineChecklist({ timetable, regionId, stop, saved }) {
-    const { choice, toggle, setDirection, form, save } = useLineChoice({ timetable, regionId, stop, saved });
+    const { choice, toggle, setDirection, form, save, canSave } = useLineChoice({ timetable, regionId, stop, saved });
     const watched = watchedLines(timetable, choice.lineIds);
     const count = choice.lineIds.length;
 
@@ -24,7 +26,7 @@ function LineChecklist({ timetable, regionId, stop, saved }) {
         <ScreenFrame
             title={t('lines.title')}
             subtitle={detailLine(stopName(stop), regionById(regionId).demo && t('common.demo'))}
-            footer={<PillButton tone="strong" label={t('common.save')} disabled={count === 0} onPress={save} />}
+            footer={<PillButton tone="strong" label={t('common.save')} disabled={!canSave} onPress={save} />}
         >
             <MutedText role="status">
                 {stop.lineIds.length > 0 ? t('lines.hint', { limit: MAX_LINES, ticked: count }) : t('stop.noLines')}
@@ -46,18 +48,29 @@ function LineChecklist({ timetable, regionId, stop, saved }) {
     );
 }
 
+/** `saved` names the saved stop to edit, and `replace` one whose place this stop takes. */
 export default function ChooseLinesScreen({ route }) {
     const params = route.params ?? {};
-    const saved = useSavedStops().find(stop => stop.id === params.saved);
-    const regionId = saved?.regionId ?? params.region;
+    const edited = useSavedStop(params.saved);
+    const saved = useSavedStop(params.saved ?? params.replace);
+    const regionId = edited?.regionId ?? params.region;
+    useKeepInSync();
 
     function find(timetable) {
         const { selection, stopLost } = resolveTarget(
             timetable,
-            saved ?? { stopKey: params.stop ?? '', lineIds: [] },
+            edited ?? { stopKey: params.stop ?? '', lineIds: [] },
             boardNow(),
         );
         return stopLost ? null : timetable.stop(selection.stopKey);
+    }
+
+    if (params.saved && !edited) {
+        return (
+            <ScreenFrame title={t('lines.title')}>
+                <Notice icon="bus-stop" title={t('saved.gone')} message={t('saved.goneDetail')} />
+            </ScreenFrame>
+        );
     }
 
     return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { updateStop } from '../../lib/state/savedStops';
+import { catchUp } from '../../lib/state/sync';
 import { customNameFrom, MAX_NAME_LENGTH } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';
 import { stopName } from '../../lib/timetable/names';
@@ -10,11 +11,12 @@ import MutedText from '../ui/MutedText';
 import TextField from '../ui/TextField';
 
 export default function RenameForm({ stop, onDone }) {
-    const [text, setText] = useState(stop.customName ?? '');
+    const [shownAtFirst] = useState(stop.customName ?? '');
+    const [text, setText] = useState(shownAtFirst);
 
-    function save() {
-        const customName = customNameFrom(text, stop);
-        if (customName !== stop.customName) updateStop(stop.id, { customName });
+    async function save() {
+        await catchUp();
+        if (text !== shownAtFirst) updateStop(stop.id, { customName: customNameFrom(text, stop) });
         onDone();
     }
 

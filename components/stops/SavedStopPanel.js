@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { regionById } from '../../lib/state/regions';
 import { deleteStop, moveStop } from '../../lib/state/savedStops';
 import { codeLabel } from '../../lib/stops/describeStop';
-import { editParams, savedLineName, stopTitle } from '../../lib/stops/savedStop';
+import { editParams, stopTitle } from '../../lib/stops/savedStop';
+import { linesLabel } from '../../lib/stops/tellApart';
 import { detailLine, t } from '../../lib/text';
 import { stopName } from '../../lib/timetable/names';
 import Panel from '../ui/Panel';
@@ -18,12 +19,11 @@ import ListHeading from '../ui/ListHeading';
 import MutedText from '../ui/MutedText';
 import RenameForm from './RenameForm';
 
-export default function SavedStopPanel({ stop, first, last }) {
+export default function SavedStopPanel({ stop, hint, first, last }) {
     const navigation = useNavigation();
     const [doing, setDoing] = useState(null);
     const name = stopTitle(stop);
     const region = regionById(stop.regionId);
-    const lines = stop.lineIds.map(lineId => savedLineName(stop, lineId));
     const done = () => setDoing(null);
     const editLines = () => navigation.navigate('ChooseLines', editParams(stop));
 
@@ -50,7 +50,7 @@ export default function SavedStopPanel({ stop, first, last }) {
                 <MutedText>
                     {detailLine(stop.customName && stopName(stop), codeLabel(stop), region?.name ?? stop.regionId)}
                 </MutedText>
-                <MutedText>{t('saved.lines', { count: lines.length, lines: lines.join(', ') })}</MutedText>
+                <MutedText>{detailLine(...new Set([linesLabel(stop), hint !== codeLabel(stop) && hint]))}</MutedText>
             </View>
             {doing === 'rename' ? (
                 <RenameForm stop={stop} onDone={done} />

@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
-
 import { useSavedStops } from '../../lib/state/savedStops';
-import { syncNow } from '../../lib/state/sync';
+import { useStopHints } from '../../lib/state/stopHints';
 import { t } from '../../lib/text';
 import Notice from '../ui/Notice';
 import PillButton from '../ui/PillButton';
@@ -9,14 +7,14 @@ import RoundButton from '../ui/RoundButton';
 import ScreenFrame from '../ui/ScreenFrame';
 import SavedStopPanel from './SavedStopPanel';
 import SyncPanel from './SyncPanel';
+import useKeepInSync from './useKeepInSync';
 
 export default function SavedStopsScreen({ navigation }) {
     const stops = useSavedStops();
+    const hints = useStopHints(stops);
     const findStop = () => navigation.navigate('FindStop');
 
-    useEffect(() => {
-        syncNow();
-    }, []);
+    useKeepInSync();
 
     return (
         <ScreenFrame
@@ -24,7 +22,13 @@ export default function SavedStopsScreen({ navigation }) {
             right={<RoundButton icon="plus" label={t('saved.add')} onPress={findStop} />}
         >
             {stops.map((stop, index) => (
-                <SavedStopPanel key={stop.id} stop={stop} first={index === 0} last={index === stops.length - 1} />
+                <SavedStopPanel
+                    key={stop.id}
+                    stop={stop}
+                    hint={hints[index]}
+                    first={index === 0}
+                    last={index === stops.length - 1}
+                />
             ))}
             {stops.length === 0 && (
                 <Notice icon="bus-stop" title={t('saved.none')} message={t('saved.noneDetail')}>

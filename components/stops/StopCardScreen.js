@@ -6,7 +6,8 @@ import { Text, useTheme } from 'react-native-paper';
 import { nearestTownName } from '../../lib/map/towns';
 import { useBasemap } from '../../lib/state/mapGround';
 import { regionById } from '../../lib/state/regions';
-import { codeLabel, stopAddress, towardsFrom } from '../../lib/stops/describeStop';
+import { codeLabel, stopAddress, towardsFrom, whichStop } from '../../lib/stops/describeStop';
+import { headingAt } from '../../lib/stops/heading';
 import { detailLine, t } from '../../lib/text';
 import { stopName } from '../../lib/timetable/names';
 import RegionMap from '../map/RegionMap';
@@ -21,36 +22,53 @@ import StopGate from './StopGate';
 
 const MAP_METRES = 250;
 
-function StopCard({ timetable, regionId, stopKey }) {
+function StopCard({ timetable, regionId, stopKey, replace }) {
     const navigation = useNavigation();
     const { colors } = useTheme();
     const stops = useMemo(() => [timetable.stop(stopKey)], [timetable, stopKey]);
     const [stop] = stops;
-    const address = stopAddress(stop, nearestTownName(useBasemap(timetable), stop));
+    const basemap = useBasemap(timetable);
+    const placed = stop.lat !== null;
+    const address = stopAddress(stop, placed && nearestTownName(basemap, stop), regionById(regionId).name);
     const boardable = stop.lineIds.length > 0;
 
     return (
         <ScreenFrame
             title={stopName(stop)}
-            subtitle={detailLine(codeLabel(stop), regionById(regionId).name)}
+            subtitle={detailLine(
+                codeLabel(stop),
+                regionById(regionId).demo && t('common.demo'),
+                whichStop(timetable, stopKey),
+            )}
             footer={
                 boardable && (
                     <PillButton
                         tone="strong"
                         label={t('stop.setUp')}
-                        onPress={() => navigation.navigate('ChooseLines', { region: regionId, stop: stopKey })}
+                        onPress={() =>
+                            navigation.navigate('ChooseLines', {
+                                region: regionId,
+                                stop: stopKey,
+                                ...(replace && { replace }),
+                            })
+                        }
                     />
                 )
             }
         >
-            <RegionMap
-                timetable={timetable}
-                camera={{ lat: stop.lat, lon: stop.lon, metres: MAP_METRES }}
-                stops={stops}
-                focusStopKey={stopKey}
-                interactive={false}
-                style={styles.map}
-            />
+            {placed ? (
+                <RegionMap
+                    timetable={timetable}
+                    camera={{ lat: stop.lat, lon: stop.lon, metres: MAP_METRES }}
+                    stops={stops}
+                    focusStopKey={stopKey}
+                    interactive={false}
+                    focusHeading={headingAt(timetable, stopKey)}
+                    style={styles.map}
+                />
+            ) : (
+                <MutedText>{t('stop.noPosition')}</MutedText>
+            )}
             {address && (
                 <View style={styles.address}>
                     <Glyph name="map-marker-outline" color={colors.mutedText} />
@@ -74,11 +92,11 @@ function StopCard({ timetable, regionId, stopKey }) {
 }
 
 export default function StopCardScreen({ route }) {
-    const { region: regionId, stop: stopKey = '' } = route.params ?? {};
+    const { region: regionId, stop: stopKey = '', replace } = route.params ?? {};
 
     return (
         <StopGate title={t('stop.title')} regionId={regionId} find={timetable => timetable.stop(stopKey)}>
-            {timetable => <StopCard timetable={timetable} regionId={regionId} stopKey={stopKey} />}
+            {timetable => <StopCard timetable={timetable} regionId={regionId} stopKey={stopKey} replace={replace} />}
         </StopGate>
     );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,6 +19,7 @@ import StopResult from './StopResult';
 /** One region's results as a list, with the map above or beside it when `showMap`. */
 export default function StopFinder({ timetable, region, query, focus, note, showMap, onFocus }) {
     const navigation = useNavigation();
+    const { replace } = useRoute().params ?? {};
     const { width, height } = useScreenSize();
     const position = useLocation(state => state.position);
     const inRegion = Boolean(position && regionAt([region], position));
@@ -29,7 +30,8 @@ export default function StopFinder({ timetable, region, query, focus, note, show
 
     useSearchIndex(timetable);
 
-    const openStop = stop => navigation.navigate('StopCard', { region: region.id, stop: stop.stopKey });
+    const openStop = stop =>
+        navigation.navigate('StopCard', { region: region.id, stop: stop.stopKey, ...(replace && { replace }) });
 
     function renderRow({ type, title, stop, line }) {
         if (type === 'heading') return <ListHeading title={title} />;

@@ -17,7 +17,7 @@ export default function StopGate({ title, regionId, find, children }) {
     const region = useRegion(regionId);
     const { timetable } = useTimetable(region?.id);
     const stop = timetable && find(timetable);
-    if (stop && stop.lat !== null) return children(timetable, stop);
+    if (stop) return children(timetable, stop);
 
     const missing = () => (
         <Notice icon="map-marker-question-outline" title={t('stop.missing')} message={t('stop.missingDetail')}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { badgeLines, codeLabel, towardsFrom } from '../../lib/stops/describeStop';
+import { badgeLines, codeLabel, whichStop } from '../../lib/stops/describeStop';
 import { detailLine, t } from '../../lib/text';
 import { stopName } from '../../lib/timetable/names';
 import LineBadge from '../ui/LineBadge';
@@ -16,7 +16,7 @@ export default function StopResult({ timetable, stop, onPress }) {
         <ListRow
             testID="stop-result"
             title={stopName(stop)}
-            detail={detailLine(codeLabel(stop), towardsFrom(timetable, stop.stopKey))}
+            detail={detailLine(codeLabel(stop), whichStop(timetable, stop.stopKey))}
             trailing={
                 stop.metres !== undefined && (
                     <Text variant="labelLarge">{t('find.metres', { metres: stop.metres })}</Text>

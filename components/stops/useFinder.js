@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { recheckLocation, useLocation } from '../../lib/state/location';
 import { regionById, setCurrentRegion, useRegions } from '../../lib/state/regions';
+import { useSelectedStop } from '../../lib/state/savedStops';
 import { regionAt } from '../../lib/stops/nearby';
 import { isSearchable } from '../../lib/stops/search';
 import useDebounced from './useDebounced';
@@ -14,6 +15,7 @@ export default function useFinder(openedId, { mapFitsKeyboard }) {
     const navigation = useNavigation();
     const { regions, currentRegionId } = useRegions();
     const { status, position } = useLocation();
+    const selected = useSelectedStop();
     const [text, setText] = useState('');
     const [focus, setFocus] = useState(null);
     const [chosenView, setView] = useState(null);
@@ -21,9 +23,9 @@ export default function useFinder(openedId, { mapFitsKeyboard }) {
     const settledText = useDebounced(text, DEBOUNCE_MS);
 
     const opened = regionById(openedId);
-    const region = opened ?? regionById(currentRegionId);
+    const region = opened ?? regionById(currentRegionId) ?? regionById(selected?.regionId);
     const mayHaveNearby = status === 'unknown' || Boolean(region && position && regionAt([region], position));
-    const query = isSearchable(text) && isSearchable(settledText) ? settledText : '';
+    const query = isSearchable(text) === isSearchable(settledText) && text !== '' ? settledText : '';
     const view = chosenView ?? (mayHaveNearby ? 'list' : 'map');
 
     // Nobody is in the demo town, so opening it is no reason for a prompt.
@@ -55,6 +57,7 @@ export default function useFinder(openedId, { mapFitsKeyboard }) {
         navigation.setParams({ region: id });
         setView(view);
         setFocus(target);
+        if (target?.area) setText('');
     }
 
     function showRegions(shown) {

@@ -1,8 +1,11 @@
+import { useEffect } from 'react';
+
 import { syncNow } from '../../lib/state/sync';
 import { MINUTE } from '../../lib/time';
 import useEvery from '../ui/useEvery';
 
-/** For a screen that may stay open for hours: follows what other devices do to the saved stops. */
+/** Follows what other devices do to the saved stops, from when a screen opens and for as long as it stays. */
 export default function useKeepInSync() {
+    useEffect(() => void syncNow(), []);
     useEvery(4 * MINUTE, syncNow);
 }

@@ -4,23 +4,32 @@ import { useState } from 'react';
 import { Fault } from '../../lib/Fault';
 import { boardNow } from '../../lib/state/feeds';
 import { addStop, selectStop, updateStop } from '../../lib/state/savedStops';
+import { catchUp } from '../../lib/state/sync';
 import { hideToast, showToast } from '../../lib/state/toast';
-import { choiceStillOffered, firstChoice, withDirection, withLineToggled } from '../../lib/stops/lineChoice';
-import { resolveTarget } from '../../lib/stops/refind';
-import { customNameFrom, MAX_WALK_MINUTES, walkFrom, watchedFields } from '../../lib/stops/savedStop';
+import {
+    choiceStillOffered,
+    fieldsToSave,
+    firstChoice,
+    withDirection,
+    withLineToggled,
+} from '../../lib/stops/lineChoice';
+import { MAX_WALK_MINUTES, walkFrom } from '../../lib/stops/savedStop';
 import { MAX_LINES } from '../../lib/stops/selection';
 import { t } from '../../lib/text';
 
-/** Choosing lines at a stop, for a new saved stop or for `saved`. Saving returns to the board, with that stop on it. */
+/**
+ * Choosing lines at a stop, for a new saved stop or for `saved`. What the user has not touched follows `saved`, which another
+ * device may change meanwhile. Saving returns to the board, with that stop on it.
+ */
 export default function useLineChoice({ timetable, regionId, stop, saved }) {
     const navigation = useNavigation();
-    const [picked, setPicked] = useState(() =>
-        saved ? resolveTarget(timetable, saved, boardNow()).selection : firstChoice(stop),
-    );
-    const [details, setDetails] = useState({ name: saved?.customName ?? '', walk: String(saved?.walkMinutes ?? '') });
-    const walkMinutes = walkFrom(details.walk);
-    const isWalkValid = !Number.isNaN(walkMinutes);
-    const choice = choiceStillOffered(timetable, stop, picked);
+    const [picked, setPicked] = useState(null);
+    const [typed, setTyped] = useState({});
+    const [saving, setSaving] = useState(false);
+    const place = { timetable, regionId, stop, saved, now: boardNow() };
+    const choice = choiceStillOffered(timetable, stop, picked ?? firstChoice(place));
+    const details = { name: saved?.customName ?? '', walk: String(saved?.walkMinutes ?? ''), ...typed };
+    const isWalkValid = !Number.isNaN(walkFrom(details.walk));
 
     function toggle(lineId) {
         const next = withLineToggled(choice, lineId);
@@ -28,31 +37,29 @@ export default function useLineChoice({ timetable, regionId, stop, saved }) {
         else showToast(t('lines.limit', { limit: MAX_LINES }));
     }
 
-    function save() {
+    async function save() {
         if (!isWalkValid) return showToast(t('lines.badWalk', { max: MAX_WALK_MINUTES }));
 
-        const watched = {
-            ...watchedFields(timetable, { stopKey: stop.stopKey, ...choice }),
-            customName: customNameFrom(details.name, stop),
-            walkMinutes,
-        };
+        const fields = fieldsToSave(place, choice, typed);
+        setSaving(true);
         try {
             if (saved) {
-                updateStop(saved.id, watched);
+                await catchUp();
+                updateStop(saved.id, fields);
                 selectStop(saved.id);
             } else {
-                addStop({ regionId, ...watched });
+                addStop(fields);
             }
             hideToast();
             navigation.popTo('Board');
         } catch (error) {
             showToast(Fault.from(error).message);
+            setSaving(false);
         }
     }
 
     const setDirection = (lineId, direction) => setPicked(withDirection(choice, lineId, direction));
+    const form = { details, isWalkValid, onChange: changes => setTyped({ ...typed, ...changes }) };
 
-    const form = { details, isWalkValid, onChange: changes => setDetails({ ...details, ...changes }) };
-
-    return { choice, toggle, setDirection, form, save };
+    return { choice, toggle, setDirection, form, save, canSave: choice.lineIds.length > 0 && !saving };
 }

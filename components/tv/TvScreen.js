@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSavedStops } from '../../lib/state/savedStops';
-import { syncNow } from '../../lib/state/sync';
+import useKeepInSync from '../stops/useKeepInSync';
 import useScreenSize from '../ui/useScreenSize';
 import TvBoard from './TvBoard';
 import TvStopList from './TvStopList';
@@ -20,9 +20,7 @@ export default function TvScreen({ navigation, route }) {
     const index = stops.findIndex(stop => stop.id === route.params?.saved);
     const open = stop => navigation.setParams({ saved: stop.id });
 
-    useEffect(() => {
-        syncNow();
-    }, []);
+    useKeepInSync();
 
     function close() {
         setLastId(stops[index].id);

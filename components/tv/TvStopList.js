@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { figureText } from '../../lib/text/clock';
+import { useStopHints } from '../../lib/state/stopHints';
 import { syncNow, useSync } from '../../lib/state/sync';
 import { useBoard } from '../../lib/state/useBoard';
 import { stopTitle } from '../../lib/stops/savedStop';
@@ -28,9 +29,14 @@ function NextBus({ row: { line, arrivals, empty }, scale }) {
 }
 
 // Reading each stop's board also fetches its timetable, which the top shelf needs.
-function StopButton({ stop, scale, ...props }) {
+function StopButton({ stop, hint, scale, ...props }) {
     const { rows, pending, banner, demo } = useBoard(stop);
-    const detail = detailLine(stop.customName && stopName(stop), demo && t('common.demo'), (pending ?? banner)?.title);
+    const detail = detailLine(
+        stop.customName && stopName(stop),
+        hint,
+        demo && t('common.demo'),
+        (pending ?? banner)?.title,
+    );
 
     return (
         <TvButton scale={scale} style={[styles.across, { gap: 16 * scale }]} {...props}>
@@ -72,6 +78,7 @@ function NoStops({ scale }) {
 }
 
 export default function TvStopList({ stops, focusId, scale, onOpen }) {
+    const hints = useStopHints(stops);
     if (stops.length === 0) return <NoStops scale={scale} />;
     const focused = stops.find(stop => stop.id === focusId) ?? stops[0];
 
@@ -81,10 +88,11 @@ export default function TvStopList({ stops, focusId, scale, onOpen }) {
                 {t('tv.title')}
             </TvText>
             <ScrollView contentContainerStyle={{ gap: 24 * scale }}>
-                {stops.map(stop => (
+                {stops.map((stop, index) => (
                     <StopButton
                         key={stop.id}
                         stop={stop}
+                        hint={hints[index]}
                         scale={scale}
                         preferred={stop === focused}
                         onPress={() => onOpen(stop)}

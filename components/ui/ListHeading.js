@@ -19,5 +19,5 @@ export default function ListHeading({ title, onClose }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
-    title: { flex: 1, fontFamily: FONT.heavy },
+    title: { flex: 1, minWidth: 0, fontFamily: FONT.heavy },
 });

@@ -8,7 +8,7 @@ import WatchNote from './WatchNote';
 import WatchTimetableGate from './WatchTimetableGate';
 
 function LineButtons({ timetable, regionId, stop }) {
-    const { choice, toggle, setDirection, save } = useLineChoice({ timetable, regionId, stop });
+    const { choice, toggle, setDirection, save, canSave } = useLineChoice({ timetable, regionId, stop });
 
     function lineButtons(lineId) {
         const ticked = choice.lineIds.includes(lineId);
@@ -37,7 +37,7 @@ function LineButtons({ timetable, regionId, stop }) {
     return (
         <>
             {stop.lineIds.flatMap(lineButtons)}
-            <WatchButton strong label={t('common.save')} disabled={choice.lineIds.length === 0} onPress={save} />
+            <WatchButton strong label={t('common.save')} disabled={!canSave} onPress={save} />
         </>
     );
 }

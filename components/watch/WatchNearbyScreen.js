@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { leastBy } from '../../lib/leastBy';
 import { recheckLocation, useLocation, useLocationTrouble } from '../../lib/state/location';
 import { regionById, useRegions } from '../../lib/state/regions';
-import { towardsFrom } from '../../lib/stops/describeStop';
+import { whichStop } from '../../lib/stops/describeStop';
 import { NEARBY_METRES, nearbyStops, regionAt } from '../../lib/stops/nearby';
 import { detailLine, t } from '../../lib/text';
 import { stopName } from '../../lib/timetable/names';
@@ -27,7 +27,7 @@ function StopButtons({ timetable, position, onPress }) {
         <WatchButton
             key={stopKey}
             label={stopName(stop)}
-            detail={detailLine(t('find.metres', { metres }), towardsFrom(timetable, stopKey))}
+            detail={detailLine(t('find.metres', { metres }), whichStop(timetable, stopKey))}
             onPress={() => onPress(stopKey)}
         />
     ));

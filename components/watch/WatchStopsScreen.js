@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { deleteStop, selectStop, useSavedStops, useSelectedStop } from '../../lib/state/savedStops';
+import { useStopHints } from '../../lib/state/stopHints';
 import { stopTitle } from '../../lib/stops/savedStop';
 import { t } from '../../lib/text';
 import WatchButton from './WatchButton';
@@ -8,6 +9,7 @@ import WatchFrame from './WatchFrame';
 
 export default function WatchStopsScreen({ navigation }) {
     const stops = useSavedStops();
+    const hints = useStopHints(stops);
     const selected = useSelectedStop();
     const [deleting, setDeleting] = useState(false);
 
@@ -27,10 +29,11 @@ export default function WatchStopsScreen({ navigation }) {
 
     return (
         <WatchFrame title={t('saved.title')}>
-            {stops.map(stop => (
+            {stops.map((stop, index) => (
                 <WatchButton
                     key={stop.id}
                     label={stopTitle(stop)}
+                    detail={hints[index]}
                     strong={stop === selected}
                     aria-current={stop === selected}
                     onPress={() => showBoardAfter(selectStop, stop)}

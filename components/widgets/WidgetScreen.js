@@ -6,6 +6,7 @@ import { useStopOrSelected } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';
 import { stopTitle } from '../../lib/stops/savedStop';
 import { detailLine, t } from '../../lib/text';
+import useKeepInSync from '../stops/useKeepInSync';
 import LineBadge from '../ui/LineBadge';
 import PillButton from '../ui/PillButton';
 import Tag from '../ui/Tag';
@@ -60,6 +61,7 @@ function StopSummary({ stop, onOpen }) {
 /** One stop's next buses, for a small window on a desktop: the stop named by `saved`, else the selected one. */
 export default function WidgetScreen({ navigation, route }) {
     const stop = useStopOrSelected(route.params?.saved);
+    useKeepInSync();
 
     return (
         <ScrollView role="main" contentContainerStyle={styles.page}>

@@ -1,8 +1,14 @@
 import { requireOptionalNativeModule } from 'expo';
+import { strToU8 } from 'fflate';
 
+import { Fault } from '../Fault';
 import { isSyncFileName } from '../sync/syncFile';
 
 const keyValue = requireOptionalNativeModule('CloudKeyValue');
+
+const QUOTA_BYTES = 1_000_000;
+
+const sizeOf = values => strToU8(Object.entries(values).flat().join('')).length;
 
 export const cloudKind = 'icloud';
 
@@ -18,6 +24,9 @@ export const openCloud = () => ({
     },
 
     async writeFile(name, text) {
+        // Past its quota, the store takes a value and never sends it.
+        const values = await keyValue.readAll();
+        if (sizeOf({ ...values, [name]: text }) > Math.max(QUOTA_BYTES, sizeOf(values))) throw new Fault('icloudFull');
         if (!(await keyValue.write(name, text))) throw new Error('iCloud did not take the file.');
     },
 });

@@ -43,7 +43,7 @@ function thinned(points, spacing) {
 }
 
 /** `stops` are `{ x, y, stop }`. The stop with `focusStopKey` always shows. Marks come bottom first. */
-export function marksIn({ stops, towns, focusStopKey, textScale }, box, scale) {
+export function marksIn({ stops, towns, focusStopKey, focusHeading = null, textScale }, box, scale) {
     const closeUp = scale >= CLOSE_UP_SCALE;
     const { spacing, dot } = closeUp ? STOP_LOOKS.close : STOP_LOOKS.far;
     const inBox = stops.filter(point => boxHolds(box, point));
@@ -51,7 +51,7 @@ export function marksIn({ stops, towns, focusStopKey, textScale }, box, scale) {
     const dots = thinned([...inBox.filter(isFocus), ...inBox], spacing / scale).map(point => ({
         ...point,
         key: `stop-${point.stop.stopKey}`,
-        ...(isFocus(point) ? { kind: 'focus', dot: PIN } : { kind: 'stop', dot }),
+        ...(isFocus(point) ? { kind: 'focus', dot: PIN, heading: focusHeading } : { kind: 'stop', dot }),
     }));
     const labelFor = labeller(dots, scale, textScale);
 

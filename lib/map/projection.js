@@ -1,6 +1,6 @@
 import { getBounds } from 'geolib';
 
-import { boxAround, boxInView, clamp } from './plane.js';
+import { boxAround, boxInView, clamp, cornersOf } from './plane.js';
 
 /**
  * Web Mercator, in metres at the equator. A camera is `{ lat, lon, metres }`, where `metres` runs from the middle of
@@ -48,9 +48,11 @@ export function viewOfCamera({ lat, lon, metres, bounds }, size) {
     return { ...project(lat, lon), scale: clamp(scale, SCALES.least, SCALES.most) };
 }
 
+/** The camera, with all that is in its `view` as a box like `bounds`. */
 export function cameraOfView(view, size) {
     const { lat, lon } = unproject(view);
-    return { lat, lon, metres: radiusOf(size) / view.scale / unitsPerMetre(lat) };
+    const inView = boundsOf(cornersOf(boxInView(view, size)).map(unproject));
+    return { lat, lon, metres: radiusOf(size) / view.scale / unitsPerMetre(lat), view: inView };
 }
 
 /** The view as react-native-maps describes one. */

@@ -1,3 +1,4 @@
+import { addTo } from '../addTo.js';
 import { leastBy } from '../leastBy.js';
 import { dayAt, HOUR, parseDay, SECOND, serviceDayStart } from '../time.js';
 import { NO_TRIP } from '../timetable/Timetable.js';
@@ -110,10 +111,7 @@ export function identifyRuns(timetable, updates, before, sentAt) {
 
 function groupedBy(records, keyFor) {
     const groups = new Map();
-    for (const record of records) {
-        if (!groups.has(keyFor(record))) groups.set(keyFor(record), []);
-        groups.get(keyFor(record)).push(record);
-    }
+    for (const record of records) addTo(groups, keyFor(record), record);
     return groups;
 }
 

@@ -1,12 +1,13 @@
 import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
+import { create } from 'zustand';
 
 import { isSameJson } from '../compare';
 import { newId } from '../device/ids';
 import { askToKeepData } from '../device/install';
-import { selectionToParams } from '../stops/selection';
 import { withStopAdded, withStopChanged, withStopDeleted, withStopMoved } from '../sync/edits';
 import { EMPTY_LIST, mergeLists, retireOldTombstones, stopListSchema } from '../sync/stopList';
+import { boardKeyOf, shownFor, shownStops } from '../sync/twins';
 import { createStoredStore } from './stored';
 
 const useList = createStoredStore({ name: 'saved-stops', schema: stopListSchema, initial: EMPTY_LIST });
@@ -18,7 +19,20 @@ const useSelection = createStoredStore({
     initial: { id: null },
 });
 
-const addressOf = selection => JSON.stringify(selectionToParams(selection));
+/** What this tab has changed. Another tab that stores its list at the same moment would otherwise write over it. */
+const useOwnChanges = create(() => EMPTY_LIST);
+
+useList.subscribe(() => {
+    const own = useOwnChanges.getState();
+    if (own !== EMPTY_LIST) edit(list => mergeLists(list, own));
+});
+
+function noteChanges(before, after) {
+    const newIn = part => after[part].filter(entry => !before[part].some(each => isSameJson(each, entry)));
+    useOwnChanges.setState(own =>
+        mergeLists(own, { ...after, stops: newIn('stops'), tombstones: newIn('tombstones') }),
+    );
+}
 
 function edit(change) {
     const before = useList.getState();
@@ -31,16 +45,21 @@ function edit(change) {
 
     // A stop that did not change stays the same object, so that its board does not start over.
     const kept = stop => before.stops.find(each => isSameJson(each, stop)) ?? stop;
+    noteChanges(before, after);
     useList.setState({ ...after, stops: after.stops.map(kept) }, true);
 }
 
-export const savedStops = () => useList.getState().stops;
+export const savedStops = () => shownStops(useList.getState());
 
-export const useSavedStops = () => useList(list => list.stops);
+const stopWithId = id => shownFor(useList.getState()).get(id) ?? null;
+
+export const useSavedStops = () => useList(shownStops);
+
+/** The saved stop with this id, or null. */
+export const useSavedStop = id => useList(list => shownFor(list).get(id) ?? null);
 
 /** The stop on the board: the one last selected, else the first, else null. */
-export const selectedStop = () =>
-    savedStops().find(stop => stop.id === useSelection.getState().id) ?? savedStops()[0] ?? null;
+export const selectedStop = () => stopWithId(useSelection.getState().id) ?? savedStops()[0] ?? null;
 
 /** Calls back whenever `selectedStop()` may differ. Returns a function that stops listening. */
 export function onSelectedStopChanged(listener) {
@@ -53,18 +72,18 @@ export const useSelectedStop = () => useSyncExternalStore(onSelectedStopChanged,
 /** The saved stop with this id, else the selected one. */
 export function useStopOrSelected(id) {
     const selected = useSelectedStop();
-    return useSavedStops().find(stop => stop.id === id) ?? selected;
+    return useSavedStop(id) ?? selected;
 }
 
 /** Returns a function that stops listening. */
-export const onSavedStopsChanged = listener => useList.subscribe(list => listener(list.stops));
+export const onSavedStopsChanged = listener => useList.subscribe(list => listener(shownStops(list)));
 
 export const selectStop = id => useSelection.setState({ id });
 
 /** Saves a stop and selects it. The same stop with the same lines is saved once. Throws a Fault when the list is full. */
 export function addStop(watched) {
     const fields = { id: newId(), ...watched };
-    const twin = savedStops().find(stop => addressOf(stop) === addressOf(fields) && stop.name === fields.name);
+    const twin = savedStops().find(stop => boardKeyOf(stop) === boardKeyOf(fields));
 
     const { customName, walkMinutes } = watched;
 

@@ -13,6 +13,8 @@ import { mergeSyncedList, onSavedStopsChanged } from './savedStops';
 import { createStoredStore } from './stored';
 import { showToast } from './toast';
 
+const CATCH_UP_MS = 1500;
+
 /** `deviceId` is random, and only names this device's file in the user's own storage. `folder` is Android's. */
 const useSyncSettings = createStoredStore({
     name: 'sync',
@@ -53,6 +55,13 @@ export function syncNow() {
     if (!useSync.getState().waiting) useSync.setState({ waiting: inTurn(sync) });
     return useSync.getState().waiting;
 }
+
+/** Resolves once the other devices' changes are in, or too soon for a rider to wonder. An edit that follows keeps theirs. */
+export const catchUp = () =>
+    new Promise(resolve => {
+        const timer = setTimeout(resolve, CATCH_UP_MS);
+        syncNow().then(() => resolve(clearTimeout(timer)));
+    });
 
 export function startSync() {
     onSavedStopsChanged(syncNow);

@@ -1,6 +1,10 @@
-import { destinationOf } from '../timetable/names.js';
-import { t } from '../text/index.js';
-import { foldText } from './foldText.js';
+import { destinationOf, stopName } from '../timetable/names.js';
+import { addTo } from '../addTo.js';
+import { memoByObject } from '../memo.js';
+import { detailLine, t } from '../text/index.js';
+import { normalCase } from '../text/normalCase.js';
+import { headingAt } from './heading.js';
+import { isStreetType, usualSpelling, wordsOf } from './spellings.js';
 
 const MAX_HEADSIGNS = 2;
 // About two rows on a phone, where a badge's padding is as wide as three characters.
@@ -16,6 +20,9 @@ export function towards(headsigns) {
     return t('stop.towards', { destinations: destinations.slice(0, MAX_HEADSIGNS).join(', ') + more });
 }
 
+const stopsAhead = (timetable, pattern, stopKey) => pattern.stopKeys.slice(timetable.callsAt(pattern, stopKey)[0] + 1);
+
+/** A line's directions at a stop, each with its headsigns as shown. Two that read alike say which way they go. */
 export function directionsOf(timetable, stopKey, lineId) {
     const ways = timetable.directionsAt(stopKey, lineId);
     const shown = part =>
@@ -23,10 +30,23 @@ export function directionsOf(timetable, stopKey, lineId) {
             ...way,
             headsigns: way.headsigns.map(sign => destinationOf(timetable, lineId, sign)[part]),
         }));
-    const [first, second] = shown('to');
+    const differ = ([first, second]) => first?.headsigns[0] !== second?.headsigns[0] || !second;
+    const plain = ['to', 'whole'].map(shown).find(differ);
+    if (plain) return plain;
 
-    // The way matters where both directions end at one place.
-    return shown(second && first.headsigns[0] === second.headsigns[0] ? 'whole' : 'to');
+    const patterns = timetable.patternsAt(stopKey).filter(pattern => pattern.lineId === lineId);
+    const aheads = ways.map(way =>
+        stopsAhead(
+            timetable,
+            patterns.find(({ direction }) => direction === way.direction),
+            stopKey,
+        ),
+    );
+    return shown('to').map((way, i) => {
+        const own = aheads[i].find(key => aheads.every((other, j) => j === i || !other.includes(key))) ?? aheads[i][0];
+        const stop = stopName(timetable.stop(own));
+        return { ...way, headsigns: way.headsigns.map(destination => t('stop.by', { destination, stop })) };
+    });
 }
 
 /** Where the buses from a stop go, by one line or by all: each direction's usual headsign, busiest first. */
@@ -54,13 +74,50 @@ export function badgeLines(timetable, stop) {
 
 export const codeLabel = stop => (stop.code ? t('stop.code', { code: stop.code }) : null);
 
-/** GTFS has no addresses: the stop's description serves where it says more than the name and code, else the town. */
-export function stopAddress(stop, town) {
-    const known = new Set(foldText(`${stop.name} ${stop.code ?? ''} ${stop.stopKey}`).split(' '));
-    const adds = foldText(stop.description ?? '')
-        .split(' ')
-        .some(word => word !== '' && !known.has(word));
+export const idLabel = stop => codeLabel({ code: stop.stopKey });
 
-    if (adds) return stop.description;
-    return town ? t('stop.near', { town }) : null;
+const nameKey = name => name.toLowerCase().replaceAll(' ', '');
+
+const stopsByName = memoByObject(timetable => {
+    const numbers = new Map();
+    for (const { number } of timetable.stopPoints) addTo(numbers, nameKey(timetable.stopName(number)), number);
+    return numbers;
+});
+
+function boundLabel(timetable, stop) {
+    const heading = headingAt(timetable, stop.stopKey);
+    return heading === null ? null : t('stop.bound')[Math.round(heading / 90) % 4];
+}
+
+/** What a list says of a stop besides its name and code: where its buses go, and what else it takes to tell it from another. */
+export function whichStop(timetable, stopKey) {
+    const stop = timetable.stop(stopKey);
+    if (stop.lineIds.length === 0) return t('stop.setDownOnly');
+
+    const going = towardsFrom(timetable, stopKey);
+    const alike = (stopsByName(timetable).get(nameKey(stop.name)) ?? [])
+        .map(number => timetable.stopNumbered(number))
+        .filter(other => other !== stop && other.code === stop.code && towardsFrom(timetable, other.stopKey) === going);
+    if (alike.length === 0) return going;
+
+    const bound = boundLabel(timetable, stop);
+    return detailLine(
+        bound && alike.every(other => boundLabel(timetable, other) !== bound) ? bound : idLabel(stop),
+        going,
+    );
+}
+
+/** Whether a description names a street, a house number or a Japanese block, and more than the stop's own name does. */
+function readsAsAddress({ name, code, stopKey, description }) {
+    const words = wordsOf(description ?? '');
+    const known = new Set(wordsOf(`${name} ${code ?? ''} ${stopKey}`).map(usualSpelling));
+    const isPlace = /\S \S/.test(description) && (words.some(isStreetType) || /(^| )\d+,? \p{L}{4}/u.test(description));
+
+    return (isPlace || /[市町区丁目番]/.test(description)) && words.some(word => !known.has(usualSpelling(word)));
+}
+
+/** GTFS has no addresses: the stop's description serves where it reads as one, else the nearest town, else the region. */
+export function stopAddress(stop, town, regionName) {
+    if (readsAsAddress(stop)) return normalCase(stop.description);
+    return town ? t('stop.near', { town }) : regionName;
 }

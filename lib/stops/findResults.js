@@ -1,4 +1,5 @@
-import { boundsOf } from '../map/projection.js';
+import { distance } from '../map/plane.js';
+import { boundsOf, project } from '../map/projection.js';
 import { t } from '../text/index.js';
 import { NEARBY_METRES, nearbyStops } from './nearby.js';
 import { isSearchable, searchStops, stopsOfLine } from './search.js';
@@ -16,12 +17,17 @@ function cameraOver(stops) {
     return { bounds: boundsOf(stops) };
 }
 
-function inArea(timetable, area) {
-    const stops = nearbyStops(timetable, { ...area, metres: Math.max(area.metres, NEARBY_METRES) });
-    // The distances are from the map's centre, and would read as distances from the user.
-    const items = stops.map(({ metres, ...stop }) => stopItem(stop));
+/** The stops inside `view`, a box of degrees, from its middle out. */
+function inArea(timetable, { view: [west, south, east, north], ...camera }) {
+    const isInside = ({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east;
+    const middle = project(camera.lat, camera.lon);
+    const items = timetable.stopPoints
+        .filter(isInside)
+        .map(({ number, lat, lon }) => ({ number, away: distance(middle, project(lat, lon)) }))
+        .sort((a, b) => a.away - b.away)
+        .map(({ number }) => stopItem(timetable.stopNumbered(number)));
 
-    return { title: t('find.inArea'), items: items.length > 0 ? items : [note(t('find.noneInArea'))], camera: area };
+    return { title: t('find.inArea'), items: items.length > 0 ? items : [note(t('find.noneInArea'))], camera };
 }
 
 function onLine(timetable, line) {
@@ -30,22 +36,29 @@ function onLine(timetable, line) {
 }
 
 function matching(timetable, query) {
-    const { lines, stops, similarLines } = searchStops(timetable, query);
+    const { lines, stops, similarLines, isExact } = searchStops(timetable, query);
     const items = [
         ...section(t('find.lines'), lines.map(lineItem)),
-        ...section(t('find.stops'), stops.map(stopItem)),
+        ...(isExact || stops.length === 0 ? [] : [note(t('find.nearMatch', { query: query.trim() }))]),
+        ...section(t(isExact ? 'find.stops' : 'find.nearest'), stops.map(stopItem)),
         ...section(t('find.similarLines'), similarLines.map(lineItem)),
     ];
 
-    return { items: items.length > 0 ? items : [note(t('find.noMatch', { query: query.trim() }))], stops };
+    return {
+        items: items.length > 0 ? items : [note(t('find.noMatch', { query: query.trim() }))],
+        stops: stops.filter(stop => stop.lat !== null),
+    };
 }
 
-function around(timetable, position, inRegion) {
+function around(timetable, position, inRegion, typed) {
+    const line = typed && timetable.lines.find(({ shortName }) => shortName.toLowerCase() === typed.toLowerCase());
+    const hint = typed ? [note(line ? t('find.shortLine', { line: line.shortName }) : t('find.tooShort'))] : [];
     const nearby = position ? nearbyStops(timetable, position) : [];
     const none = inRegion && nearby.length === 0 ? [note(t('find.noneNearby', { metres: NEARBY_METRES }))] : [];
 
     return {
         items: [
+            ...hint,
             ...none,
             ...section(t('find.nearby'), nearby.map(stopItem)),
             ...section(t('find.lines'), timetable.lines.map(lineItem)),
@@ -61,7 +74,7 @@ function around(timetable, position, inRegion) {
 export function findResults({ timetable, focus, query, position, inRegion }) {
     if (focus?.area) return inArea(timetable, focus.area);
     if (focus?.line) return onLine(timetable, focus.line);
-    return isSearchable(query) ? matching(timetable, query) : around(timetable, position, inRegion);
+    return isSearchable(query) ? matching(timetable, query) : around(timetable, position, inRegion, query.trim());
 }
 
 /** The map beside those results: only the stops found, or every stop where the results are a place. */

@@ -3,7 +3,7 @@ const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd',
 const ODD_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 const ACCENT = /[\u0300-\u036f]/g;
 const NOT_ASCII = /[^ -~]/;
-const APOSTROPHE = /['’`]/g;
+const APOSTROPHE = /['’‘`´ʼ′΄]/g;
 const SEPARATORS = /[\s!-/:-@[-^_{-~·\u2010-\u2027、。・「」]+/g;
 
 function withoutAccents(text) {
@@ -14,8 +14,10 @@ function withoutAccents(text) {
         .replace(ODD_LETTER, letter => PLAIN_LETTERS[letter]);
 }
 
+export const APOSTROPHES = APOSTROPHE.source;
+
 /** Text as it is compared: no case, accents or punctuation, and one space between words. */
 export function foldText(text) {
-    const plain = NOT_ASCII.test(text) ? withoutAccents(text) : text.toLowerCase();
-    return plain.replace(APOSTROPHE, '').replace(SEPARATORS, ' ').trim();
+    const joined = text.replace(APOSTROPHE, '');
+    return (NOT_ASCII.test(joined) ? withoutAccents(joined) : joined.toLowerCase()).replace(SEPARATORS, ' ').trim();
 }

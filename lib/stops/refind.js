@@ -54,7 +54,9 @@ function refindStop(timetable, saved) {
 
     const metres = byId && byId.lat !== null ? getDistance(byId, saved) : Infinity;
     const untouched = metres <= SAME_SPOT_METRES && byId.name === saved.name && (byId.code || null) === saved.code;
-    if (untouched && byId.lineIds.length > 0) return byId;
+    // A stop may lose its position, or gain one.
+    const unplaced = byId?.name === saved.name && (byId.lat === null || (saved.lat === 0 && saved.lon === 0));
+    if ((untouched || unplaced) && byId.lineIds.length > 0) return byId;
 
     const stops = nearbyStops(timetable, { lat: saved.lat, lon: saved.lon, metres: FURTHEST_MOVE_METRES });
     // A stop that no bus serves for now is in the timetable, but not in its list of stops.

@@ -23,6 +23,12 @@ const walkSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX
 
 const degrees = limit => v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit));
 
+/** Where a stop was last moved to, and when. A move has a stamp of its own, so that it competes with no edit. */
+export const moveFields = {
+    rank: v.optional(v.array(v.pipe(v.number(), v.minValue(-1e15), v.maxValue(1e15)))),
+    movedAt: v.optional(stampSchema),
+};
+
 /**
  * A SavedStop is a Selection as it was when saved, with what it takes to find it again when the ids change. Fields that
  * only a later version knows are kept.
@@ -44,6 +50,7 @@ export const savedStopSchema = v.looseObject({
     order: v.pipe(v.number(), v.safeInteger()),
     createdAt: stampSchema,
     updatedAt: stampSchema,
+    ...moveFields,
 });
 
 /** What `watchedFields` gives, with its region. */
@@ -78,8 +85,9 @@ export function watchedFields(timetable, { stopKey, lineIds, directions = {} }) 
         stopKey,
         name,
         code,
-        lat,
-        lon,
+        // As the feed has it.
+        lat: lat ?? 0,
+        lon: lon ?? 0,
         lineIds,
         lineNames: ofLines('shortName'),
         lineTypes: ofLines('type'),

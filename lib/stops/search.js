@@ -1,46 +1,19 @@
-import { compareText } from '../compare.js';
-import { runToEnd, inBlocks, sharedSteps } from '../steps.js';
+import { runToEnd } from '../steps.js';
 import { foldText } from './foldText.js';
+import { COST, NO_FIT, partsOf, searchIndexSteps, stopsFitting } from './searchIndex.js';
+import { JOINING_WORDS, usualSpelling, wordsOf } from './spellings.js';
 
 const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 80;
 
 // "Line 7" is how a one-character line is typed.
 const LINE_WORD = /^(line|route|bus|linea|ruta) /;
-const RANKS = 7;
-const STOPS_PER_STEP = 128;
-
-// Padded with spaces, so that the start and end of any word can be matched.
-const padded = text => ` ${foldText(text)} `;
+const MOST_NEAR_MATCHES = 20;
+// What it costs a name to say more than was typed, and to have the words in another order.
+const EXTRA = { longer: 1, apart: 2 };
+const NOTHING = { lines: [], similarLines: [], stops: [], isExact: true };
 
 export const isSearchable = query => [...query.trim()].length >= MIN_QUERY_LENGTH;
-
-function stopEntry(stop) {
-    const name = padded(stop.name);
-    // Where a feed has no codes, the sign usually shows the id.
-    const code = foldText(stop.code ?? stop.stopKey);
-    const description = stop.description ? padded(stop.description) : '';
-    return { stop, name, code, text: name + description + (stop.code ? `${code} ` : '') };
-}
-
-/** Folds a timetable's text once. Taking these steps ahead of the first search keeps them off the first keystroke. */
-export const searchIndexSteps = sharedSteps(function* (timetable) {
-    const { stopPoints } = timetable;
-    const stops = [];
-    function addStops(from, to) {
-        for (const { number } of stopPoints.slice(from, to)) stops.push(stopEntry(timetable.stopNumbered(number)));
-    }
-
-    yield* inBlocks(stopPoints.length, addStops, STOPS_PER_STEP);
-    return {
-        stops: stops.sort((a, b) => compareText(a.name, b.name)),
-        lines: timetable.lines.map(line => ({
-            line,
-            name: foldText(line.shortName),
-            text: padded(`${line.shortName} ${line.longName ?? ''}`),
-        })),
-    };
-});
 
 /** The stops where a line can be boarded, in the order its buses reach them, busiest route first. */
 export function stopsOfLine(timetable, lineId) {
@@ -56,51 +29,94 @@ export function stopsOfLine(timetable, lineId) {
         .map(number => timetable.stopNumbered(number));
 }
 
-function hasAll(text, parts) {
-    for (let i = 0; i < parts.length; i++) if (!text.includes(parts[i])) return false;
-    return true;
+const withoutJoining = words => words.filter(word => !JOINING_WORDS.has(word));
+
+/** The stops that every word fits, as lists by cost, each in name order. */
+function fittingAll({ stops }, words, fits) {
+    const [{ costs }, ...others] = [...fits].sort((a, b) => a.count - b.count);
+    const [whole, bare] = [words, withoutJoining(words)].map(some => ` ${some.map(usualSpelling).join(' ')} `);
+    const byCost = [];
+
+    for (let place = 0; place < costs.length; place++) {
+        let cost = costs[place];
+        if (cost === NO_FIT) continue;
+        for (let i = 0; i < others.length && cost < NO_FIT; i++) cost += others[i].costs[place];
+        if (cost >= NO_FIT) continue;
+
+        const { name, stop } = stops[place];
+        if (name !== whole && name !== bare) cost += EXTRA.longer;
+        if (others.length > 0 && !name.includes(whole) && !name.includes(bare)) cost += EXTRA.apart;
+        (byCost[cost] ??= []).push(stop);
+    }
+    return Array.from(byCost, some => some ?? []);
 }
 
-/** Stops by how well they match, best first; each rank is in name order. */
-function rankStops(entries, phrase) {
-    const words = [...new Set(phrase.split(' '))];
-    const wordStarts = words.map(word => ` ${word}`);
-    const [whole, start] = [` ${phrase} `, ` ${phrase}`];
-    const ranks = Array.from({ length: RANKS }, () => []);
-
-    for (const { stop, name, code, text } of entries) {
-        if (code === phrase) ranks[0].push(stop);
-        else if (!hasAll(text, words)) continue;
-        else if (name === whole) ranks[1].push(stop);
-        else if (name.includes(whole)) ranks[2].push(stop);
-        else if (name.includes(start)) ranks[3].push(stop);
-        else if (hasAll(name, wordStarts)) ranks[4].push(stop);
-        else if (hasAll(text, wordStarts)) ranks[5].push(stop);
-        // Inside a word: compounds, and scripts without spaces.
-        else ranks[6].push(stop);
+/** The stops that fit the most telling of the words: a rare word counts for more than "Street". */
+function fittingMost({ stops }, fits) {
+    const scores = new Map();
+    for (const { costs, count } of fits) {
+        const worth = Math.log(1 + stops.length / count);
+        for (let place = 0; place < costs.length; place++) {
+            const cost = costs[place];
+            if (cost !== NO_FIT && cost !== COST.inside)
+                scores.set(place, (scores.get(place) ?? 0) + worth / (1 + cost / COST.slip));
+        }
     }
-    return ranks;
+    const best = [...scores].sort((a, b) => b[1] - a[1] || a[0] - b[0]);
+    return best.slice(0, MOST_NEAR_MATCHES).map(([place]) => stops[place].stop);
+}
+
+/** `{ byCost, isExact }`. Slips are forgiven only when no stop fits without, and then joined words are taken apart. */
+function findStops(index, words) {
+    const fitsOf = (some, forgiving) => {
+        const needed = withoutJoining(some);
+        return [...new Set(needed.length > 0 ? needed : some)].map(word => stopsFitting(index, word, forgiving));
+    };
+    const apart = words.flatMap(word => partsOf(index, word));
+
+    for (const [some, forgiving] of [
+        [words, false],
+        [words, true],
+        ...(apart.length > words.length ? [[apart, true]] : []),
+    ]) {
+        const byCost = fittingAll(index, some, fitsOf(some, forgiving));
+        if (byCost.length > 0) return { byCost, isExact: true };
+    }
+    return { byCost: [[], fittingMost(index, fitsOf(words, true))], isExact: false };
+}
+
+function findLines(index, phrase) {
+    const name = phrase.replace(LINE_WORD, '');
+    const linesWhere = test => index.lines.filter(test).map(({ line }) => line);
+    const named = linesWhere(each => each.name === phrase || each.name === name);
+    // "44" is how people say B44.
+    const numbered = linesWhere(each => each.number === name);
+    const lines = named.length > 0 ? named : numbered;
+    const similar = new Set([...numbered, ...linesWhere(({ text }) => text.includes(` ${name}`))]);
+
+    return { named, lines, similarLines: [...similar].filter(line => !lines.includes(line)) };
 }
 
 /**
- * `{ lines, stops, similarLines }` for a name, code, street or line, best first. `lines` are named exactly, and bring
- * their stops, after those with that very code or name.
+ * `{ lines, stops, similarLines, isExact }` for a name, code, street or line, best first. A line that is named exactly brings
+ * its stops, after those with that very code or name. Unless `isExact`, the stops are only the nearest matches.
  */
 export function searchStops(timetable, query) {
-    const phrase = foldText(query.slice(0, MAX_QUERY_LENGTH));
-    if (!isSearchable(query) || phrase === '') return { lines: [], similarLines: [], stops: [] };
+    const typed = query.slice(0, MAX_QUERY_LENGTH);
+    const words = wordsOf(typed);
+    if (!isSearchable(query) || words.length === 0) return NOTHING;
 
     const index = runToEnd(searchIndexSteps(timetable));
-    const lineName = phrase.replace(LINE_WORD, '');
-    const named = index.lines.filter(({ name }) => name === phrase || name === lineName).map(({ line }) => line);
-    const similar = index.lines.filter(({ text }) => text.includes(` ${lineName}`)).map(({ line }) => line);
-
-    const [byCode, byName, ...rest] = rankStops(index.stops, phrase);
+    const { named, ...lines } = findLines(index, foldText(typed));
+    const byCode = index.byCode.get(foldText(typed)) ?? index.byCode.get(withoutJoining(words).join(' ')) ?? [];
+    const { byCost, isExact } = findStops(index, words);
+    const isAnswered = isExact || named.length + byCode.length > 0;
+    const [byName = [], ...rest] = isExact || !isAnswered ? byCost : [];
     const onLines = named.map(line => stopsOfLine(timetable, line.id));
 
     return {
-        lines: named,
-        similarLines: similar.filter(line => !named.includes(line)),
+        ...lines,
         stops: [...new Set(byCode.concat(byName, ...onLines, ...rest))],
+        isExact: isAnswered,
     };
 }

@@ -2,7 +2,7 @@
 import { emWidth } from '../text/fitText.js';
 import { t } from '../text/index.js';
 import { entryOf } from '../dictionary.js';
-import { codeLabel, directionsOf } from './describeStop.js';
+import { codeLabel, directionsOf, idLabel } from './describeStop.js';
 import { resolveTarget } from './refind.js';
 import { savedLineName, stopTitle } from './savedStop.js';
 
@@ -28,14 +28,14 @@ function destinationFrom(timetable, stop, now) {
     return way ? t('stop.to', { destination: way.headsigns[0] }) : null;
 }
 
-function linesLabel(stop) {
+export function linesLabel(stop) {
     const lines = stop.lineIds.map(lineId => savedLineName(stop, lineId));
     return t('saved.lines', { count: lines.length, lines: lines.join(', ') });
 }
 
-/** For each stop, null, or when another has its title, what differs: its destination, else its lines, else its code. */
+/** For each stop, null, or when another has its title, what differs: its destination, else its lines, else its code or id. */
 export function hintsFor(stops, timetableOf, now) {
-    const describers = [stop => destinationFrom(timetableOf(stop.regionId), stop, now), linesLabel, codeLabel];
+    const describers = [stop => destinationFrom(timetableOf(stop.regionId), stop, now), linesLabel, codeLabel, idLabel];
 
     return stops.map(stop => {
         const namesakes = namesakesOf(stop, stops);

@@ -1,51 +1,54 @@
-/** The user's changes to a stop list. Each returns a new list; one that names no stop in it changes nothing. */
+/** The user's changes to a stop list. Each returns a new list, or the same one when it changes nothing. */
 import * as v from 'valibot';
 
+import { isSameJson } from '../compare.js';
 import { Fault } from '../Fault.js';
 import { MAX_SAVED_STOPS, savedStopSchema } from '../stops/savedStop.js';
 import { isoInstant } from '../time.js';
+import { placeOf, rankBetween } from './rank.js';
 import { EMPTY_LIST, mergeLists } from './stopList.js';
+import { shownFor, shownStops, twinsBehind } from './twins.js';
 
-// Later than the version it replaces, which is the latest seen, so a slow clock cannot lose an edit.
-const stampAfter = (stop, now) => isoInstant(Math.max(now, Date.parse(stop.updatedAt) + 1));
-
-const changed = (stop, changes, now) => ({ ...stop, ...changes, updatedAt: stampAfter(stop, now) });
+// Later than the stamp it replaces, which is the latest seen, so a slow clock cannot lose a change.
+const stampAfter = (stamp, now) => isoInstant(Math.max(now, stamp ? Date.parse(stamp) + 1 : 0));
 
 // One stop that breaks the schema would make the whole list unreadable, here and on every other device.
-const withVersions = (list, stops) =>
-    mergeLists(list, { ...EMPTY_LIST, stops: stops.map(stop => v.parse(savedStopSchema, stop)) });
+const withVersion = (list, stop) => mergeLists(list, { ...EMPTY_LIST, stops: [v.parse(savedStopSchema, stop)] });
+
+const without = (list, stops, now) =>
+    mergeLists(list, {
+        ...EMPTY_LIST,
+        tombstones: stops.map(({ id, updatedAt }) => ({ id, updatedAt: stampAfter(updatedAt, now) })),
+    });
 
 export function withStopAdded(list, fields, now) {
-    if (list.stops.length >= MAX_SAVED_STOPS) throw new Fault('tooManyStops', { limit: MAX_SAVED_STOPS });
+    if (shownStops(list).length >= MAX_SAVED_STOPS) throw new Fault('tooManyStops', { limit: MAX_SAVED_STOPS });
 
-    const order = (list.stops.at(-1)?.order ?? -1) + 1;
+    const order = list.stops.length > 0 ? Math.floor(placeOf(list.stops.at(-1))[0]) + 1 : 0;
     const stamp = isoInstant(now);
-    return withVersions(list, [{ customName: null, ...fields, order, createdAt: stamp, updatedAt: stamp }]);
+    return withVersion(list, { customName: null, ...fields, order, createdAt: stamp, updatedAt: stamp });
 }
 
 export function withStopChanged(list, id, changes, now) {
-    const stop = list.stops.find(each => each.id === id);
-    return stop ? withVersions(list, [changed(stop, changes, now)]) : list;
+    const stop = shownFor(list).get(id);
+    if (!stop || Object.keys(changes).every(field => isSameJson(changes[field], stop[field]))) return list;
+
+    const changed = { ...stop, ...changes, updatedAt: stampAfter(stop.updatedAt, now) };
+    return withVersion(without(list, twinsBehind(list, stop), now), changed);
 }
 
-/** Stamps only the stops whose `order` changes, since a stamp can beat another device's edit. */
 export function withStopMoved(list, id, by, now) {
-    const from = list.stops.findIndex(stop => stop.id === id);
-    if (from < 0 || !list.stops[from + by]) return list;
+    const stops = shownStops(list);
+    const stop = shownFor(list).get(id);
+    const to = stops.indexOf(stop) + by;
+    if (!stop || by === 0 || !stops[to]) return list;
 
-    const moved = list.stops.filter(stop => stop.id !== id);
-    moved.splice(from + by, 0, list.stops[from]);
-
-    // Stops added on two devices at once can share an order.
-    let order = -Infinity;
-    const versions = moved.flatMap((stop, index) => {
-        order = Math.max(list.stops[index].order, order + 1);
-        return stop.order === order ? [] : [changed(stop, { order }, now)];
-    });
-    return withVersions(list, versions);
+    const others = stops.filter(other => other !== stop).map(placeOf);
+    const rank = rankBetween(others[to - 1], others[to]);
+    return withVersion(list, { ...stop, rank, movedAt: stampAfter(stop.movedAt, now) });
 }
 
 export function withStopDeleted(list, id, now) {
-    const stop = list.stops.find(each => each.id === id);
-    return stop ? mergeLists(list, { ...EMPTY_LIST, tombstones: [{ id, updatedAt: stampAfter(stop, now) }] }) : list;
+    const stop = shownFor(list).get(id);
+    return stop ? without(list, [stop, ...twinsBehind(list, stop)], now) : list;
 }

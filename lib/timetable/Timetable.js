@@ -84,7 +84,17 @@ class Timetable {
         return points;
     }
 
-    /** Those stops in full. */
+    /** The numbers of the stops that can be searched for: also those with no position, or where buses only set down. */
+    get calledStops() {
+        const { stops, patternsByStop } = this.data;
+        const isFound = number =>
+            stops.pole[number] === number && (stops.called[number] || groupSize(patternsByStop, number) > 0);
+        const numbers = [];
+        for (let number = 1; number < stops.pole.length; number++) if (isFound(number)) numbers.push(number);
+        return numbers;
+    }
+
+    /** The stops of `stopPoints` in full. */
     get stops() {
         return (this.madeStops ??= this.stopPoints.map(({ number }) => this.stopNumbered(number)));
     }

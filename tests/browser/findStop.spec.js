@@ -80,6 +80,18 @@ test.describe('near Market Square', () => {
         await expect(button(page, 'Search this area')).toBeHidden();
     });
 
+    test('"Search this area" takes the place of the query', async ({ page }) => {
+        await page.goto('/find');
+        await page.getByRole('searchbox').fill('market square');
+        await expect(results(page)).toHaveCount(2);
+        await button(page, 'Map').click();
+        await button(page, 'Zoom out').click();
+        await button(page, 'Search this area').click();
+
+        await expect(page.getByRole('searchbox')).toHaveValue('');
+        await expect(page.getByRole('heading', { name: 'Stops in this area' })).toBeVisible();
+    });
+
     test('a region opened by hand stays open when the location is elsewhere', async ({ page, launcher }) => {
         await addTestville(launcher);
         await page.goto('/find?region=testville');

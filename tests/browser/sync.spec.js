@@ -107,3 +107,88 @@ test('without a folder, sync is off and quiet', async ({ page }) => {
     await expect(page.getByText('Sync is off')).toBeVisible();
     expect(errors).toEqual([]);
 });
+
+async function rename(page, from, to) {
+    await button(page.getByRole('group', { name: from }), 'Rename').click();
+    await page.getByRole('textbox').fill(to);
+}
+
+test('a device whose board stayed open follows a rename, and its save with no change writes nothing', async ({
+    page,
+    newProfile,
+    syncDir,
+}) => {
+    await seedStops(page, [MARKET_SQUARE, FISH_MARKET]);
+    await page.goto('/stops');
+    await expect.poll(() => stopCounts(syncDir)).toEqual([2]);
+    const other = await newProfile();
+    await other.goto('/');
+    await expect(boardTitle(other)).toHaveText('Market Square');
+
+    await rename(page, 'Market Square', 'Home');
+    await button(page, 'Save').click();
+    await expect.poll(() => JSON.stringify(listsIn(syncDir))).toContain('Home');
+    const renamed = await storedStops(page);
+    await button(other, 'Menu').click();
+    await button(other, 'Edit lines').click();
+    await button(other, 'Save').click();
+
+    await expect(boardTitle(other)).toHaveText('Home');
+    expect(await storedStops(other)).toEqual(renamed);
+    await button(other, 'Add a stop').click();
+    await expect(other.getByText('Wrenhaven (demo)')).toBeVisible();
+    await expect(button(other, 'Change region')).toBeVisible();
+});
+
+for (const [screen, address] of Object.entries({
+    widget: '/widget',
+    'TV list': '/?device=tv',
+    editor: '/lines?saved=stop-1',
+})) {
+    test(`an open ${screen} follows a deletion elsewhere within 5 minutes`, async ({
+        page,
+        newProfile,
+        clock,
+        syncDir,
+    }) => {
+        await seedStops(page, [MARKET_SQUARE, FISH_MARKET]);
+        await page.goto('/stops');
+        await expect.poll(() => stopCounts(syncDir)).toEqual([2]);
+        const other = await newProfile();
+        await other.goto(address);
+        await expect(shown(other, 'Market Square')).toBeVisible();
+
+        await button(page.getByRole('group', { name: 'Market Square' }), 'Delete').click();
+        await button(page.getByRole('dialog'), 'Delete').click();
+        await expect.poll(() => stopCounts(syncDir)).toContain(1);
+        await clock.advance(5 * 60_000, { step: 30_000 });
+
+        await expect(other.getByText('Market Square').filter({ visible: true })).toHaveCount(0);
+    });
+}
+
+test('two tabs that rename different stops at the same moment keep both names', async ({ page, context }) => {
+    await seedStops(context, [MARKET_SQUARE, FISH_MARKET]);
+    const tabs = [page, await context.newPage()];
+    for (const [index, tab] of tabs.entries()) {
+        // Each tab hears of the other only after it has stored its own list.
+        await tab.addInitScript(() =>
+            addEventListener('storage', event => window.deaf && event.stopImmediatePropagation()),
+        );
+        await tab.goto('/stops');
+        await tab.evaluate(() => (window.deaf = true));
+        await rename(tab, ['Market Square', 'Fish Market'][index], ['Home', 'Work'][index]);
+    }
+    for (const tab of tabs) {
+        await button(tab, 'Save').click();
+        await expect(tab.getByRole('textbox')).toHaveCount(0);
+    }
+    for (const tab of tabs) {
+        await tab.evaluate(
+            () => ((window.deaf = false), dispatchEvent(new StorageEvent('storage', { key: 'bus-board/saved-stops' }))),
+        );
+    }
+
+    for (const tab of tabs) await expect(tab.getByTestId('saved-stop')).toHaveText([/^Home/, /^Work/]);
+    expect((await storedStops(page)).map(stop => stop.customName)).toEqual(['Home', 'Work']);
+});

@@ -29,7 +29,7 @@ jest.mock('../../../lib/state/feeds', () => {
     const timetable = require('../../support/streetFeed').streetTimetable([
         { id: 'a', name: 'Mill Lane', code: '100' },
     ]);
-    return { boardNow: () => 0, useTimetable: () => ({ timetable }) };
+    return { boardNow: () => 0, feeds: { subscribe: () => () => {} }, useTimetable: () => ({ timetable }) };
 });
 
 const Stack = createNativeStackNavigator();

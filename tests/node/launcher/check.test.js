@@ -62,8 +62,8 @@ describe('findings', () => {
 describe('the command', () => {
     const live = name => (request, response) => response.end(demoFeed(name, Date.now()));
 
-    async function check(feeds, args = ['testville']) {
-        const agency = await startAgency(feeds, { name: 'Test\u001b[2Jville', bbox: DEMO_REGION.bbox });
+    async function check(feeds, args = ['testville'], fields) {
+        const agency = await startAgency(feeds, { name: 'Test\u001b[2Jville', bbox: DEMO_REGION.bbox, ...fields });
         const folder = mkdtempSync(path.join(tmpdir(), 'bus-board-test-'));
         const list = path.join(folder, 'regions.json');
         writeFileSync(list, JSON.stringify([agency.region]));
@@ -96,6 +96,20 @@ describe('the command', () => {
                 'No problems found.',
             ],
         });
+    });
+
+    test('counts alerts, and names the fields that it ignores', async () => {
+        const { lines } = await check({ static: ZIP, alerts: live('alerts') }, undefined, {
+            tripUpdateUrl: 'x',
+            note: 'y',
+        });
+
+        expect(lines).toEqual(
+            expect.arrayContaining([
+                'Unknown fields, ignored: tripUpdateUrl',
+                expect.stringMatching(/^Alerts: .*, 2 alerts$/),
+            ]),
+        );
     });
 
     test('goes on after a feed that fails', async () => {

@@ -28,9 +28,7 @@ describe('cameras', () => {
     test('a camera comes back from a view, and a view from a react-native-maps region', () => {
         check(anyCamera, camera => {
             const view = viewOfRegion(regionOfView(viewOfCamera(camera, SIZE), SIZE), SIZE);
-            Object.entries(cameraOfView(view, SIZE)).forEach(([name, value]) =>
-                expect(value).toBeCloseTo(camera[name], 3),
-            );
+            Object.keys(camera).forEach(name => expect(cameraOfView(view, SIZE)[name]).toBeCloseTo(camera[name], 3));
         });
     });
 

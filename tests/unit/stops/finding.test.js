@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { getDistance } from 'geolib';
 
-import { badgeLines, directionChoices, stopAddress, towardsFrom } from '../../../lib/stops/describeStop.js';
+import { badgeLines, directionChoices, stopAddress, towardsFrom, whichStop } from '../../../lib/stops/describeStop.js';
 import { findResults } from '../../../lib/stops/findResults.js';
-import { choiceStillOffered, firstChoice, withDirection, withLineToggled } from '../../../lib/stops/lineChoice.js';
+import { headingAt } from '../../../lib/stops/heading.js';
+import { choiceStillOffered, withDirection, withLineToggled } from '../../../lib/stops/lineChoice.js';
 import { nearbyStops, regionAt } from '../../../lib/stops/nearby.js';
 import { matchingRegions } from '../../../lib/stops/regionList.js';
 import { searchStops } from '../../../lib/stops/search.js';
@@ -99,6 +100,13 @@ describe('search', () => {
         ['bay pkwy', ['avenue']],
         ['line 7', ['old', 'market', 'super']],
         ['22', ['super', 'johns', 'lodz', 'market', 'avenue']],
+        ['High Street', ['market']],
+        ['saint johns', ['johns']],
+        ['22nd Avenue and Bay Parkway', ['avenue']],
+        ['bay parkw', ['avenue']],
+        ['Stop 7001', ['lodz']],
+        ['markte square', ['market']],
+        ['marketsquare', ['market']],
         ['m', []],
         ['7 ', []],
         ['.*', []],
@@ -117,10 +125,56 @@ describe('search', () => {
         expect(items.map(item => item.title ?? item.line.shortName)).toEqual(expected);
     });
 
-    test('one character still offers every line', () => {
+    test('one character says how to find its line, and still offers them all', () => {
         const { items } = findResults({ timetable, query: '7', position: null, inRegion: false });
 
-        expect(items.map(item => item.title ?? item.line.shortName)).toEqual(['Lines', '7', '22', '220']);
+        expect(items.map(item => item.title ?? item.line.shortName)).toEqual([
+            expect.stringContaining('type “line 7”'),
+            'Lines',
+            '7',
+            '22',
+            '220',
+        ]);
+    });
+
+    test('when no stop has every word, the nearest matches are listed as such', () => {
+        const [note, heading, first] = findResults({ timetable, query: 'Market Square Cinema' }).items;
+
+        expect([note.title, heading.title, first.stop.stopKey]).toEqual([
+            expect.stringContaining('No stop has every word'),
+            'Nearest matches',
+            'market',
+        ]);
+    });
+
+    test.each([
+        ['I.W.K Hospital', 'iwk'],
+        ["Place de l'Église", 'pl eglise'],
+        ['C.SO VITTORIO EMANUELE', 'corso vittorio'],
+        ['Lady´s Mile', 'lady’s mile'],
+        ['Mt Edward Rd N', 'Mount Edward Road North'],
+        ['БУЛ. СВ. НАУМ', 'булевард свети наум'],
+        ['ul. Św. Ducha', 'ulica swietego ducha'],
+    ])('"%s" is found as "%s"', (name, query) => {
+        expect(searchStops(streetTimetable([{ id: 'a', name }]), query)).toMatchObject({
+            stops: [{ name }],
+            isExact: true,
+        });
+    });
+
+    test('a number offers the line that has it, and a stop where nobody boards is found and says so', () => {
+        const town = streetTimetable(
+            [{ id: 'a', name: 'Mill' }],
+            [
+                { line: 'B44', stops: ['a'] },
+                { line: 'B441', stops: ['a'] },
+            ],
+        );
+
+        expect(searchStops(town, '44').lines.map(line => line.id)).toEqual(['B44']);
+        expect(searchStops(town, 'depot').stops.map(stop => whichStop(town, stop.stopKey))).toEqual([
+            'No boarding here',
+        ]);
     });
 
     test('any text gives each stop at most once', () => {
@@ -157,18 +211,60 @@ describe('describing a stop', () => {
         ['High Street', 'High Street'],
         ['MARKET SQUARE (4021)', 'Near Wrenhaven'],
         [null, 'Near Wrenhaven'],
+        ['0', 'Near Wrenhaven'],
+        ['KanComBoa', 'Near Wrenhaven'],
+        ['12 MILL BANK', '12 Mill Bank'],
     ])('the description %j gives the address %j', (description, address) => {
         expect(stopAddress({ ...timetable.stop('market'), description }, 'Wrenhaven')).toBe(address);
     });
 });
 
+describe('a street with a stop on each side, whose buses all end at the depot', () => {
+    const street = streetTimetable(
+        [
+            { id: 'up', name: 'Mill', at: 500 },
+            { id: 'down', name: 'Mill', at: 510 },
+            { id: 'n', name: 'North', at: 900 },
+            { id: 's', name: 'South' },
+            { id: 'both', name: 'Both', at: 700 },
+        ],
+        [
+            { line: '1', direction: 0, stops: ['up', 'both', 'n'] },
+            { line: '1', direction: 1, stops: ['both', 'down', 's'] },
+        ],
+    );
+
+    test('has its stops told apart by the way that the buses go', () => {
+        expect(['up', 'down', 'n'].map(stopKey => whichStop(street, stopKey))).toEqual([
+            'northbound · towards Depot',
+            'southbound · towards Depot',
+            'towards Depot',
+        ]);
+        expect(['up', 'down', 'both'].map(stopKey => headingAt(street, stopKey))).toEqual([0, 180, null]);
+    });
+
+    test('has its directions told apart by the stops ahead', () => {
+        expect(directionChoices(street, 'both', '1').map(way => way.headsigns[0])).toEqual([
+            'Depot by North',
+            'Depot by Mill',
+        ]);
+    });
+
+    test('an area holds every stop in view, however long and narrow', () => {
+        const area = { ...north(450), metres: 10, view: [10.4999, north(-1).lat, 10.5001, north(800).lat] };
+
+        expect(findResults({ timetable: street, focus: { area } }).items.map(item => item.stop.stopKey)).toEqual([
+            'up',
+            'down',
+            'both',
+            's',
+        ]);
+    });
+});
+
 describe('choosing lines', () => {
     test('a fourth line is refused until one is unticked, which also forgets its direction', () => {
-        const three = withDirection(
-            ['a', 'b', 'c'].reduce(withLineToggled, firstChoice({ lineIds: [...'abcd'] })),
-            'b',
-            0,
-        );
+        const three = withDirection(['a', 'b', 'c'].reduce(withLineToggled, { lineIds: [], directions: {} }), 'b', 0);
 
         expect(withLineToggled(three, 'd')).toBeNull();
         expect(['b', 'd'].reduce(withLineToggled, three)).toEqual({ lineIds: ['a', 'c', 'd'], directions: {} });

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
 import { MAX_SAVED_STOPS } from '../../../lib/stops/savedStop.js';
-import { withStopChanged, withStopDeleted, withStopMoved } from '../../../lib/sync/edits.js';
+import { withStopAdded, withStopChanged, withStopDeleted, withStopMoved } from '../../../lib/sync/edits.js';
 import { EMPTY_LIST, mergeLists, retireOldTombstones, TOMBSTONE_MS } from '../../../lib/sync/stopList.js';
+import { shownStops } from '../../../lib/sync/twins.js';
+import { MARKET_SQUARE } from '../../support/demoTown.js';
 import { added, DAY, idsOf, listOf, NOON } from '../../support/stopLists.js';
 
 const renamed = (list, customName, now) => withStopChanged(list, 'a', { customName }, now);
@@ -46,19 +48,64 @@ describe('merging', () => {
 });
 
 describe('edits', () => {
-    test('a move stamps only the two stops that swap, even after a deletion', () => {
-        const moved = withStopMoved(withStopDeleted(listOf('a', 'b', 'c', 'd'), 'b', NOON), 'c', -1, NOON + DAY);
+    test('a move changes only the stop that is moved, and not its stamp', () => {
+        const before = listOf('a', 'b', 'c');
+        const moved = withStopMoved(before, 'c', -1, NOON + DAY);
 
-        expect(idsOf(moved)).toEqual(['c', 'a', 'd']);
-        expect(moved.stops.map(stop => Date.parse(stop.updatedAt))).toEqual([NOON + DAY, NOON + DAY, NOON]);
+        expect(moved.stops).toEqual([before.stops[0], expect.objectContaining(before.stops[2]), before.stops[1]]);
     });
 
-    test('stops that share an order can be moved', () => {
-        expect(idsOf(withStopMoved(mergeLists(listOf('a'), listOf('b'), listOf('c')), 'a', 1, NOON))).toEqual([
-            'b',
-            'a',
-            'c',
+    test.each([
+        [
+            'an edit',
+            list => withStopChanged(list, 'a', { customName: 'Home', lineIds: ['7'] }, NOON + 1),
+            [{ id: 'b' }, { customName: 'Home', lineIds: ['7'] }],
+        ],
+        ['a deletion', list => withStopDeleted(list, 'a', NOON + 1), [{ id: 'b' }]],
+    ])('%s survives a later move past that stop, or of it, on another device', (_, change, stops) => {
+        for (const move of [
+            ['b', -1],
+            ['a', 1],
+        ]) {
+            expect(
+                mergeLists(change(listOf('a', 'b')), withStopMoved(listOf('a', 'b'), ...move, NOON + DAY)).stops,
+            ).toMatchObject(stops);
+        }
+    });
+
+    test('any moves give the order asked for, also among stops that were added at one instant', () => {
+        const moves = fc.array(fc.tuple(fc.nat(3), fc.constantFrom(-1, 1)), { maxLength: 40 });
+
+        fc.assert(
+            fc.property(fc.oneof(moves, fc.constant(Array(120).fill([2, -1]))), steps => {
+                let list = mergeLists(...[...'abcd'].map(id => listOf(id)));
+                const ids = idsOf(list);
+                for (const [place, by] of steps.filter(([from, step]) => ids[from + step])) {
+                    list = withStopMoved(list, ids[place], by, NOON);
+                    ids.splice(place + by, 0, ...ids.splice(place, 1));
+                    expect(idsOf(list)).toEqual(ids);
+                }
+            }),
+            { seed: 17, numRuns: 12 },
+        );
+    });
+
+    test('a save with no change changes nothing', () => {
+        const list = listOf('a');
+
+        expect(withStopChanged(list, 'a', { customName: null, walkMinutes: undefined }, NOON + DAY)).toBe(list);
+    });
+
+    test('a stop that two devices saved is shown, edited and deleted as one, and no name is lost', () => {
+        const saved = (id, more) => withStopAdded(EMPTY_LIST, { ...MARKET_SQUARE, id, ...more }, NOON);
+        const both = mergeLists(saved('a'), saved('b', { lineIds: ['104', '7', '22'], customName: 'Home' }));
+
+        expect(shownStops(both)).toMatchObject([{ customName: 'Home' }]);
+        expect(withStopChanged(both, 'a', { lineIds: ['7'] }, NOON).stops).toMatchObject([
+            { customName: 'Home', lineIds: ['7'] },
         ]);
+        expect(withStopDeleted(both, 'b', NOON).stops).toEqual([]);
+        expect(shownStops(mergeLists(both, saved('c', { customName: 'Work' })))).toHaveLength(2);
     });
 
     test('a move off either end, or an edit of a stop that is gone, changes nothing', () => {
@@ -98,6 +145,7 @@ describe('three devices with wrong clocks, editing and syncing at random', () =>
     function play({ steps, skews }) {
         const lists = [EMPTY_LIST, EMPTY_LIST, EMPTY_LIST];
         const neverDeleted = new Set();
+        const lastNames = new Map();
         let time = NOON;
 
         steps.forEach(({ action, on, from, place, wait }, index) => {
@@ -105,6 +153,8 @@ describe('three devices with wrong clocks, editing and syncing at random', () =>
             const [list, now] = [lists[on], time + skews[on]];
             const id = action === 'add' ? `stop-${index}` : list.stops[place % list.stops.length]?.id;
             if (action === 'add') neverDeleted.add(id);
+            if (['add', 'rename', 'delete'].includes(action))
+                lastNames.set(id, id && { add: null, rename: `Name ${index}` }[action]);
             if (action === 'delete') neverDeleted.delete(id);
 
             lists[on] = {
@@ -115,7 +165,7 @@ describe('three devices with wrong clocks, editing and syncing at random', () =>
                 sync: () => retireOldTombstones(mergeLists(list, lists[from]), now),
             }[action]();
         });
-        return { lists, neverDeleted };
+        return { lists, neverDeleted, lastNames };
     }
 
     const check = property =>
@@ -133,6 +183,22 @@ describe('three devices with wrong clocks, editing and syncing at random', () =>
             expect(mergeLists(b, mergeLists(a, c))).toEqual(all);
             expect(mergeLists(all, a, all)).toEqual(all);
         });
+    });
+
+    test('a stop’s last change is never lost to what is done to the others, or to a move', () => {
+        const byClock = history.map(({ steps }) => ({
+            steps: steps.map(each => ({ ...each, wait: 1000 })),
+            skews: [0, 0, 0],
+        }));
+
+        fc.assert(
+            fc.property(byClock, input => {
+                const { lists, lastNames } = play(input);
+                const names = new Map(mergeLists(...lists).stops.map(stop => [stop.id, stop.customName]));
+                for (const [id, name] of lastNames) expect(names.get(id)).toBe(name);
+            }),
+            { seed: 17, numRuns: 300 },
+        );
     });
 
     test('no stop is lost unless someone deleted it', () => {
