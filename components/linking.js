@@ -1,5 +1,6 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 
+import { deviceKind } from '../lib/device/display';
 import { screens } from './screens';
 
 /** A path's case changes nothing, and an address of the home screen that names a stop's lines is a wall's. */
@@ -9,6 +10,10 @@ function screenPath(path) {
     return `/${isHome ? (/[?&]lines=/.test(query) ? 'wall' : '') : name.toLowerCase()}${query}`;
 }
 
+/** A browser's preview of another device stays that device through a reload. */
+const withPreview = path =>
+    deviceKind && !/[?&]device=/.test(path) ? `${path}${path.includes('?') ? '&' : '?'}device=${deviceKind}` : path;
+
 export const LINKING = {
     prefixes: ['busboard://'],
     config: {
@@ -16,4 +21,5 @@ export const LINKING = {
         screens: Object.fromEntries(screens.map(({ name, path }) => [name, path])),
     },
     getStateFromPath: (path, config) => getStateFromPath(screenPath(path), config),
+    getPathFromState: (state, config) => withPreview(getPathFromState(state, config)),
 };

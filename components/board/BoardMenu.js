@@ -24,7 +24,7 @@ export default function BoardMenu({ actions = [] }) {
 
     return (
         <>
-            <RoundButton icon="dots-horizontal" label={t('board.menu')} onPress={() => setOpen(true)} />
+            <RoundButton icon="menu" label={t('board.menu')} onPress={() => setOpen(true)} />
             {open && (
                 <Sheet title={t('board.menu')} onDismiss={() => setOpen(false)}>
                     {entries.map(({ icon, title, run }) => (

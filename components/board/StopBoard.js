@@ -58,6 +58,15 @@ export default function StopBoard({ stop }) {
     const actions = [
         { icon: 'refresh', title: t('board.refresh'), run: refresh },
         { icon: 'pencil-outline', title: t('saved.editLines'), run: editLines },
+        ...(Platform.OS === 'web'
+            ? [
+                  {
+                      icon: 'picture-in-picture-bottom-right',
+                      title: t('board.widget'),
+                      run: () => navigate('Widget', { saved: stop.id }),
+                  },
+              ]
+            : []),
         ...(board.alerts.length > 0
             ? [{ icon: 'bullhorn-outline', title: t('alert.title'), run: () => setReading(true) }]
             : []),
@@ -68,10 +77,11 @@ export default function StopBoard({ stop }) {
             <ScreenHeader
                 title={stopTitle(stop)}
                 subtitle={<Freshness board={refreshing ? { ...board, status: 'loading' } : board} active={active} />}
-                left={
+                left={<BoardMenu actions={actions} />}
+                // Not on the left, where a double tap would land on the next screen's Back.
+                right={
                     <RoundButton icon="transit-connection-variant" label={t('route.fullRoute')} onPress={openRoute} />
                 }
-                right={<BoardMenu actions={actions} />}
             />
             {!twoPanes && (
                 <StopChips

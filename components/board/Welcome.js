@@ -14,7 +14,7 @@ export default function Welcome() {
 
     return (
         <ScrollView contentContainerStyle={styles.content}>
-            <ScreenHeader title={t('appName')} right={<BoardMenu />} />
+            <ScreenHeader title={t('appName')} left={<BoardMenu />} />
             <Notice icon="bus-clock" title={t('board.welcome')} message={t('board.welcomeDetail')}>
                 <PillButton tone="strong" label={t('board.addFirst')} onPress={() => navigate('FindStop')} />
                 <PillButton

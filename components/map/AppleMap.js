@@ -5,18 +5,20 @@ import { StyleSheet } from 'react-native';
 import MapView, { LocalTile, Marker, Polygon, Polyline } from 'react-native-maps';
 
 import blankTile from '../../assets/basemap/tile.png';
-import { marksIn, stopUnderThumb } from '../../lib/map/marks';
-import { boxInView, cornersOf, widened } from '../../lib/map/plane';
+import { drawnUnder, marksIn } from '../../lib/map/marks';
+import { boxHolds, boxInView, cornersOf, keptInSight, widened } from '../../lib/map/plane';
 import { cameraOfView, project, regionOfView, unproject, viewOfCamera, viewOfRegion } from '../../lib/map/projection';
 import { groundLayers, lineLayers } from '../../lib/map/strokes';
 import { t } from '../../lib/text';
 import { stopName } from '../../lib/timetable/names';
 import { MarkDot, MarkLabel } from './MapMark';
+import useFollowing from './useFollowing';
 
 const TILE_SIZE = 256;
 const GLIDE_MS = 300;
-// MapKit culls and scales overlays itself, so the ground is handed over once, in the detail of a street-level view.
-const GROUND_SCALE = 0.1;
+// Each path is a native view, so only those within this many pixels of the window are mounted.
+const OVERHANG = 160;
+const MOST_STRETCH = 2;
 const LAND_MARGIN = 1e6;
 
 function coordinateOf(point) {
@@ -45,18 +47,32 @@ const overlaysOf = layers =>
             ),
     );
 
-const Ground = memo(function Ground({ ground, extent }) {
-    const box = widened(extent, LAND_MARGIN);
-    const land = { key: 'land', fill: ground.colors.land, paths: [cornersOf(box)] };
-    return overlaysOf([land, ...groundLayers(ground, box, GROUND_SCALE)]);
+/** The part of the plane for which paths are mounted, and in what detail. */
+const sheetAt = (view, size) => ({
+    key: `${view.x} ${view.y} ${view.scale} ${size.width} ${size.height}`,
+    box: widened(boxInView(view, size), OVERHANG / view.scale),
+    scale: view.scale,
 });
 
-const Lines = memo(function Lines({ lines, extent, scale }) {
-    return overlaysOf(lineLayers(lines, extent, scale));
+const covers = ({ box, scale }, view, size) =>
+    view.scale / scale <= MOST_STRETCH && cornersOf(boxInView(view, size)).every(corner => boxHolds(box, corner));
+
+const Ground = memo(function Ground({ ground, extent, sheet }) {
+    const land = { key: 'land', fill: ground.colors.land, paths: [cornersOf(widened(extent, LAND_MARGIN))] };
+    return overlaysOf([land, ...groundLayers(ground, sheet.box, sheet.scale)]);
 });
+
+const Lines = memo(function Lines({ lines, sheet }) {
+    return overlaysOf(lineLayers(lines, sheet.box, sheet.scale));
+});
+
+function marksOn(landmarks, view, size) {
+    const window = boxInView(view, size);
+    return marksIn(landmarks, window, view.scale, { window });
+}
 
 const Marks = memo(function Marks({ landmarks, view, size, onStopPress }) {
-    return marksIn(landmarks, boxInView(view, size), view.scale).map(mark => (
+    return marksOn(landmarks, view, size).map(mark => (
         <Fragment key={mark.key}>
             {mark.label && (
                 <Marker coordinate={coordinateOf(mark)} centerOffset={offsetOf(mark.label)}>
@@ -80,7 +96,7 @@ const Marks = memo(function Marks({ landmarks, view, size, onStopPress }) {
     ));
 });
 
-/** Draws a map's layers with react-native-maps, over a blank tile that takes the town of Apple's map. */
+/** Draws a map's layers with react-native-maps, over a blank tile that takes the place of Apple's map. */
 export default function AppleMap({
     size,
     camera,
@@ -90,14 +106,18 @@ export default function AppleMap({
     lines,
     landmarks,
     pins,
+    followed,
     interactive,
     onStopPress,
+    onPick,
     onMoved,
 }) {
     const [tiles] = useAssets(blankTile);
     const map = useRef(null);
     const touched = useRef(false);
     const [view, setView] = useState(() => viewOfCamera(camera, size));
+    const [sheet, setSheet] = useState(() => sheetAt(view, size));
+    if (!covers(sheet, view, size)) setSheet(sheetAt(view, size));
     const aimedRegion = () => regionOfView(viewOfCamera(camera, size), size);
 
     const goToCamera = useEffectEvent(() => {
@@ -105,6 +125,11 @@ export default function AppleMap({
         map.current?.animateToRegion(aimedRegion(), GLIDE_MS);
     });
     useEffect(() => goToCamera(), [cameraKey]);
+
+    useFollowing(followed, cameraKey, (from, to) => {
+        const next = keptInSight(view, size, from, to);
+        if (next) map.current?.animateToRegion(regionOfView(next, size), GLIDE_MS);
+    });
 
     function onRest(region) {
         const next = viewOfRegion(region, size);
@@ -114,8 +139,14 @@ export default function AppleMap({
     }
 
     function onPress({ nativeEvent: { coordinate } }) {
-        const stop = stopUnderThumb(landmarks, project(coordinate.latitude, coordinate.longitude), view.scale);
-        if (stop) onStopPress?.(stop);
+        onPick(
+            drawnUnder(
+                marksOn(landmarks, view, size),
+                pins,
+                project(coordinate.latitude, coordinate.longitude),
+                view.scale,
+            ),
+        );
     }
 
     if (!tiles) return null;
@@ -139,9 +170,11 @@ export default function AppleMap({
                 tileSize={TILE_SIZE}
             />
             {/* MapKit stacks overlays in the order they arrive, so new ground needs the lines added again. */}
-            <Fragment key={`${ground.colors.land} ${ground.basemap.shores.length} ${ground.streets.length}`}>
-                <Ground ground={ground} extent={extent} />
-                <Lines lines={lines} extent={extent} scale={view.scale} />
+            <Fragment
+                key={`${ground.colors.land} ${ground.basemap.shores.length} ${ground.streets.length} ${sheet.key}`}
+            >
+                <Ground ground={ground} extent={extent} sheet={sheet} />
+                <Lines lines={lines} sheet={sheet} />
             </Fragment>
             <Marks landmarks={landmarks} view={view} size={size} onStopPress={onStopPress} />
             {pins.map(pin => (

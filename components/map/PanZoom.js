@@ -2,14 +2,13 @@ import { useMemo, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { toPlane } from '../../lib/map/plane';
 import useDesktopInput from './useDesktopInput';
 import useViewport from './useViewport';
 import ZoomButtons from './ZoomButtons';
 
 const DRAG_SLOP = 8;
 
-function gesturesOf(controls, onTap, enabled) {
+function gesturesOf(controls, enabled) {
     const drag = Gesture.Pan()
         .withTestId('drag')
         .minDistance(DRAG_SLOP)
@@ -22,7 +21,7 @@ function gesturesOf(controls, onTap, enabled) {
     const tap = Gesture.Tap()
         .withTestId('tap')
         .maxDistance(DRAG_SLOP)
-        .onEnd((point, finished) => finished && onTap(point));
+        .onEnd((point, finished) => finished && controls.tap(point));
 
     [drag, pinch, tap].forEach(gesture => gesture.runOnJS(true).enabled(enabled));
     return Gesture.Race(Gesture.Simultaneous(drag, pinch), tap);
@@ -31,17 +30,14 @@ function gesturesOf(controls, onTap, enabled) {
 /**
  * A window of `size` onto a plane, moved by drag, pinch, wheel, keys and buttons. `draw({ view, size, reveal })`
  * paints a sheet larger than the window. While the view moves, that sheet is only transformed; it is painted again when
- * the view comes to rest or nears its edge. `onTap` gets a point of the plane and the scale. With `isList`, the wheel scrolls
+ * the view comes to rest or nears its edge. With `isList`, the wheel scrolls
  * and the zoom buttons keep off the text. See useViewport for the other props.
  */
-export default function PanZoom({ size, draw, label, interactive = true, isList, onTap, testID, ...options }) {
+export default function PanZoom({ size, draw, label, interactive = true, isList, testID, ...options }) {
     const { view, sheet, controls } = useViewport({ size, ...options });
     const frame = useRef(null);
     const painted = useMemo(() => draw({ ...sheet, reveal: controls.reveal }), [draw, sheet, controls]);
-    const gestures = useMemo(() => {
-        const tapped = point => onTap?.(toPlane(point, controls.view(), size), controls.view().scale);
-        return gesturesOf(controls, tapped, interactive);
-    }, [controls, onTap, size, interactive]);
+    const gestures = useMemo(() => gesturesOf(controls, interactive), [controls, interactive]);
     useDesktopInput(frame, interactive ? controls : null, isList);
 
     const placing = {

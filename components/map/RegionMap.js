@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { boxAround, widened } from '../../lib/map/plane';
+import { boxAround, cornersOf, widened } from '../../lib/map/plane';
 import { project } from '../../lib/map/projection';
 import { memoByObject } from '../../lib/memo';
 import { useBasemap, useStreets } from '../../lib/state/mapGround';
@@ -11,17 +11,15 @@ import MapFrame from './MapFrame';
 import { UserDot } from './MapMark';
 
 const NONE = [];
-// How far the middle of the map may stray from the region's stops, in units of the plane.
-const ROAMING = 20000;
+// How far a map with no basemap reaches past the region's stops, in units of the plane.
+const ROAMING = 40000;
 const MOST_TEXT_SCALE = 1.5;
 
-const extentOf = memoByObject(timetable =>
-    widened(boxAround(timetable.stopPoints.map(({ lat, lon }) => project(lat, lon))), ROAMING),
-);
+const coreOf = memoByObject(timetable => boxAround(timetable.stopPoints.map(({ lat, lon }) => project(lat, lon))));
 
 /**
  * A region's water, town names and streets, under `lines` (see lineLayers), `stops` and `pins`. A pin is
- * `{ key, lat, lon, element }`. The map moves to `camera` (see lib/map/projection.js) whenever `cameraKey` changes,
+ * `{ key, lat, lon, element, patch }`, and the one with `followedKey` is kept in sight. The map moves to `camera` (see lib/map/projection.js) whenever `cameraKey` changes,
  * and `onMoved` gets a camera after the user moves it.
  */
 export default function RegionMap({
@@ -33,6 +31,8 @@ export default function RegionMap({
     focusHeading = null,
     lines = NONE,
     pins = NONE,
+    followedKey,
+    onPinPress,
     userPosition,
     interactive = true,
     style,
@@ -42,7 +42,11 @@ export default function RegionMap({
     const textScale = Math.min(useScreenSize().textScale, MOST_TEXT_SCALE);
     const basemap = useBasemap(timetable);
     const streets = useStreets(timetable);
-    const extent = extentOf(timetable);
+    const core = coreOf(timetable);
+    const extent = useMemo(
+        () => boxAround([core, basemap.shores[0]?.[0]?.box ?? widened(core, ROAMING)].flatMap(cornersOf)),
+        [core, basemap],
+    );
 
     const ground = useMemo(() => ({ basemap, streets, colors }), [basemap, streets, colors]);
     const landmarks = useMemo(() => {
@@ -53,7 +57,10 @@ export default function RegionMap({
         const user = userPosition ? [{ ...userPosition, key: 'user', element: <UserDot /> }] : [];
         return [...user, ...pins].map(pin => ({ ...pin, ...project(pin.lat, pin.lon) }));
     }, [userPosition, pins]);
-    const scene = { camera, cameraKey, extent, ground, lines, landmarks, pins: placedPins };
+    const { x, y } = placedPins.find(pin => pin.key === followedKey) ?? {};
+    const onPick = picked => picked && (picked.stop ? props.onStopPress?.(picked.stop) : onPinPress?.(picked.key));
+    const followed = x === undefined ? null : { x, y };
+    const scene = { camera, cameraKey, core, extent, ground, lines, landmarks, pins: placedPins, followed, onPick };
 
     return (
         <MapFrame style={style}>

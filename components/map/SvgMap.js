@@ -2,9 +2,19 @@ import { Fragment, memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { marksIn, stopUnderThumb } from '../../lib/map/marks';
-import { boxHolds, boxInView, keptIn, pathData, toScreen, widened } from '../../lib/map/plane';
-import { cameraOfView, SCALES, viewOfCamera } from '../../lib/map/projection';
+import { drawnUnder, marksIn } from '../../lib/map/marks';
+import {
+    boxAround,
+    boxHolds,
+    boxInView,
+    cornersOf,
+    filledBy,
+    pathData,
+    toPlane,
+    toScreen,
+    widened,
+} from '../../lib/map/plane';
+import { cameraOfView, scalesWithin, viewOfCamera } from '../../lib/map/projection';
 import { groundLayers, lineLayers } from '../../lib/map/strokes';
 import { t } from '../../lib/text';
 import { stopName } from '../../lib/timetable/names';
@@ -37,16 +47,28 @@ const Layers = memo(function Layers({ ground, lines, view, size }) {
     );
 });
 
+const cornerOf = ({ width, height }) => ({
+    left: width - ZOOM_CORNER.width,
+    top: height - ZOOM_CORNER.height,
+    right: width,
+    bottom: height,
+});
+
 /** Whether a button at this pixel of the window shows, clear of the zoom buttons. */
-function isInReach(point, { width, height }) {
-    const whole = { left: 0, top: 0, right: width, bottom: height };
-    const corner = { ...whole, left: width - ZOOM_CORNER.width, top: height - ZOOM_CORNER.height };
-    return boxHolds(whole, point) && !boxHolds(widened(corner, TOUCH_TARGET), point);
+const isInReach = (point, size) =>
+    boxHolds({ left: 0, top: 0, right: size.width, bottom: size.height }, point) &&
+    !boxHolds(widened(cornerOf(size), TOUCH_TARGET), point);
+
+/** The marks on a sheet, with their names clear of the window's edge and of any zoom buttons. */
+function marksOn({ view, size }, landmarks, windowSize, hasButtons) {
+    const covered =
+        hasButtons && boxAround(cornersOf(cornerOf(windowSize)).map(corner => toPlane(corner, view, windowSize)));
+    return marksIn(landmarks, boxInView(view, size), view.scale, { window: boxInView(view, windowSize), covered });
 }
 
-/** Stops lie closer than a thumb is wide, so a tap goes to the nearest. Their buttons serve keys and screen readers. */
-const Marks = memo(function Marks({ landmarks, view, size, windowSize, onStopPress }) {
-    const marks = marksIn(landmarks, boxInView(view, size), view.scale);
+/** Stops lie closer than a thumb is wide, so the map itself takes taps. Their buttons serve keys and screen readers. */
+const Marks = memo(function Marks({ landmarks, view, size, windowSize, interactive, onStopPress }) {
+    const marks = marksOn({ view, size }, landmarks, windowSize, interactive);
 
     function drawDot(mark) {
         const dot = <MarkDot kind={mark.kind} heading={mark.heading} dot={mark.dot} />;
@@ -88,16 +110,26 @@ export default function SvgMap({
     ground,
     lines,
     landmarks,
+    core,
     pins,
+    followed,
     interactive,
     onStopPress,
+    onPick,
     onMoved,
 }) {
     const draw = useCallback(
         ({ view, size: sheet }) => (
             <>
                 <Layers ground={ground} lines={lines} view={view} size={sheet} />
-                <Marks landmarks={landmarks} view={view} size={sheet} windowSize={size} onStopPress={onStopPress} />
+                <Marks
+                    landmarks={landmarks}
+                    view={view}
+                    size={sheet}
+                    windowSize={size}
+                    interactive={interactive}
+                    onStopPress={onStopPress}
+                />
                 {pins.map(pin => (
                     <Pinned key={pin.key} at={toScreen(pin, view, sheet)}>
                         {pin.element}
@@ -105,14 +137,11 @@ export default function SvgMap({
                 ))}
             </>
         ),
-        [ground, lines, landmarks, pins, size, onStopPress],
+        [ground, lines, landmarks, pins, size, interactive, onStopPress],
     );
     const onTap = useCallback(
-        (point, scale) => {
-            const stop = stopUnderThumb(landmarks, point, scale);
-            if (stop) onStopPress?.(stop);
-        },
-        [landmarks, onStopPress],
+        (point, sheet) => onPick(drawnUnder(marksOn(sheet, landmarks, size, true), pins, point, sheet.view.scale)),
+        [landmarks, pins, size, onPick],
     );
 
     return (
@@ -121,10 +150,11 @@ export default function SvgMap({
             label={t('map.label')}
             size={size}
             draw={draw}
-            aim={() => viewOfCamera(camera, size)}
+            aim={() => viewOfCamera(camera, size, interactive ? ZOOM_CORNER.width : 0)}
+            followed={followed}
             aimKey={cameraKey}
-            scales={SCALES}
-            confine={view => keptIn(view, extent)}
+            scales={scalesWithin(extent, core, size)}
+            confine={view => filledBy(extent, view, size)}
             interactive={interactive}
             onTap={onTap}
             onMoved={view => onMoved?.(cameraOfView(view, size))}

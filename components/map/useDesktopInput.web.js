@@ -11,7 +11,7 @@ const DOUBLING = { wheel: 240, pinch: 100 };
 const WHEEL_REST_MS = 120;
 const CLICK_SLOP = 8;
 
-function listen(element, controls, wheelScrolls) {
+function listen(element, controls, isList) {
     const listening = new AbortController();
     const on = (type, listener, options) =>
         element.addEventListener(type, listener, { signal: listening.signal, ...options });
@@ -23,7 +23,7 @@ function listen(element, controls, wheelScrolls) {
         const unit = event.deltaMode === event.DOM_DELTA_PIXEL ? 1 : WHEEL_LINE_PIXELS;
         const { left, top } = element.getBoundingClientRect();
 
-        if (wheelScrolls && !event.ctrlKey) controls.drag(-event.deltaX * unit, -event.deltaY * unit);
+        if (isList && !event.ctrlKey) controls.drag(-event.deltaX * unit, -event.deltaY * unit);
         else {
             const factor = 2 ** ((-event.deltaY * unit) / (event.ctrlKey ? DOUBLING.pinch : DOUBLING.wheel));
             controls.zoom(factor, { x: event.clientX - left, y: event.clientY - top });
@@ -47,6 +47,8 @@ function listen(element, controls, wheelScrolls) {
         if (event.detail > 0 && travelled > CLICK_SLOP) event.stopPropagation();
     }
 
+    // A map acts on a tap at once, and the click that a browser makes of it would land on the next screen.
+    if (!isList) on('touchend', event => event.cancelable && event.preventDefault(), { passive: false });
     on('wheel', onWheel, { passive: false });
     on('keydown', onKey, { capture: true });
     on('pointerdown', event => (pressed = event), { capture: true });
@@ -58,9 +60,9 @@ function listen(element, controls, wheelScrolls) {
     };
 }
 
-/** Moves a viewport by wheel, arrow keys, + and -. The wheel zooms unless `wheelScrolls`. */
-export default function useDesktopInput(frame, controls, wheelScrolls) {
+/** Moves a viewport by wheel, arrow keys, + and -. The wheel zooms unless `isList`. */
+export default function useDesktopInput(frame, controls, isList) {
     useEffect(() => {
-        if (controls) return listen(frame.current, controls, wheelScrolls);
-    }, [frame, controls, wheelScrolls]);
+        if (controls) return listen(frame.current, controls, isList);
+    }, [frame, controls, isList]);
 }

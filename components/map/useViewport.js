@@ -2,13 +2,14 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import useFollowing from './useFollowing';
 import { createViewport } from './viewport';
 
 /**
  * The state behind PanZoom. The view starts at `aim()`, and goes to `aim(view)` whenever `aimKey` changes.
- * The other options are createViewport's settings.
+ * It keeps the point `followed` in sight. The other options are createViewport's settings.
  */
-export default function useViewport({ aim, aimKey, ...options }) {
+export default function useViewport({ aim, aimKey, followed, ...options }) {
     const settings = { ...options, glides: !useReducedMotion() };
     const [{ store, controls }] = useState(() => createViewport(aim(), settings));
     const goToAim = useEffectEvent(() => controls.goTo(aim(controls.view())));
@@ -18,6 +19,8 @@ export default function useViewport({ aim, aimKey, ...options }) {
         goToAim();
         return controls.halt;
     }, [aimKey, controls]);
+
+    useFollowing(followed, aimKey, controls.keepInSight);
 
     return { ...useStore(store), controls };
 }

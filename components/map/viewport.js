@@ -1,6 +1,16 @@
 import { createStore } from 'zustand';
 
-import { between, boxHolds, boxInView, clamp, cornersOf, dragged, zoomed } from '../../lib/map/plane';
+import {
+    between,
+    boxHolds,
+    boxInView,
+    clamp,
+    cornersOf,
+    dragged,
+    keptInSight,
+    toPlane,
+    zoomed,
+} from '../../lib/map/plane';
 
 // The sheet reaches this many pixels past each side of the window.
 const OVERHANG = 260;
@@ -23,7 +33,7 @@ function covers(sheet, view, size) {
 
 /**
  * A store of the `view` on screen and the `sheet` painted for it, with the `controls` that move them.
- * `settings` is `{ size, scales: { least, most }, confine(view), glides, onMoved(view) }`; `configure` renews it.
+ * `settings` is `{ size, scales: { least, most }, confine(view), glides, onMoved(view), onTap(point, sheet) }`; `configure` renews it.
  */
 export function createViewport(start, settings) {
     const confined = view => settings.confine(view);
@@ -83,6 +93,7 @@ export function createViewport(start, settings) {
     const controls = {
         view,
         halt,
+        tap: pixel => settings.onTap?.(toPlane(pixel, view(), settings.size), store.getState().sheet),
         goTo: next => glide(next),
         drag: (dx, dy) => follow(dragged(view(), dx, dy)),
         zoom: (factor, pivot) => follow(scaled(view(), factor, pivot)),
@@ -99,6 +110,11 @@ export function createViewport(start, settings) {
         reveal(y) {
             const beyond = Math.abs(y - view().y) * view().scale > settings.size.height / 2 - REVEAL_MARGIN;
             if (beyond) glide({ ...view(), y });
+        },
+
+        keepInSight(from, to) {
+            const next = keptInSight(goal ?? view(), settings.size, from, to);
+            if (next) glide(next);
         },
 
         configure(next) {

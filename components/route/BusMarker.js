@@ -7,7 +7,9 @@ import { splitLineName } from '../../lib/timetable/names';
 import Glyph from '../ui/Glyph';
 import { FONT, RADIUS, SPACE } from '../ui/theme';
 
-export const MARKER_WIDTH = 84;
+export const MARKER_WIDTH = 96;
+/** What of a map a marker covers, with a usual line name. */
+export const MARKER_PATCH = { width: 60, height: 32, dx: 0, dy: 0 };
 
 /** Solid for a bus that is tracked, and dashed, with a clock, for one whose place is a guess. */
 export function BusChip({ reported, ink, label, arrow }) {
@@ -38,14 +40,21 @@ export default function BusMarker({ bus, line, focused }) {
         <View
             accessible
             role="img"
-            aria-label={t(!bus.estimated ? 'route.busReported' : 'route.busEstimated', words)}
+            aria-label={[
+                t(!bus.estimated ? 'route.busReported' : 'route.busEstimated', words),
+                bus.others > 0 && t('route.othersHere', { count: bus.others }),
+            ]
+                .filter(Boolean)
+                .join(', ')}
             testID={focused ? 'focused-bus' : 'bus'}
             style={[styles.marker, { backgroundColor: colors.land }, focused && [styles.focused, ring]]}
         >
             <BusChip
                 reported={!bus.estimated}
                 ink={bus.muted ? colors.idle : line.ink}
-                label={splitLineName(line.shortName).badge}
+                label={[splitLineName(line.shortName).badge, bus.others > 0 && `+${bus.others}`]
+                    .filter(Boolean)
+                    .join(' ')}
                 arrow={bus.upward && 'arrow-up-thick'}
             />
         </View>

@@ -44,10 +44,18 @@ export default function RouteView({ timetable, selection, watched, branches, Pic
         ({ stopKey }) => navigation.navigate('StopCard', { region: selection.regionId, stop: stopKey }),
         [navigation, selection],
     );
-    const focusOn = key => setFocus({ key, turn: focus.turn + 1 });
+    const focusOn = useCallback(key => setFocus(({ turn }) => ({ key, turn: turn + 1 })), []);
+    const [drawn, setDrawn] = useState(branches);
+    // The view goes back to the stop when its bus ends its trip, or the other way is drawn.
+    if (drawn !== branches || (focus.key !== null && !buses.some(bus => bus.key === focus.key))) {
+        setDrawn(branches);
+        focusOn(null);
+    }
 
     const stop = timetable.stop(selection.stopKey);
-    const picture = <Picture {...{ timetable, stop, branches, lines, buses, drawBus, focus, onStopPress }} />;
+    const picture = (
+        <Picture {...{ timetable, stop, branches, lines, buses, drawBus, focus, onStopPress }} onBusPress={focusOn} />
+    );
     const banner = <DataBanner banner={board.banner} />;
     const departures = withDepartures && board.rows?.[0] && <Departures row={board.rows[0]} />;
     const stepper = (

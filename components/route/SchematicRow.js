@@ -4,7 +4,7 @@ import { Text, useTheme } from 'react-native-paper';
 
 import { TRACK_WIDTH } from '../../lib/route/schematic';
 import { t } from '../../lib/text';
-import { stopName } from '../../lib/timetable/names';
+import { splitLineName, stopName } from '../../lib/timetable/names';
 import LineBadge from '../ui/LineBadge';
 import Tappable from '../ui/Tappable';
 import { FONT, RADIUS, SPACE } from '../ui/theme';
@@ -13,17 +13,19 @@ import { FONT, RADIUS, SPACE } from '../ui/theme';
 export const SPINE_ROOM = 22;
 
 /** A stop of the schematic: its dot, which spans the lines that call there, and its name. */
-export default memo(function SchematicRow({ row, stop, lines, onPress, onFocus }) {
+export default memo(function SchematicRow({ row, stop, lines, skippedBy, onPress, onFocus }) {
     const { colors } = useTheme();
     const height = row.home ? 22 : 14;
     const dot = {
         height,
         width: height + (row.lineIds.length - 1) * TRACK_WIDTH,
         backgroundColor: row.home ? colors.accent : colors.land,
-        borderColor: colors.text,
+        borderColor: skippedBy ? colors.error : colors.text,
     };
     const served = row.lineIds.map(lineId => lines.get(lineId));
-    const spoken = [stopName(stop), ...served.map(line => line.shortName), row.home && t('route.yourStop')];
+    const nameOf = lineId => splitLineName(lines.get(lineId).shortName).badge ?? lines.get(lineId).shortName;
+    const skip = skippedBy && t('route.skipped', { lines: skippedBy.map(nameOf).join(', ') });
+    const spoken = [stopName(stop), ...served.map(line => line.shortName), skip, row.home && t('route.yourStop')];
 
     return (
         <Tappable
@@ -37,9 +39,18 @@ export default memo(function SchematicRow({ row, stop, lines, onPress, onFocus }
                 <View style={[styles.dot, dot]} />
             </View>
             <View style={[styles.label, row.home && [styles.home, { backgroundColor: colors.softAccent }]]}>
-                <Text numberOfLines={2} variant="bodyMedium" style={(row.home || row.terminus) && styles.strong}>
+                <Text
+                    numberOfLines={skip ? 1 : 2}
+                    variant="bodyMedium"
+                    style={(row.home || row.terminus) && styles.strong}
+                >
                     {stopName(stop)}
                 </Text>
+                {skip && (
+                    <Text numberOfLines={1} variant="labelMedium" style={!row.home && { color: colors.error }}>
+                        {skip}
+                    </Text>
+                )}
                 {row.badged && (
                     <View style={styles.badges}>
                         {served.map(line => (

@@ -4,9 +4,13 @@ import { Text, useTheme } from 'react-native-paper';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 import { RADIUS, SPACE, TOUCH_TARGET } from './theme';
+import useScreenSize from './useScreenSize';
+
+const NARROWEST = 84;
 
 /** Segmented buttons for `choices` of `{ value, label }`. Unlike Paper's, they tell a browser which one is chosen. */
 export default function Segments({ choices, value, onChange }) {
+    const { textScale } = useScreenSize();
     const { colors } = useTheme();
 
     return (
@@ -19,11 +23,17 @@ export default function Segments({ choices, value, onChange }) {
                         key={choice.value}
                         aria-pressed={chosen}
                         accessibilityState={{ selected: chosen }}
-                        style={[styles.segment, chosen && { backgroundColor: colors.softAccent }]}
+                        style={[
+                            styles.segment,
+                            { flexBasis: NARROWEST * textScale },
+                            chosen && { backgroundColor: colors.softAccent },
+                        ]}
                         onPress={() => onChange(choice.value)}
                     >
                         {chosen && <Glyph name="check" color={colors.text} size={18} />}
-                        <Text variant="labelLarge">{choice.label}</Text>
+                        <Text variant="labelLarge" style={styles.label}>
+                            {choice.label}
+                        </Text>
                     </Tappable>
                 );
             })}
@@ -33,9 +43,9 @@ export default function Segments({ choices, value, onChange }) {
 
 const styles = StyleSheet.create({
     segments: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: RADIUS.card },
+    label: { flexShrink: 1, textAlign: 'center' },
     segment: {
         flexGrow: 1,
-        minWidth: '25%',
         minHeight: TOUCH_TARGET,
         paddingHorizontal: SPACE.sm,
         borderRadius: RADIUS.card,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { figureText } from '../../lib/text/clock';
+import { soonestFirst } from '../../lib/board/board';
 import { DEMO_REGION } from '../../lib/demo/region';
 import { useSelectedStop } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';
@@ -38,7 +39,7 @@ function LineRow({ row: { line, headsign, arrivals, empty, notes, spoken } }) {
             {next ? (
                 <>
                     <Text variant="titleMedium">
-                        <Text testID="next-time" variant="displayMedium">
+                        <Text testID="next-time" variant="headlineLarge">
                             {next.figure}
                         </Text>
                         {next.unit && ` ${next.unit}`}
@@ -49,16 +50,21 @@ function LineRow({ row: { line, headsign, arrivals, empty, notes, spoken } }) {
                     </View>
                 </>
             ) : (
-                <WatchNote>{[empty.title, empty.detail].join('\n')}</WatchNote>
+                <>
+                    <Text variant="titleMedium" style={styles.centred}>
+                        {empty.title}
+                    </Text>
+                    <WatchNote>{empty.detail}</WatchNote>
+                </>
             )}
             {second && (
-                <View style={[styles.across, styles.wraps]}>
+                <View style={[styles.across, styles.wraps, styles.low]}>
                     <WatchNote>{t('watch.then', { time: figureText(second) })}</WatchNote>
                     <Tag label={second.tag} tone={second.tone} size={TAG_SIZE} />
                 </View>
             )}
             {second?.headsign && <WatchNote>{second.headsign}</WatchNote>}
-            {notes.length > 0 && <WatchNote color="accent">{notes.join('\n')}</WatchNote>}
+            {notes.length > 0 && <WatchNote color={empty?.closed ? undefined : 'accent'}>{notes.join('\n')}</WatchNote>}
         </View>
     );
 }
@@ -74,7 +80,7 @@ function StopBoard({ stop, onStops }) {
                 </WatchNote>
             )}
             {pending && <WatchNote role="status">{detailLine(pending.title, pending.message)}</WatchNote>}
-            {rows?.map(row => (
+            {soonestFirst(rows ?? []).map(row => (
                 <LineRow key={row.key} row={row} />
             ))}
             {demo && <WatchNote>{t('common.demo')}</WatchNote>}
@@ -99,7 +105,7 @@ export default function WatchBoardScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-    row: { alignItems: 'center', gap: 2, paddingBottom: SPACE.md, borderBottomWidth: 1 },
+    row: { alignItems: 'center', gap: 1, paddingBottom: SPACE.md, borderBottomWidth: 1 },
     across: {
         maxWidth: '100%',
         flexDirection: 'row',
@@ -108,5 +114,8 @@ const styles = StyleSheet.create({
         columnGap: SPACE.xs,
     },
     wraps: { flexWrap: 'wrap' },
+    // A round face narrows here.
+    low: { maxWidth: '88%' },
+    centred: { textAlign: 'center' },
     shrinks: { flexShrink: 1 },
 });

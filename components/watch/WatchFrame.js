@@ -8,7 +8,7 @@ import { FONT, SPACE } from '../ui/theme';
 import useScreenSize from '../ui/useScreenSize';
 
 // Shares of the face's width. On a round face the title starts below the curve, and the last control scrolls clear of it.
-const ROUND = { side: 0.07, top: 0.12, bottom: 0.2, title: 0.64 };
+const ROUND = { side: 0.07, top: 0.1, bottom: 0.2, title: 0.6 };
 const SQUARE = { side: 0.03, top: 0.04, bottom: 0.04, title: 0.94 };
 
 /** A watch's screen: one scrolling column under a title. */
@@ -21,7 +21,7 @@ export default function WatchFrame({ title, back = true, children }) {
     return (
         <ScrollView role="main" showsVerticalScrollIndicator={false} contentContainerStyle={[styles.column, margins]}>
             <Text
-                variant="titleSmall"
+                variant="labelMedium"
                 role="heading"
                 aria-level={1}
                 numberOfLines={2}
@@ -43,7 +43,7 @@ export default function WatchFrame({ title, back = true, children }) {
 }
 
 const styles = StyleSheet.create({
-    column: { gap: SPACE.sm },
+    column: { gap: SPACE.xs },
     title: { alignSelf: 'center', textAlign: 'center', fontFamily: FONT.heavy },
     back: { alignSelf: 'center' },
 });

@@ -27,7 +27,7 @@ function LineRow({ buses, roomy, colors }) {
             {buses.map((bus, index) => (
                 <FlexWidget key={index} style={{ alignItems: 'center' }}>
                     <Words text={bus.time} size={roomy ? 18 : 14} color={colors.text} />
-                    <Words text={bus.tag} size={8} color={bus.live ? colors.live : colors.mutedText} />
+                    <Words text={bus.tag} size={8} color={colors.mutedText} />
                 </FlexWidget>
             ))}
         </FlexWidget>

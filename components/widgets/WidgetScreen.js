@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { useStopOrSelected } from '../../lib/state/savedStops';
+import { useSavedStop, useSelectedStop } from '../../lib/state/savedStops';
 import { useBoard } from '../../lib/state/useBoard';
 import { stopTitle } from '../../lib/stops/savedStop';
 import { detailLine, t } from '../../lib/text';
@@ -60,7 +60,9 @@ function StopSummary({ stop, onOpen }) {
 
 /** One stop's next buses, for a small window on a desktop: the stop named by `saved`, else the selected one. */
 export default function WidgetScreen({ navigation, route }) {
-    const stop = useStopOrSelected(route.params?.saved);
+    const asked = route.params?.saved;
+    const [named, selected] = [useSavedStop(asked), useSelectedStop()];
+    const stop = asked ? named : selected;
     useKeepInSync();
 
     return (
@@ -70,9 +72,17 @@ export default function WidgetScreen({ navigation, route }) {
             ) : (
                 <View style={styles.content}>
                     <Text variant="titleMedium" role="heading" aria-level={1} style={styles.title}>
-                        {t('saved.none')}
+                        {t(asked ? 'saved.gone' : 'saved.none')}
                     </Text>
-                    <PillButton tone="strong" label={t('saved.add')} onPress={() => navigation.navigate('FindStop')} />
+                    {selected ? (
+                        <PillButton tone="strong" label={t('crash.back')} onPress={() => navigation.popTo('Board')} />
+                    ) : (
+                        <PillButton
+                            tone="strong"
+                            label={t('saved.add')}
+                            onPress={() => navigation.navigate('FindStop')}
+                        />
+                    )}
                 </View>
             )}
         </ScrollView>

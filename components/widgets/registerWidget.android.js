@@ -3,7 +3,7 @@ import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-and
 import { loadSharedSnapshot, onSnapshotShared } from '../../lib/device/glanceShare';
 import { followSystemLanguage } from '../../lib/device/language';
 import { deviceTimeZone } from '../../lib/device/timeZone';
-import { faceAt } from '../../lib/glance/face';
+import { faceAt, lastingFace } from '../../lib/glance/face';
 import { t } from '../../lib/text';
 import { clockText } from '../../lib/text/clock';
 import { THEMES } from '../ui/theme';
@@ -11,7 +11,7 @@ import AndroidWidget from './AndroidWidget';
 
 function drawing(snapshot, height) {
     const now = Date.now();
-    const face = faceAt(snapshot, now);
+    const face = lastingFace(faceAt(snapshot, now));
     const stamp = t('glance.asOf', { time: clockText(now, deviceTimeZone()) });
     const inTheme = ({ colors }) => <AndroidWidget face={face} stamp={stamp} height={height} colors={colors} />;
 

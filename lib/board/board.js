@@ -49,10 +49,13 @@ function describeLines(query, dismissed) {
         dismissed: dismissed.includes(alert.key),
     }));
 
+    const nextAt = ({ closure, calls, later }) =>
+        (closure ? undefined : (calls[0] ?? later)?.at) ?? Number.MAX_SAFE_INTEGER;
+    const byNextBus = [...lines].sort((a, b) => nextAt(a) - nextAt(b));
     const rows = lines.map(entry => {
         const count = alerts.filter(alert => !alert.dismissed && alert.lineIds.includes(entry.lineId)).length;
         const more = [leave?.lineId === entry.lineId && leave.spoken, count > 0 && t('alert.count', { count })];
-        return describeRow(query, entry, shown.get(entry.lineId), more);
+        return { ...describeRow(query, entry, shown.get(entry.lineId), more), turn: byNextBus.indexOf(entry) };
     });
     return { rows, leave, alerts, calls: [...lines.flatMap(line => line.calls), ...(toCatch ? [toCatch] : [])] };
 }
@@ -103,3 +106,6 @@ export function describeBoard({ target, limit, dismissed = [], ...state }) {
         changesAt: nextChange(calls, feed, now),
     };
 }
+
+/** A Board's rows with the soonest bus first, for a screen that shows one at a time. */
+export const soonestFirst = rows => [...rows].sort((a, b) => (a.turn ?? rows.length) - (b.turn ?? rows.length));

@@ -19,3 +19,9 @@ export function faceAt(snapshot, now, index = snapshot.selected) {
     const [entry] = entriesFrom(entries, now);
     return { title, url, buses: entry.buses.map(bus => buses[bus]), note: entry.note };
 }
+
+/** A face for a drawing that may stay up for longer than a prediction counts, and so calls none of them live. */
+export const lastingFace = face => ({
+    ...face,
+    buses: face.buses.map(bus => (bus.live ? { ...bus, live: false, tag: t('glance.lastEstimate') } : bus)),
+});

@@ -5,7 +5,7 @@ import { project } from './projection.js';
 
 /**
  * A basemap is `{ shores, towns }`. `shores` holds lists of rings that are painted in turn as water, land, water and
- * so on: the sea, its coasts and islands, their lakes, and the lakes' islands. A town is `{ name, x, y }`.
+ * so on: the sea, its coasts and islands, their lakes, and the lakes' islands. A town is `{ name, x, y }`, and the largest come first.
  *
  * It is stored as one zipped JSON file, with each point a step from the last in ten-thousandths of a degree.
  */

@@ -1,6 +1,6 @@
 import { stopName } from '../timetable/names.js';
-import { labeller } from './labels.js';
-import { boxHolds, distance, nearest } from './plane.js';
+import { labeller, pixelBox } from './labels.js';
+import { boxesMeet, boxHolds, distance, nearest } from './plane.js';
 
 /**
  * The stops and names that fit on a map. A mark is `{ key, kind, x, y }`, where `kind` is 'town', 'stop' or 'focus'.
@@ -9,6 +9,7 @@ import { boxHolds, distance, nearest } from './plane.js';
  */
 
 const THUMB_RADIUS = 24;
+const LEADING_TOWNS = 3;
 const MOST_STOPS = 250;
 const CLOSE_UP_SCALE = 0.12;
 const STOP_LOOKS = {
@@ -42,8 +43,11 @@ function thinned(points, spacing) {
     return kept.length <= MOST_STOPS ? kept : thinned(kept, spacing * 1.4);
 }
 
-/** `stops` are `{ x, y, stop }`. The stop with `focusStopKey` always shows. Marks come bottom first. */
-export function marksIn({ stops, towns, focusStopKey, focusHeading = null, textScale }, box, scale) {
+/**
+ * `stops` are `{ x, y, stop }`. The stop with `focusStopKey` always shows. Marks come bottom first. No
+ * label lies across the edge of `frame.window`, or in `frame.covered`, which are boxes of the plane.
+ */
+export function marksIn({ stops, towns, focusStopKey, focusHeading = null, textScale }, box, scale, frame) {
     const closeUp = scale >= CLOSE_UP_SCALE;
     const { spacing, dot } = closeUp ? STOP_LOOKS.close : STOP_LOOKS.far;
     const inBox = stops.filter(point => boxHolds(box, point));
@@ -53,16 +57,48 @@ export function marksIn({ stops, towns, focusStopKey, focusHeading = null, textS
         key: `stop-${point.stop.stopKey}`,
         ...(isFocus(point) ? { kind: 'focus', dot: PIN, heading: focusHeading } : { kind: 'stop', dot }),
     }));
-    const labelFor = labeller(dots, scale, textScale);
+    const { labelFor, keepClear } = labeller(scale, textScale, frame);
+    const named = (some, mayShift) =>
+        some
+            .map(town => ({
+                ...town,
+                key: `town-${town.name}`,
+                kind: 'town',
+                label: labelFor(town, town.name, mayShift),
+            }))
+            .filter(mark => mark.label);
+    const inView = towns.filter(town => boxHolds(box, town));
 
-    const stopMarks = closeUp ? dots.map(mark => ({ ...mark, label: labelFor(mark, stopName(mark.stop)) })) : dots;
-    const townMarks = towns
-        .filter(town => boxHolds(box, town))
-        .map(town => ({ ...town, key: `town-${town.name}`, kind: 'town', label: labelFor(town, town.name) }))
-        .filter(mark => mark.label);
+    // From afar the stops lie thickest on the largest towns, whose names matter more.
+    keepClear(dots.filter(isFocus));
+    const leading = named(inView.slice(0, closeUp ? 0 : LEADING_TOWNS), true);
+    const isUnderName = mark =>
+        leading.some(town => boxesMeet(pixelBox(town, scale, town.label), pixelBox(mark, scale, mark.dot)));
+    const shown = dots.filter(mark => !isUnderName(mark));
+    keepClear(shown);
+    const stopMarks = closeUp ? shown.map(mark => ({ ...mark, label: labelFor(mark, stopName(mark.stop)) })) : shown;
 
-    return [...townMarks, ...stopMarks.reverse()];
+    return [...leading, ...named(inView), ...stopMarks.reverse()];
 }
 
-/** The stop nearest to a tap at `point`, if a thumb there would cover it. */
-export const stopUnderThumb = ({ stops }, point, scale) => nearest(stops, point, THUMB_RADIUS / scale)?.stop;
+/**
+ * What a tap at `point` is on, of `marksIn`' stops and of `pins` with a `patch`: the topmost that is drawn there, else the
+ * nearest that a thumb there would cover.
+ */
+export function drawnUnder(marks, pins, point, scale) {
+    const stops = marks.filter(mark => mark.stop);
+    const buses = pins.filter(pin => pin.patch).reverse();
+    const pixel = { x: point.x * scale, y: point.y * scale };
+    const hit = (items, part) => items.find(item => item[part] && boxHolds(pixelBox(item, scale, item[part]), pixel));
+
+    return (
+        hit(
+            stops.filter(mark => mark.kind === 'focus'),
+            'dot',
+        ) ??
+        hit(buses, 'patch') ??
+        hit(stops, 'dot') ??
+        hit(stops, 'label') ??
+        nearest([...buses, ...stops], point, THUMB_RADIUS / scale)
+    );
+}

@@ -78,13 +78,6 @@ export const between = (from, to, share) => ({
     scale: from.scale * (to.scale / from.scale) ** share,
 });
 
-/** The view with its middle kept inside `box`. */
-export const keptIn = (view, box) => ({
-    ...view,
-    x: clamp(view.x, box.left, box.right),
-    y: clamp(view.y, box.top, box.bottom),
-});
-
 /** The view kept from showing anything past `box`, and centred on it in a direction in which all of it shows. */
 export function filledBy(box, view, size) {
     const along = (value, from, to, pixels) => {
@@ -105,4 +98,16 @@ export function pathData(paths, view, size) {
         return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
     };
     return paths.map(points => `M${points.map(pixels).join(' ')}`).join('');
+}
+
+const FOLLOWED_WITHIN = 0.6;
+
+/**
+ * The view that keeps a moving point in sight, or null while it is well inside this one, or when the user had already
+ * moved away from it. A point with no `x` is followed only up and down.
+ */
+export function keptInSight(view, size, from, to) {
+    const holds = (point, share) =>
+        boxHolds(boxInView({ ...view, scale: view.scale / share }, size), { ...view, ...point });
+    return holds(from, 1) && !holds(to, FOLLOWED_WITHIN) ? { ...view, ...to } : null;
 }

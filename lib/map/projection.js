@@ -1,6 +1,6 @@
 import { getBounds } from 'geolib';
 
-import { boxAround, boxInView, clamp, cornersOf } from './plane.js';
+import { boxAround, boxInView, clamp, cornersOf, dragged } from './plane.js';
 
 /**
  * Web Mercator, in metres at the equator. A camera is `{ lat, lon, metres }`, where `metres` runs from the middle of
@@ -10,9 +10,10 @@ import { boxAround, boxInView, clamp, cornersOf } from './plane.js';
 const EARTH_RADIUS = 6378137;
 const RADIANS = Math.PI / 180;
 const FURTHEST_LAT = 85;
-const BOUNDS_MARGIN = 32;
+// Room for a pin, which stands on its point.
+const BOUNDS_MARGIN = 42;
 
-export const SCALES = { least: 0.0005, most: 2 };
+const SCALES = { least: 0.0005, most: 2 };
 
 export const project = (lat, lon) => ({
     x: EARTH_RADIUS * lon * RADIANS,
@@ -41,8 +42,22 @@ function viewOfBox({ left, top, right, bottom }, { width, height }, margin = 0) 
 
 const radiusOf = ({ width, height }) => Math.min(width, height) / 2;
 
-export function viewOfCamera({ lat, lon, metres, bounds }, size) {
-    if (bounds) return viewOfBox(boxOfBounds(bounds), size, BOUNDS_MARGIN);
+/** The scales at which a map fills its window with `extent`, or else just shows all of `core`. */
+export function scalesWithin(extent, core, size) {
+    const filling = Math.max(size.width / (extent.right - extent.left), size.height / (extent.bottom - extent.top));
+    return { ...SCALES, least: Math.min(filling, viewOfBox(core, size, BOUNDS_MARGIN).scale) };
+}
+
+/** `bounds` are fitted clear of a `gutter` of pixels on the right. */
+export function viewOfCamera({ lat, lon, metres, bounds }, size, gutter = 0) {
+    if (bounds) {
+        const spared = Math.max(0, gutter - BOUNDS_MARGIN / 2);
+        return dragged(
+            viewOfBox(boxOfBounds(bounds), { ...size, width: size.width - spared }, BOUNDS_MARGIN),
+            -spared / 2,
+            0,
+        );
+    }
 
     const scale = radiusOf(size) / (metres * unitsPerMetre(lat));
     return { ...project(lat, lon), scale: clamp(scale, SCALES.least, SCALES.most) };

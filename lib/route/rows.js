@@ -1,3 +1,5 @@
+import { addTo } from '../addTo.js';
+
 // A line meets the others at the user's stop, whatever else that leaves unmerged.
 const HOME_WEIGHT = 10000;
 // A line is drawn upward only when that merges this many more stops.
@@ -25,9 +27,49 @@ function align(rows, stops, home) {
     return { weight: best[0], matches };
 }
 
+/**
+ * The same rows, with those of `stops` brought into that order as far as the earlier lists allow. Stretches that no list
+ * has yet joined could lie either way round, and it takes a later list to say which.
+ */
+function reordered(rows, stops) {
+    const placed = new Set();
+    const places = new Map(rows.map((row, place) => [row, place]));
+    const unvisited = new Map();
+    for (const row of rows) addTo(unvisited, row.stop, row);
+
+    for (const row of stops.flatMap(stop => unvisited.get(stop)?.shift() ?? [])) {
+        const needed = new Set(placed.has(row) ? [] : [row]);
+        for (const each of needed) for (const other of each.above) if (!placed.has(other)) needed.add(other);
+        [...needed].sort((a, b) => places.get(a) - places.get(b)).forEach(each => placed.add(each));
+    }
+    return [...new Set([...placed, ...rows])];
+}
+
+/** The best alignment of a list with the rows as they are or can be put: `{ rows, stops, weight, matches, isWhole }`. */
+function fit(rows, stops, home) {
+    const known = new Set(rows.map(row => row.stop));
+    const alignedTo = order => {
+        const { weight, matches } = align(
+            order.map(row => row.stop),
+            stops,
+            home,
+        );
+        return {
+            rows: order,
+            stops,
+            weight,
+            matches,
+            isWhole: stops.every((stop, i) => matches[i] >= 0 || !known.has(stop)),
+        };
+    };
+    const plain = alignedTo(rows);
+    const other = plain.isWhole ? plain : alignedTo(reordered(rows, stops));
+    return other.weight > plain.weight ? other : plain;
+}
+
 /** Adds a row for each unmatched stop, beside the matched one that it follows or leads up to. */
 function insertUnmatched(rows, stops, matches) {
-    const own = stops.map((stop, i) => rows[matches[i]] ?? { stop });
+    const own = stops.map((stop, i) => rows[matches[i]] ?? { stop, above: new Set() });
     const first = matches.find(row => row >= 0) ?? rows.length;
     const merged = rows.slice(0, first);
     let next = first;
@@ -38,6 +80,7 @@ function insertUnmatched(rows, stops, matches) {
             next = matches[i] + 1;
         }
         merged.push(row);
+        if (i > 0) row.above.add(own[i - 1]);
     });
     return { rows: [...merged, ...rows.slice(next)], own };
 }
@@ -54,15 +97,15 @@ export function mergeIntoRows(lists, homeStopKey) {
     let rows = [];
 
     const courses = lists.map(list => {
-        const column = rows.map(row => row.stop);
-        const [down, up] = [list, [...list].reverse()]
-            .map(keys => keys.map(key => numbers.get(key)))
-            .map(stops => ({ stops, ...align(column, stops, home) }));
-        const chosen = up.weight >= down.weight + REVERSAL_GAIN ? up : down;
-        const added = insertUnmatched(rows, chosen.stops, chosen.matches);
+        const stops = list.map(key => numbers.get(key));
+        const down = fit(rows, stops, home);
+        const up = down.isWhole ? down : fit(rows, [...stops].reverse(), home);
+        const isUpward = up.weight >= down.weight + REVERSAL_GAIN;
+        const chosen = isUpward ? up : down;
+        const added = insertUnmatched(chosen.rows, chosen.stops, chosen.matches);
 
         rows = added.rows;
-        return chosen === up ? added.own.reverse() : added.own;
+        return isUpward ? added.own.reverse() : added.own;
     });
 
     const places = new Map(rows.map((row, place) => [row, place]));

@@ -2,6 +2,7 @@
  * Lays watched lines out as a diagram, in pixels. Every stop has a row, with its dot on the spine at x = 0 and its name
  * to the right. Lines that share stops run side by side there. A line that misses a row swings out to a lane on the left.
  */
+import { addTo } from '../addTo.js';
 import { opacityAt } from './branches.js';
 import { mergeIntoRows } from './rows.js';
 
@@ -149,16 +150,31 @@ function placeBus({ rows, tracks, courses }, { branch, nextStop, progress }) {
     return { ...pointOnTrack(track, start.y + (end.y - start.y) * share), upward: step < 0 };
 }
 
-/** Adds `x`, `y` and `upward` to each Bus, top first. Bunched buses are moved down until each shows. */
-export function placeBuses(layout, buses) {
-    let clear = -Infinity;
+/**
+ * Adds `x`, `y` and `upward` to each Bus, top first. Of buses too close to draw apart, one is given, in its true place and
+ * with a count of the `others`: the one with `focusKey`, else the first to come.
+ */
+export function placeBuses(layout, buses, focusKey) {
+    const shown = [];
 
-    return buses
-        .map(bus => ({ ...bus, ...placeBus(layout, bus) }))
-        .sort((a, b) => a.y - b.y)
-        .map(bus => {
-            const y = Math.max(bus.y, clear);
-            clear = y + BUS_SPACING;
-            return { ...bus, y };
-        });
+    for (const bus of [...buses].sort((a, b) => (b.key === focusKey) - (a.key === focusKey))) {
+        const spot = placeBus(layout, bus);
+        const cover = shown.find(other => Math.abs(other.y - spot.y) < BUS_SPACING);
+        if (cover) cover.others++;
+        else shown.push({ ...bus, ...spot, others: 0 });
+    }
+    return shown.sort((a, b) => a.y - b.y);
+}
+
+/** For each row that a line's next bus is to pass without stopping, the ids of those lines. `buses` are in `describeBuses`' order. */
+export function skippedRows({ courses }, buses) {
+    const lineIds = new Map();
+    const coming = buses.filter(bus => bus.stopsAway !== null || bus.skips);
+
+    for (const bus of coming.filter(each => each === coming.find(other => other.lineId === each.lineId))) {
+        const places = bus.skipped ? bus.skipped.split(',').map(Number) : [];
+        for (const place of places.filter(each => each >= bus.nextStop))
+            addTo(lineIds, courses.get(bus.branch)[place], bus.lineId);
+    }
+    return lineIds;
 }

@@ -46,7 +46,8 @@ test('both sides of a street are told apart in Saved Stops, on the watch and on 
 
     for (const address of ['/stops', '/stops?device=watch-round', '/?device=tv']) {
         await page.goto(address);
-        for (const way of ['to Harbour', 'to Millbrook']) await expect(page.getByText(way).first()).toBeVisible();
+        for (const way of ['to Harbour', 'to Millbrook'])
+            await expect(page.getByText(way).filter({ visible: true }).first()).toBeVisible();
     }
 });
 

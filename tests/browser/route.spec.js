@@ -163,9 +163,9 @@ test('Line Map fades past the stop, and its stops open their cards', async ({ pa
     expect(opacities).toEqual([0.53, 0.6, 0.68, 1]);
     await expectAccessible(page);
 
-    const { x, y } = await middleOf(button(page, 'Millbrook'));
+    const { x, y } = await middleOf(button(page, 'Market Square'));
     await page.mouse.click(x - 12, y - 14);
-    await expect(page).toHaveURL(/\/stop\?.*stop=millbrook/);
+    await expect(page).toHaveURL(/\/stop\?.*stop=market-square-east/);
 });
 
 test('the map zooms by wheel and buttons, and its stops open by keyboard', async ({ page }) => {

@@ -71,6 +71,21 @@ if (Platform.OS === 'ios') {
         expect(screen.getByRole('button', { name: 'Market Square' }).props.coordinate.latitude).toBeCloseTo(35, 3);
     });
 
+    test('only the streets near the view are mounted', async () => {
+        await openMap();
+        const map = screen.getByTestId('map');
+        const mountedAt = delta => {
+            fireEvent(map, 'regionChangeComplete', {
+                latitude: market.lat,
+                longitude: market.lon,
+                longitudeDelta: delta,
+            });
+            return propsOf('Polyline').length;
+        };
+
+        expect(mountedAt(0.1)).toBeGreaterThan(2 * mountedAt(0.001));
+    });
+
     test('a tap beside a stop opens it', async () => {
         const { onStopPress } = await openMap();
         const coordinate = { latitude: market.lat - 0.0003, longitude: market.lon };

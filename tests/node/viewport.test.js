@@ -1,5 +1,5 @@
 import { createViewport } from '../../components/map/viewport';
-import { keptIn } from '../../lib/map/plane.js';
+import { clamp } from '../../lib/map/plane.js';
 
 const FRAME_MS = 16;
 
@@ -10,7 +10,7 @@ function open(changes) {
         {
             size: { width: 300, height: 500 },
             scales: { least: 0.5, most: 4 },
-            confine: view => keptIn(view, { left: -2000, top: -2000, right: 2000, bottom: 2000 }),
+            confine: view => ({ ...view, x: clamp(view.x, -2000, 2000) }),
             glides: true,
             onMoved,
             ...changes,

@@ -2,6 +2,17 @@ const ROUNDING = 1e-6;
 
 const endsAt = (points, row) => [points[0], points.at(-1)].some(({ y }) => Math.abs(y - row.y) < ROUNDING);
 
+/** Whether one order of the stops suits every branch. */
+function agree(branches) {
+    let rests = branches.map(branch => branch.stopKeys);
+    const isFree = key => rests.every(rest => !rest.includes(key, 1));
+
+    for (let next; (next = rests.map(rest => rest[0]).find(key => key !== undefined && isFree(key))) !== undefined;) {
+        rests = rests.map(rest => (rest[0] === next ? rest.slice(1) : rest));
+    }
+    return rests.every(rest => rest.length === 0);
+}
+
 /** What every schematic must satisfy. Returns a sentence for each rule that this one breaks. */
 export function schematicFaults(branches, { rows, tracks, courses, home }) {
     const faults = [];
@@ -45,6 +56,10 @@ export function schematicFaults(branches, { rows, tracks, courses, home }) {
         );
     }
 
+    check(
+        new Set(rows.map(row => row.stopKey)).size === rows.length || !agree(branches),
+        'a stop has two rows, though the lines agree',
+    );
     check(home?.home, 'the user’s stop has no row');
     return faults;
 }

@@ -25,16 +25,16 @@ test('before the app has run, it says to open it', async () => {
     expect((await drawnAt(MORNING)).words).toBe('Bus Board | Open Bus Board for times');
 });
 
-test('fresh, it shows three buses a line, says when it was drawn, and opens its stop', async () => {
+test('fresh, it shows three buses a line, calls none LIVE for the half hour that it may stay, says when it was drawn, and opens its stop', async () => {
     const { words, url } = await drawnAt(MORNING, snapshot);
 
-    expect(words).toMatch(/^Home \| As of \d\d:\d\d \| 7 \| Harbour \| 08:06 \| LIVE \| 08:15 \| LIVE/);
-    expect(words.match(/LIVE|SCHEDULED/g)).toHaveLength(9);
+    expect(words).toMatch(/^Home \| As of \d\d:\d\d \| 7 \| Harbour \| 08:06 \| ESTIMATE \| 08:15 \| ESTIMATE/);
+    expect(words.match(/ESTIMATE|SCHEDULED/g)).toHaveLength(9);
     expect(url).toBe('busboard://?saved=home');
     expect(widget.shown().words).toBe(words);
 });
 
-test('aged, the departed buses and LIVE are gone', async () => {
+test('aged, the departed buses are gone', async () => {
     const { words } = await drawnAt(MORNING + 32 * MINUTE, snapshot);
 
     expect(words).toContain(faceAt(snapshot, MORNING + 32 * MINUTE).buses[0].time);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { layOutSchematic, placeBuses } from '../../../lib/route/schematic.js';
+import { layOutSchematic, placeBuses, skippedRows } from '../../../lib/route/schematic.js';
 import { schematicFaults } from '../../support/schematicRules.js';
 
 /** Stops are letters, and H is the user's. */
@@ -31,6 +31,23 @@ describe('layOutSchematic', () => {
 
     test('merges lines again when they rejoin', () => {
         expect(picture(layOut({ 1: 'Habz', 2: 'Hxyz' }))).toBe('H12 x2 y2 a1 b1 z12');
+    });
+
+    test('gives a stop one row whenever the lines agree on the order, whichever comes first', () => {
+        const street = [...'abcdHefgh'];
+        const along = fc.subarray(street).map(some => street.filter(key => some.includes(key) || 'Hh'.includes(key)));
+
+        expect(layOut({ 1: 'abHz', 2: 'xyHz', 3: 'xyabHz' }).rows).toHaveLength(6);
+        fc.assert(
+            fc.property(fc.array(along, { minLength: 3, maxLength: 6 }), lists => {
+                const { rows } = layOutSchematic(
+                    lists.map((list, i) => branchOf(String(i % 3), list)),
+                    'H',
+                );
+                expect(rows).toHaveLength(new Set(lists.flat()).size);
+            }),
+            { seed: 18 },
+        );
     });
 
     test('gives a loop’s terminus a row at each end', () => {
@@ -101,7 +118,31 @@ describe('placeBuses', () => {
         expect(placeOn(layOut({ 1: 'abcHde', 2: 'edHcba' }), 1, 1, 0.5).upward).toBe(true);
     });
 
-    test('gives every bus a place of its own', () => {
+    test('keeps buses that are bunched at a terminus there, showing the one in focus', () => {
+        const layout = layOut({ 1: 'abcHd' });
+        const waiting = [...'vwxyz'].map(key => ({
+            key,
+            branch: [...layout.courses.keys()][0],
+            nextStop: 0,
+            progress: 1,
+        }));
+
+        expect(placeBuses(layout, waiting, 'x')).toMatchObject([{ key: 'x', y: layout.rows[0].y, others: 4 }]);
+    });
+
+    test('marks the stops ahead that a line’s next bus skips, and no later bus’s', () => {
+        const layout = layOut({ 1: 'abcHde' });
+        const bus = { lineId: '1', branch: [...layout.courses.keys()][0], nextStop: 2, stopsAway: 1 };
+
+        expect([
+            ...skippedRows(layout, [
+                { ...bus, skipped: '1,4' },
+                { ...bus, skipped: '2' },
+            ]),
+        ]).toEqual([[4, ['1']]]);
+    });
+
+    test('draws or counts every bus, and none over another', () => {
         const anyBuses = fc.array(fc.tuple(fc.nat(), fc.nat(), fc.double({ min: 0, max: 1, noNaN: true })));
 
         fc.assert(
@@ -112,7 +153,7 @@ describe('placeBuses', () => {
                 });
                 const placed = placeBuses(layOutSchematic(branches, 'H'), buses);
 
-                expect(placed).toHaveLength(buses.length);
+                expect(placed.reduce((sum, bus) => sum + 1 + bus.others, 0)).toBe(buses.length);
                 expect(placed.every(({ x, y }) => Number.isFinite(x + y))).toBe(true);
                 expect(placed.slice(1).every((bus, above) => bus.y - placed[above].y > 28)).toBe(true);
             }),
