@@ -8,7 +8,7 @@ import { FONT, SPACE } from '../ui/theme';
 import useScreenSize from '../ui/useScreenSize';
 
 // Shares of the face's width. On a round face the title starts below the curve, and the last control scrolls clear of it.
-const ROUND = { side: 0.07, top: 0.1, bottom: 0.2, title: 0.6 };
+const ROUND = { side: 0.07, top: 0.1, bottom: 0.2, title: 0.58 };
 const SQUARE = { side: 0.03, top: 0.04, bottom: 0.04, title: 0.94 };
 
 /** A watch's screen: one scrolling column under a title. */

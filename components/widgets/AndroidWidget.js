@@ -5,6 +5,9 @@ import { RADIUS, SPACE } from '../ui/theme';
 const HEADER_HEIGHT = 44;
 const ROOMY_ROW_HEIGHT = 52;
 
+// Lines with long names can share a badge, but not a colour.
+const lineOf = bus => `${bus.line} ${bus.color}`;
+
 const Words = ({ text, size, color, weight = '700', lines = 1 }) => (
     <TextWidget text={text} maxLines={lines} truncate="END" style={{ fontSize: size, fontWeight: weight, color }} />
 );
@@ -36,7 +39,7 @@ function LineRow({ buses, roomy, colors }) {
 
 /** Android may leave a drawing up for half an hour, so it lists several buses a line and says when it was drawn. */
 export default function AndroidWidget({ face, stamp, height, colors }) {
-    const lines = [...new Set(face.buses.map(bus => bus.lineId))];
+    const lines = [...new Set(face.buses.map(lineOf))];
     const roomy = (height - HEADER_HEIGHT) / lines.length >= ROOMY_ROW_HEIGHT;
     const spoken = face.buses.map(({ line, headsign, time, tag }) => `${line}, ${headsign}, ${time}, ${tag}`);
 
@@ -57,7 +60,7 @@ export default function AndroidWidget({ face, stamp, height, colors }) {
             {lines.map(line => (
                 <LineRow
                     key={line}
-                    buses={face.buses.filter(bus => bus.lineId === line)}
+                    buses={face.buses.filter(bus => lineOf(bus) === line)}
                     roomy={roomy}
                     colors={colors}
                 />

@@ -58,7 +58,9 @@ export default function AppleWidget(face, environment) {
 
     // Each line's next bus, and later ones while there is room.
     function medium() {
-        const firsts = face.buses.filter(bus => bus === face.buses.find(other => other.lineId === bus.lineId));
+        const firsts = face.buses.filter(
+            bus => bus === face.buses.find(other => other.line === bus.line && other.color === bus.color),
+        );
         const later = face.buses.filter(bus => !firsts.includes(bus)).slice(0, 3 - firsts.length);
 
         return face.buses

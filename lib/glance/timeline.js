@@ -71,7 +71,6 @@ function describeBus({ timetable, selection }, lineId, headsign, words) {
 
     return {
         line: splitLineName(line.shortName).badge ?? NO_NUMBER,
-        lineId,
         color: line.color,
         textColor: textColorOf(line),
         headsign: destinationOf(timetable, lineId, headsign).to,
