@@ -13,7 +13,8 @@ import TvText from './TvText';
 
 export default function TvBoard({ stop, ordinal, count, scale, onMove, onClose }) {
     const { colors } = useTheme();
-    const { rows, pending, banner, demo } = useBoard(stop);
+    // Nothing here says when to leave, so no bus is muted for the walk.
+    const { rows, pending, banner, demo } = useBoard({ ...stop, walkMinutes: null });
     const [box, setBox] = useState({ width: 0, height: 0 });
     const arrow = name => count > 1 && <Glyph name={name} color={colors.mutedText} size={56 * scale} />;
 

@@ -58,13 +58,13 @@ export function marksIn({ stops, towns, focusStopKey, focusHeading = null, textS
         ...(isFocus(point) ? { kind: 'focus', dot: PIN, heading: focusHeading } : { kind: 'stop', dot }),
     }));
     const { labelFor, keepClear } = labeller(scale, textScale, frame);
-    const named = (some, mayShift) =>
+    const named = (some, isLeading) =>
         some
             .map(town => ({
                 ...town,
                 key: `town-${town.name}`,
                 kind: 'town',
-                label: labelFor(town, town.name, mayShift),
+                label: labelFor(town, town.name, isLeading && town === some[0]),
             }))
             .filter(mark => mark.label);
     const inView = towns.filter(town => boxHolds(box, town));

@@ -187,6 +187,10 @@ for (const [locale, words] of Object.entries(WORDS)) {
             const first = (await page.getByTestId('alert-line').textContent()).includes(words.works);
             await clock.advance(15_000);
             await expect(page.getByTestId('alert-line')).toContainText(first ? 'Fares' : words.works);
+            await page.getByTestId('alert-line').click();
+            await expect(page.getByTestId('alert')).toHaveCount(2);
+            await page.keyboard.press('Escape');
+            await expect(page.getByTestId('alert')).toHaveCount(0);
             await clock.advance(50_000, { step: 5000 });
             await expect(page.getByTestId('leave')).toContainText(words.mark);
         });
