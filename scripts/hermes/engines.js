@@ -19,7 +19,8 @@ export function findHermes() {
         process.env.HERMES || path.join(ROOT, 'node_modules/hermes-engine-cli', NPM_BINARIES[process.platform]);
     const bytecode = Number(/HBC bytecode version: (\d+)/.exec(execFileSync(binary, ['--version']))[1]);
     const profile = bytecode >= MODERN_BYTECODE ? 'hermes-stable' : 'default';
-    return { name: 'Hermes', binary, flags: ['-w', '-O'], profile };
+    // As on a phone, promises settle before the next timer runs.
+    return { name: 'Hermes', binary, flags: ['-w', '-O', '-Xmicrotask-queue'], profile };
 }
 
 /**

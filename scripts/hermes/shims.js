@@ -1,7 +1,7 @@
 /**
  * Makes a bare Hermes like a phone's. The Hermes on npm is older than the one that the app ships with, and gets only
  * what that one has built in. TextDecoder and the async iterator symbol come from Expo, and AbortController from
- * React Native's choice of package, as on a phone.
+ * React Native's choice of package, as on a phone. That package calls React Native's `console.assert`.
  */
 import { AbortController } from 'abort-controller/dist/abort-controller.js';
 import { TextDecoder } from 'expo/src/winter/TextDecoder.ts';
@@ -40,5 +40,6 @@ Promise.allSettled ??= promises =>
     );
 globalThis.TextEncoder ??= TextEncoder;
 globalThis.AbortController = AbortController;
+globalThis.console = { assert: (holds, ...words) => holds || globalThis.print(...words) };
 globalThis.TextDecoder = TextDecoder;
 Symbol.asyncIterator ??= Symbol.for('Symbol.asyncIterator');

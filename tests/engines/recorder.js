@@ -9,6 +9,7 @@ const DIGITS = 11;
 const LONGEST_RECORD = 600;
 
 const tests = [];
+const cleanUps = [];
 let records = [];
 
 function plain(value, within = []) {
@@ -60,6 +61,7 @@ function withEach(define) {
 globalThis.expect = new Proxy(matchers, { get: () => () => null });
 globalThis.describe = withEach((_, body) => body());
 globalThis.test = withEach((name, body) => tests.push({ name, body }));
+globalThis.afterEach = cleanUp => cleanUps.push(cleanUp);
 
 // Once the test file, which is the next module, has been read.
 answer(async () => {
@@ -68,6 +70,7 @@ answer(async () => {
     for (const { name, body } of tests) {
         records = [];
         await body();
+        for (const cleanUp of cleanUps) await cleanUp();
         results.push({ name, records });
     }
     return { results, coverage: globalThis.__coverage__ };
