@@ -1,6 +1,5 @@
 /** A timetable's stops by the words that they hold, and how well a typed word fits each of those. */
 import { addTo } from '../addTo.js';
-import { compareText } from '../compare.js';
 import { inBlocks, sharedSteps } from '../steps.js';
 import { foldText } from './foldText.js';
 import { spellingsOf, usualSpelling, wordsOf } from './spellings.js';
@@ -82,6 +81,7 @@ export function partsOf({ byWord }, typed) {
  */
 export const searchIndexSteps = sharedSteps(function* (timetable) {
     const numbers = timetable.calledStops;
+    const byName = new Map();
     const stops = [];
     const byWord = new Map();
     const byCode = new Map();
@@ -94,7 +94,8 @@ export const searchIndexSteps = sharedSteps(function* (timetable) {
             const sign = foldText(stop.code ?? stop.stopKey);
             const words = wordsOf(stop.name).map(usualSpelling);
             if (stop.code && words.length > 1 && words[words.length - 1] === sign) words.pop();
-            stops.push({ stop, name: ` ${words.join(' ')} `, words, code: sign });
+            const name = ` ${words.join(' ')} `;
+            addTo(byName, name, { stop, name, words, code: sign });
         }
     }
 
@@ -116,7 +117,8 @@ export const searchIndexSteps = sharedSteps(function* (timetable) {
     }
 
     yield* inBlocks(numbers.length, readStops, STOPS_PER_STEP);
-    stops.sort((a, b) => compareText(a.name, b.name));
+    // A sort with no function to call takes half the time in Hermes.
+    for (const name of [...byName.keys()].sort()) for (const each of byName.get(name)) stops.push(each);
     yield* inBlocks(stops.length, listStops, STOPS_PER_STEP * 4);
 
     const lines = timetable.lines.map(line => ({

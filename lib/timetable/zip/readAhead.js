@@ -1,22 +1,36 @@
 const BLOCK = 1 << 20;
-const AHEAD = 6;
+const MOST_AHEAD = 6;
+const KEPT = MOST_AHEAD + 4;
+// Each such stretch that is read without a jump earns another block ahead.
+const STRETCH = BLOCK / 4;
 
-/** A source for a zip whose every read is a slow round trip. It reads in large blocks, and several ahead. */
+/**
+ * A source for a zip whose every read is a slow round trip. It reads in large blocks, keeps the latest, and reads
+ * ahead within a long file.
+ */
 export function readingAhead({ size, read }) {
     const blocks = new Map();
+    let runStart = 0;
+    let runEnd = 0;
 
     function block(index) {
-        if (!blocks.has(index)) blocks.set(index, read(index * BLOCK, Math.min(BLOCK, size - index * BLOCK)));
-        return blocks.get(index);
+        const bytes = blocks.get(index) ?? read(index * BLOCK, Math.min(BLOCK, size - index * BLOCK));
+        blocks.delete(index);
+        blocks.set(index, bytes);
+        if (blocks.size > KEPT) blocks.delete(blocks.keys().next().value);
+        return bytes;
     }
 
     async function readRange(offset, length) {
+        if (offset !== runEnd) runStart = offset;
+        runEnd = offset + length;
+
         const first = Math.floor(offset / BLOCK);
-        const last = Math.floor((offset + length - 1) / BLOCK);
+        const last = Math.floor((runEnd - 1) / BLOCK);
         const needed = Array.from({ length: last - first + 1 }, (_, i) => block(first + i));
-        for (const index of [...blocks.keys()]) if (index < first || index > last + AHEAD) blocks.delete(index);
+        const ahead = Math.min(MOST_AHEAD, Math.floor((offset - runStart) / STRETCH));
         // If one of these fails, the read that needs it says so.
-        for (let next = last + 1; next <= last + AHEAD && next * BLOCK < size; next++) block(next).catch(() => {});
+        for (let next = last + 1; next <= last + ahead && next * BLOCK < size; next++) block(next).catch(() => {});
 
         const bytes = new Uint8Array(length);
         (await Promise.all(needed)).forEach((part, i) => {

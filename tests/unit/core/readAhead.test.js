@@ -19,6 +19,19 @@ test('reading ahead gives the bytes asked for, across blocks and in any order', 
     }
 });
 
+test('hopping between small files fetches nothing ahead or twice, and a long file is fetched ahead', async () => {
+    const MB = 2 ** 20;
+    const fetched = [];
+    const read = async (at, length) => fetched.push(at / MB) && new Uint8Array(length);
+    const source = readingAhead({ size: 20 * MB, read });
+
+    for (const at of [19 * MB, 100, 19 * MB + 500, 5000]) await source.read(at, 100);
+    expect(fetched).toEqual([19, 0]);
+
+    for (let at = 0; at < 3 * MB; at += MB / 16) await source.read(at, MB / 16);
+    expect(fetched).toEqual([19, 0, 1, 2, 3, 4, 5, 6, 7, 8]);
+});
+
 test('a zip that must be awaited gives the same timetable', async () => {
     expect((await importTimetable(slowSource(zipOf()))).join()).toBe(importZip(zipOf()).join());
 });
