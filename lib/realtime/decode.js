@@ -2,7 +2,7 @@ import bindings from 'gtfs-realtime-bindings';
 import protobuf from 'protobufjs/minimal.js';
 
 import { Fault } from '../Fault.js';
-import { checkLimit, limitOf } from '../limits.js';
+import { checkLimit, limitOf, overLimit } from '../limits.js';
 import { SECOND } from '../time.js';
 
 const { Alert, FeedHeader, TripDescriptor, TripUpdate, VehiclePosition } = bindings.transit_realtime;
@@ -141,7 +141,7 @@ const CONTENTS = new Map([
 
 function readEntity(reader, feed, wanted) {
     const end = endOfField(reader, reader.len);
-    const messages = {};
+    let messages = null;
     let deleted = false;
 
     while (reader.pos < end) {
@@ -150,7 +150,8 @@ function readEntity(reader, feed, wanted) {
         if (content) {
             const contentEnd = endOfField(reader, end);
             feed.holds[content.list] = true;
-            messages[content.list] = content.read(reader, reader.pos, contentEnd, feed, wanted);
+            const message = content.read(reader, reader.pos, contentEnd, feed, wanted);
+            if (message) (messages ??= {})[content.list] = message;
             reader.pos = contentEnd;
         } else if (tag === ENTITY.isDeleted) {
             deleted = reader.bool();
@@ -159,7 +160,7 @@ function readEntity(reader, feed, wanted) {
         }
     }
     if (reader.pos !== end) throw new RangeError('entity runs past its length');
-    for (const list in messages) if (messages[list] && !deleted) feed[list].push(messages[list]);
+    if (messages && !deleted) for (const list in messages) feed[list].push(messages[list]);
 }
 
 /** The instant of the newest running trip, or null when there is none or one has no time of its own. */
@@ -177,12 +178,12 @@ function readFeed(bytes, wanted) {
     const reader = protobuf.Reader.create(bytes);
     const feed = { updates: [], vehicles: [], alerts: [], holds: {}, running: [], stopUpdates: 0, alertBytes: 0 };
     let header = null;
-    let entities = 0;
+    let roomForEntities = limitOf('entities');
 
     while (reader.pos < reader.len) {
         const tag = reader.uint32();
         if (tag === FEED.entity) {
-            checkLimit('entities', ++entities);
+            if (roomForEntities-- === 0) throw overLimit('entities');
             readEntity(reader, feed, wanted);
         } else if (tag === FEED.header) {
             header = FeedHeader.decode(reader, reader.uint32());
