@@ -548,7 +548,7 @@ bus-board --help | --version`,
             needs: {
                 region: 'the id of a listed region',
                 stop: 'a stop’s code or stop_id from the region’s timetable',
-                lines: 'one to %{max} lines, by name or route_id, as in 7,22',
+                lines: '1 to %{max} lines, by name or route_id, as in 7,22',
                 directions: 'lines from the board, each with 0 or 1, as in A:0',
                 walk: 'a whole number of minutes from 1 to %{longest}',
                 days: 'days from 0 (Sunday) to 6, as in 1,2,3',

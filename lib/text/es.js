@@ -554,7 +554,7 @@ bus-board --help | --version`,
             needs: {
                 region: 'el id de una región de la lista',
                 stop: 'el código o el stop_id de una parada del horario de la región',
-                lines: 'de una a %{max} líneas, por nombre o route_id, como 7,22',
+                lines: 'de 1 a %{max} líneas, por nombre o route_id, como 7,22',
                 directions: 'líneas del panel, cada una con 0 o 1, como A:0',
                 walk: 'un número entero de minutos, de 1 a %{longest}',
                 days: 'días del 0 (domingo) al 6, como 1,2,3',

@@ -33,6 +33,7 @@ const world = {
     excusedUntil: START + MINUTE,
     heldUntil: 0,
     lastGoodReplyAt: 0,
+    dataAt: 0,
     requests: 0,
     requestsWhileHeld: 0,
 };
@@ -100,8 +101,8 @@ function judge(board, now, clearSince) {
     const mayWarn = board.banner?.kind === 'notUpdated' && (held.behindSince || dayAt(now, ZONE) >= lastDay - 3);
     if (isClear && (board.status !== 'fresh' || (isWarned && !mayWarn && !isEnding) || age > 30 * SECOND))
         return `not recovered: ${board.status} ${board.banner?.kind}`;
-    // A feed that freezes between two polls has data up to 30 s newer than the last good reply.
-    if (age > 120 * SECOND && !board.banner && now - wall.litAt > REPLY_TIMEOUT) return 'old data with no banner';
+    if (now - world.dataAt > 90 * SECOND && !board.banner && now - wall.litAt > REPLY_TIMEOUT)
+        return 'old data with no banner';
 
     const isMatched = edition === world.running && world.lastGoodReplyAt > held.since;
     return isEnding

@@ -57,6 +57,8 @@ export function answer(world, url, headers, now) {
         if (world.zipFaults.length > 0) return world.zipFaults.shift()(bytes);
         return headers['If-None-Match'] === etag ? { status: 304 } : { bytes, headers: { etag } };
     }
+    const dataAt = kind === 'frozen' ? start : now;
+    if (isMainFeed) world.dataAt = dataAt;
     if (isMainFeed && !kind) world.lastGoodReplyAt = now;
-    return { bytes: realtimeFeed(url, kind === 'frozen' ? start : now, world.running) };
+    return { bytes: realtimeFeed(url, dataAt, world.running) };
 }
