@@ -19,15 +19,20 @@ function transformed(filename, profile, counted) {
     if (fs.existsSync(cached)) return fs.readFileSync(cached, 'utf8');
 
     const { presets } = require('../../babel.config.cjs');
-    const { code } = require('@babel/core').transformSync(source, {
+    const { transformSync } = require('@babel/core');
+    const options = {
         filename,
         cwd: ROOT,
         configFile: false,
         babelrc: false,
         compact: false,
         sourceType: 'unambiguous',
+    };
+    // Counters go in first, as some of the preset's plugins trip over those that are added in the same pass.
+    const input = counted ? transformSync(source, { ...options, plugins: ['istanbul'] }).code : source;
+    const { code } = transformSync(input, {
+        ...options,
         presets: presets.map(preset => [preset, { unstable_transformProfile: profile }]),
-        plugins: counted ? ['istanbul'] : [],
         caller: { name: 'metro', bundler: 'metro', platform: 'android', isDev: false },
     });
     // Several programs may be bundled at once.
