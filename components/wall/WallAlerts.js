@@ -8,15 +8,15 @@ import Glyph from '../ui/Glyph';
 import Tappable from '../ui/Tappable';
 import { FONT, WALL_COLORS } from '../ui/theme';
 import FittedText from './FittedText';
+import usePassingState from './usePassingState';
 
 const TURN_EVERY = 15 * SECOND;
-// Nobody may be there to close it.
 const READ_FOR = MINUTE;
 
 /** One alert at a time, cut to fit. A tap opens them all for a while. */
 export default function WallAlerts({ alerts, layout: { fontSize, height } }) {
     const [turn, setTurn] = useState(0);
-    const [reading, setReading] = useState(false);
+    const [reading, setReading] = usePassingState(READ_FOR);
     const shown = alerts.filter(alert => !alert.dismissed);
     const count = shown.length;
     const index = turn % count;
@@ -25,11 +25,6 @@ export default function WallAlerts({ alerts, layout: { fontSize, height } }) {
         const timer = count > 1 && setInterval(() => setTurn(last => last + 1), TURN_EVERY);
         return () => clearInterval(timer);
     }, [count]);
-
-    useEffect(() => {
-        const timer = reading && setTimeout(() => setReading(false), READ_FOR);
-        return () => clearTimeout(timer);
-    }, [reading]);
 
     return (
         <>
@@ -54,7 +49,7 @@ export default function WallAlerts({ alerts, layout: { fontSize, height } }) {
                     />
                 )}
             </Tappable>
-            {reading && <AlertSheet alerts={alerts} onClose={() => setReading(false)} />}
+            {reading && <AlertSheet alerts={alerts} onClose={() => setReading(null)} />}
         </>
     );
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { watchWallInput } from '../../lib/device/wallInput';
+import usePassingState from './usePassingState';
 
 const SHOWN_MS = 5000;
 const SWIPE_PIXELS = 60;
@@ -16,7 +17,7 @@ export const FOOT_SHARE = 0.35;
 export default function useWallControls(onStep) {
     const navigation = useNavigation();
     const { height } = useWindowDimensions();
-    const [shown, setShown] = useState(null);
+    const [shown, setShown] = usePassingState(SHOWN_MS);
     const touched = useRef(null);
     const leave = useCallback(() => navigation.popTo('Board'), [navigation]);
 
@@ -40,11 +41,6 @@ export default function useWallControls(onStep) {
     };
 
     useEffect(() => watchWallInput({ onLeave: leave, onStir: reveal, onStep: step }));
-
-    useEffect(() => {
-        const timer = shown && setTimeout(() => setShown(null), SHOWN_MS);
-        return () => clearTimeout(timer);
-    }, [shown]);
 
     return { place: shown?.place ?? null, reveal, leave, swipeHandlers };
 }

@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { isSameJson } from '../../lib/compare';
 import { useSavedStops, useStopOrSelected } from '../../lib/state/savedStops';
 import { useAddressTarget } from '../../lib/state/wallTarget';
 import { selectionToParams } from '../../lib/stops/selection';
 import { MINUTE } from '../../lib/time';
+import usePassingState from './usePassingState';
 
 const VISIT_FOR = MINUTE;
 const ADDRESSED = 'addressed';
@@ -17,7 +18,7 @@ export default function useWallStop({ selection, details, problems }, savedId, p
     const saved = useSavedStops();
     const savedStop = useStopOrSelected(savedId);
     const { target, problem } = useAddressTarget(problems.length > 0 ? null : selection, paused);
-    const [visiting, setVisiting] = useState(null);
+    const [visiting, setVisiting] = usePassingState(VISIT_FOR);
     const base = selection ? (target ?? selection) : savedStop;
 
     const { own, stops } = useMemo(() => {
@@ -30,11 +31,6 @@ export default function useWallStop({ selection, details, problems }, savedId, p
             stops: twin ? saved.map(each => (each === twin ? stop : each)) : [...(target ? [stop] : []), ...saved],
         };
     }, [saved, base, target, details]);
-
-    useEffect(() => {
-        const timer = visiting && setTimeout(() => setVisiting(null), VISIT_FOR);
-        return () => clearTimeout(timer);
-    }, [visiting]);
 
     const stop = stops.find(each => each.id === visiting?.id) ?? own;
     const visit = id => setVisiting({ id });

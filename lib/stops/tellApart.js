@@ -2,6 +2,7 @@
 import { emWidth } from '../text/fitText.js';
 import { t } from '../text/index.js';
 import { entryOf } from '../dictionary.js';
+import { leastBy } from '../leastBy.js';
 import { codeLabel, directionsOf, idLabel } from './describeStop.js';
 import { resolveTarget } from './refind.js';
 import { savedLineName, stopTitle } from './savedStop.js';
@@ -63,7 +64,7 @@ function onTwoLines(text) {
         .slice(1)
         .map((_, i) => [words.slice(0, i + 1), words.slice(i + 1)].map(part => part.join('').trim()));
     const widthOf = lines => Math.max(...lines.map(emWidth));
-    return emWidth(text) <= ONE_LINE_EMS ? [text] : (splits.sort((a, b) => widthOf(a) - widthOf(b))[0] ?? [text]);
+    return emWidth(text) <= ONE_LINE_EMS ? [text] : (leastBy(splits, widthOf) ?? [text]);
 }
 
 /** The one or two lines of each stop's chip. */

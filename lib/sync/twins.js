@@ -2,6 +2,7 @@
  * Two devices can each save the same stop and lines. The list keeps both, since either may yet be edited where the other
  * is unknown, and shows them as one. Only a name or walk time that differs keeps them apart.
  */
+import { compareText } from '../compare.js';
 import { entryOf } from '../dictionary.js';
 import { memoByObject } from '../memo.js';
 
@@ -21,7 +22,7 @@ export const shownFor = memoByObject(({ stops }) => {
         (a, b) =>
             detailCount(b) - detailCount(a) ||
             Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
-            (a.id < b.id ? -1 : 1),
+            compareText(a.id, b.id),
     );
     const standsFor = stop => oldestFullest.find(other => keys.get(other) === keys.get(stop) && saysAllOf(other, stop));
 
